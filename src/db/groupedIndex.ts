@@ -1,0 +1,106 @@
+type Comparator<Item> = (first: Item, second: Item) => number;
+
+interface Group<Item> {
+  sortedItems: readonly Item[];
+  addedItems: Item[];
+  removedItems: Item[];
+}
+
+const NO_ITEMS: readonly never[] = [];
+
+/** Returns the index at or after `start` at which `item` belongs in `sortedItems`. */
+function findInsertionIndex<Item>(
+  sortedItems: readonly Item[],
+  item: Item,
+  start: number,
+  compare: Comparator<Item>,
+): number {
+  let low = start;
+  let high = sortedItems.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (compare(sortedItems[middle]!, item) < 0) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
+  }
+  return low;
+}
+
+function mergeSorted<Item>(
+  sortedItems: readonly Item[],
+  sortedAdditions: readonly Item[],
+  compare: Comparator<Item>,
+): Item[] {
+  const merged: Item[] = [];
+  let index = 0;
+  for (const addition of sortedAdditions) {
+    const insertionIndex = findInsertionIndex(sortedItems, addition, index, compare);
+    while (index < insertionIndex) {
+      merged.push(sortedItems[index++]!);
+    }
+    merged.push(addition);
+  }
+  return merged.concat(sortedItems.slice(index));
+}
+
+/**
+ * Partitions items into sorted groups. Changes are buffered and merged on the next read, so one
+ * edit never sorts a whole group and a bulk write costs one merge. A group's array is immutable
+ * and keeps its identity until the group changes.
+ */
+export class GroupedIndex<Item, Key> {
+  private readonly groups = new Map<Key, Group<Item>>();
+
+  /** `getKey` returns null for an item that belongs to no group. */
+  constructor(
+    private readonly getKey: (item: Item) => Key | null,
+    private readonly compare: Comparator<Item>,
+  ) {}
+
+  /** `next` must be an object that this index has not held before. */
+  replace(previous: Item | undefined, next: Item): void {
+    if (previous) {
+      this.findGroup(previous)?.removedItems.push(previous);
+    }
+    this.findGroup(next)?.addedItems.push(next);
+  }
+
+  get(key: Key): readonly Item[] {
+    const group = this.groups.get(key);
+    if (!group) {
+      return NO_ITEMS;
+    }
+    if (group.addedItems.length > 0 || group.removedItems.length > 0) {
+      this.mergeChanges(group);
+    }
+    return group.sortedItems;
+  }
+
+  private mergeChanges(group: Group<Item>): void {
+    const removedItems = new Set(group.removedItems);
+    const omitRemoved = (items: readonly Item[]): readonly Item[] =>
+      removedItems.size === 0 ? items : items.filter((item) => !removedItems.has(item));
+    group.sortedItems = mergeSorted(
+      omitRemoved(group.sortedItems),
+      omitRemoved(group.addedItems.sort(this.compare)),
+      this.compare,
+    );
+    group.addedItems = [];
+    group.removedItems = [];
+  }
+
+  private findGroup(item: Item): Group<Item> | undefined {
+    const key = this.getKey(item);
+    if (key === null) {
+      return undefined;
+    }
+    let group = this.groups.get(key);
+    if (!group) {
+      group = { sortedItems: NO_ITEMS, addedItems: [], removedItems: [] };
+      this.groups.set(key, group);
+    }
+    return group;
+  }
+}

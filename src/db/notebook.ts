@@ -1,0 +1,236 @@
+import { chunk } from 'es-toolkit/array';
+import { Mutex } from 'es-toolkit/promise';
+
+import type { CoreServices } from '@/services/coreServices';
+import { MAX_KEYS_PER_CALL, type KeyValueDatabase } from '@/services/storage';
+import { yieldToEventLoop } from '@/utils/scheduling';
+import { ENTRY_KINDS, type CollectionName } from '@domain/records';
+
+import { getLatestFormatVersion, migrateDatabase } from './migrations';
+import { NotebookContents } from './notebookContents';
+import type { Row } from './rows';
+import {
+  FORMAT_VERSION_KEY,
+  getNotebookDatabaseName,
+  VALUE_KEY_PREFIX,
+  type ValueKey,
+} from './storageKeys';
+import { Transaction } from './transaction';
+
+export type LoadStatus = 'loading' | 'ready' | 'failed';
+
+export class NotebookClosedError extends Error {
+  constructor(ownerId: string | null) {
+    super(`The notebook of ownerId ${ownerId} is closed`);
+    this.name = 'NotebookClosedError';
+  }
+}
+
+/** One key to store, and the change to memory that follows once it is stored. */
+interface KeyWrite {
+  key: string;
+  value: unknown;
+  apply(): void;
+}
+
+/**
+ * One owner's records and device-only values, in storage and in memory. Writes run one at a time
+ * and reach storage before they are visible in memory.
+ */
+export class Notebook extends NotebookContents {
+  /** The state of the entries and attachments, which load after the ideas. */
+  historyStatus: LoadStatus = 'loading';
+  /** Keys whose stored value could not be parsed. They stay in storage, unchanged. */
+  readonly unreadableKeys = new Set<string>();
+
+  private readonly database: KeyValueDatabase;
+  private readonly writeMutex = new Mutex();
+  private readonly listeners = new Set<() => void>();
+  private storedKeys: string[] = [];
+  private hasFormatVersion = false;
+  private historyPromise: Promise<void> | undefined;
+  private isClosed = false;
+
+  constructor(
+    readonly ownerId: string | null,
+    private readonly services: CoreServices,
+  ) {
+    super();
+    this.database = services.storage.openDatabase(getNotebookDatabaseName(ownerId));
+  }
+
+  /** Opens the notebook of `ownerId` with its values, categories and ideas loaded. */
+  static async open(ownerId: string | null, services: CoreServices): Promise<Notebook> {
+    const notebook = new Notebook(ownerId, services);
+    await migrateDatabase(notebook.database);
+    notebook.storedKeys = await notebook.database.getAllKeys();
+    notebook.hasFormatVersion = notebook.storedKeys.includes(FORMAT_VERSION_KEY);
+    await notebook.loadValues();
+    await notebook.loadRows('categories');
+    await notebook.loadRows('ideas');
+    return notebook;
+  }
+
+  /** Loads the entries and attachments once. After a failure, the next call tries again. */
+  loadHistory(): Promise<void> {
+    this.historyPromise ??= this.readHistory();
+    return this.historyPromise;
+  }
+
+  subscribe(listener: () => void): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  /**
+   * Runs `mutate` after all earlier writes and stores its changes. Up to `MAX_KEYS_PER_CALL`
+   * changes are atomic. More are stored in order (rows, then values), so change children before
+   * their parent. If `mutate` throws, nothing is stored.
+   */
+  transact<Result>(mutate: (transaction: Transaction) => Result): Promise<Result> {
+    return this.runExclusively(async () => {
+      const transaction = new Transaction(this, this.ownerId, this.services);
+      const result = mutate(transaction);
+      await this.store(this.listKeyWrites(transaction));
+      return result;
+    });
+  }
+
+  /**
+   * Sets a draft in memory at once and then stores it, so a failed write keeps the draft until
+   * the app exits. A null `draft` removes `key`.
+   */
+  saveDraft<Draft>(key: ValueKey<Draft>, draft: NoInfer<Draft> | null): Promise<void> {
+    this.setValue(key, draft);
+    this.notifyListeners();
+    return this.runExclusively(() =>
+      this.store([{ key: VALUE_KEY_PREFIX + key, value: this.getValue(key) ?? null, apply() {} }]),
+    );
+  }
+
+  /** Finishes the queued writes. Later writes reject with `NotebookClosedError`. */
+  async close(): Promise<void> {
+    await this.writeMutex.acquire();
+    this.isClosed = true;
+    this.writeMutex.release();
+  }
+
+  /** Closes the notebook and removes everything that it has in storage. */
+  async destroy(): Promise<void> {
+    await this.close();
+    await this.database.clear();
+  }
+
+  private async runExclusively<Result>(write: () => Promise<Result>): Promise<Result> {
+    await this.writeMutex.acquire();
+    try {
+      if (this.isClosed) {
+        throw new NotebookClosedError(this.ownerId);
+      }
+      return await write();
+    } finally {
+      this.writeMutex.release();
+    }
+  }
+
+  private listKeyWrites({ rowChanges, valueChanges }: Transaction): KeyWrite[] {
+    const rowWrites = [...rowChanges].map(([key, { collection, row }]) => ({
+      key,
+      value: row,
+      apply: () => this.setRow(collection, row),
+    }));
+    // A removal is stored as null, because removing keys cannot join the atomic setMany call.
+    const valueWrites = [...valueChanges].map(([key, value]) => ({
+      key: VALUE_KEY_PREFIX + key,
+      value,
+      apply: () => this.setValue(key, value),
+    }));
+    return [...rowWrites, ...valueWrites];
+  }
+
+  private async store(writes: KeyWrite[]): Promise<void> {
+    if (!this.hasFormatVersion && writes.length > 0) {
+      await this.database.setMany({ [FORMAT_VERSION_KEY]: String(getLatestFormatVersion()) });
+      this.hasFormatVersion = true;
+    }
+    for (const batch of chunk(writes, MAX_KEYS_PER_CALL)) {
+      await this.database.setMany(
+        Object.fromEntries(batch.map(({ key, value }) => [key, JSON.stringify(value)])),
+      );
+      batch.forEach((write) => write.apply());
+      this.notifyListeners();
+    }
+  }
+
+  private async readHistory(): Promise<void> {
+    this.setHistoryStatus('loading');
+    try {
+      await this.loadRows('entries', async () => {
+        // Reading a group sorts its new rows now, instead of all of them when a timeline opens.
+        ENTRY_KINDS.forEach((kind) => this.indexes.entries.get(kind));
+        await yieldToEventLoop();
+      });
+      await this.loadRows('attachments', yieldToEventLoop);
+    } catch (error) {
+      this.historyPromise = undefined;
+      this.setHistoryStatus('failed');
+      throw error;
+    }
+    this.storedKeys = [];
+    this.setHistoryStatus('ready');
+  }
+
+  private loadRows(collection: CollectionName, afterBatch?: () => Promise<void>): Promise<void> {
+    const addRow = (row: unknown): void => {
+      // A repeated load must not replace a row that was edited since the first attempt.
+      if (!this.getRow(collection, (row as Row).record.id)) {
+        this.setRow(collection, row as Row);
+      }
+    };
+    return this.readKeys(`${collection}/`, addRow, afterBatch);
+  }
+
+  private async loadValues(): Promise<void> {
+    const removedKeys: string[] = [];
+    await this.readKeys(VALUE_KEY_PREFIX, (value, key) => {
+      this.setValue(key.slice(VALUE_KEY_PREFIX.length), value);
+      if (value === null) {
+        removedKeys.push(key);
+      }
+    });
+    for (const keys of chunk(removedKeys, MAX_KEYS_PER_CALL)) {
+      this.runExclusively(() => this.database.removeMany(keys)).catch((error: unknown) =>
+        this.services.logger.logError('Removing null values failed', error),
+      );
+    }
+  }
+
+  private async readKeys(
+    prefix: string,
+    add: (value: unknown, key: string) => void,
+    afterBatch?: () => Promise<void>,
+  ): Promise<void> {
+    const matchingKeys = this.storedKeys.filter((key) => key.startsWith(prefix));
+    for (const keys of chunk(matchingKeys, MAX_KEYS_PER_CALL)) {
+      const jsonByKey = await this.database.getMany(keys);
+      for (const key of keys) {
+        try {
+          add(JSON.parse(jsonByKey[key] ?? 'null'), key);
+        } catch (error) {
+          this.unreadableKeys.add(key);
+          this.services.logger.logError(`The value of key "${key}" is unreadable`, error);
+        }
+      }
+      await afterBatch?.();
+    }
+  }
+
+  private setHistoryStatus(status: LoadStatus): void {
+    this.historyStatus = status;
+    this.notifyListeners();
+  }
+
+  private notifyListeners(): void {
+    this.listeners.forEach((listener) => listener());
+  }
+}

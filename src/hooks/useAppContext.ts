@@ -1,0 +1,27 @@
+import { createContext, use } from 'react';
+
+import type { Services } from '@/services/services';
+import type { Stores } from '@/store/createStores';
+
+export interface AppContextValue {
+  services: Services;
+  stores: Stores;
+}
+
+export const AppContext = createContext<AppContextValue | null>(null);
+
+function useAppContext(): AppContextValue {
+  const value = use(AppContext);
+  if (!value) {
+    throw new Error('AppContext has no provider above this component');
+  }
+  return value;
+}
+
+export function useServices(): Services {
+  return useAppContext().services;
+}
+
+export function useStores(): Stores {
+  return useAppContext().stores;
+}
