@@ -1,4 +1,4 @@
-type Comparator<Item> = (first: Item, second: Item) => number;
+import { mergeSorted, type Comparator } from '@/utils/mergeSorted';
 
 interface Group<Item> {
   sortedItems: readonly Item[];
@@ -7,43 +7,6 @@ interface Group<Item> {
 }
 
 const NO_ITEMS: readonly never[] = [];
-
-/** Returns the index at or after `start` at which `item` belongs in `sortedItems`. */
-function findInsertionIndex<Item>(
-  sortedItems: readonly Item[],
-  item: Item,
-  start: number,
-  compare: Comparator<Item>,
-): number {
-  let low = start;
-  let high = sortedItems.length;
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if (compare(sortedItems[middle]!, item) < 0) {
-      low = middle + 1;
-    } else {
-      high = middle;
-    }
-  }
-  return low;
-}
-
-function mergeSorted<Item>(
-  sortedItems: readonly Item[],
-  sortedAdditions: readonly Item[],
-  compare: Comparator<Item>,
-): Item[] {
-  const merged: Item[] = [];
-  let index = 0;
-  for (const addition of sortedAdditions) {
-    const insertionIndex = findInsertionIndex(sortedItems, addition, index, compare);
-    while (index < insertionIndex) {
-      merged.push(sortedItems[index++]!);
-    }
-    merged.push(addition);
-  }
-  return merged.concat(sortedItems.slice(index));
-}
 
 /**
  * Partitions items into sorted groups. Changes are buffered and merged on the next read, so one

@@ -14,6 +14,8 @@ export interface Indexes {
   ideas: GroupedIndex<IdeaRow, IdeaGroup>;
   /** Live entries by kind, and deleted entries; latest `occurredAt` first. */
   entries: GroupedIndex<EntryRow, EntryGroup>;
+  /** Live entries of both kinds; latest `occurredAt` first. */
+  allEntries: GroupedIndex<EntryRow, 'live'>;
   /** Live entries by `ideaId`; latest `occurredAt` first. */
   entriesByIdea: GroupedIndex<EntryRow, string>;
   /** Newest first. */
@@ -60,6 +62,10 @@ export function createIndexes(): Indexes {
       ({ record }) => getGroupKey(record, record.kind),
       compareLatestEntryFirst,
     ),
+    allEntries: new GroupedIndex<EntryRow, 'live'>(
+      ({ record }) => (record.deleted ? null : 'live'),
+      compareLatestEntryFirst,
+    ),
     entriesByIdea: new GroupedIndex<EntryRow, string>(
       ({ record }) => (record.deleted ? null : record.ideaId),
       compareLatestEntryFirst,
@@ -81,7 +87,7 @@ export function groupIndexesByCollection(indexes: Indexes): IndexesByCollection 
   return {
     categories: [indexes.categories],
     ideas: [indexes.ideas],
-    entries: [indexes.entries, indexes.entriesByIdea],
+    entries: [indexes.entries, indexes.allEntries, indexes.entriesByIdea],
     attachments: [indexes.attachments, indexes.attachmentsByEntry],
   };
 }

@@ -168,6 +168,7 @@ export class Notebook extends NotebookContents {
       await this.loadRows('entries', async () => {
         // Reading a group sorts its new rows now, instead of all of them when a timeline opens.
         ENTRY_KINDS.forEach((kind) => this.indexes.entries.get(kind));
+        this.indexes.allEntries.get('live');
         await yieldToEventLoop();
       });
       await this.loadRows('attachments', yieldToEventLoop);
