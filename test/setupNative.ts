@@ -1,0 +1,35 @@
+import { format } from 'node:util';
+import { runInThisContext } from 'node:vm';
+
+import '@shopify/flash-list/jestSetup';
+import { configure } from '@testing-library/react-native';
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+// The router's testing library selects Reanimated's mock, whose shared values lack `addListener`.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+
+// jest-expo replaces the Fetch API with one that needs a native module. The emulators need Node's.
+const { fetch, Headers, Request, Response, AbortController, AbortSignal } =
+  runInThisContext('globalThis');
+Object.assign(globalThis, { fetch, Headers, Request, Response, AbortController, AbortSignal });
+
+configure({ asyncUtilTimeout: 10_000 });
+
+/** With real timers, stores and animations update between a test's steps, as on a device. */
+const ACT_WARNING = /not wrapped in act|not configured to support act/;
+
+let consoleErrors: string[] = [];
+
+beforeEach(() => {
+  consoleErrors = [];
+  jest.spyOn(console, 'error').mockImplementation((...parts) => {
+    consoleErrors.push(format(...parts));
+  });
+});
+
+afterEach(() => {
+  expect(consoleErrors.filter((message) => !ACT_WARNING.test(message))).toEqual([]);
+});
