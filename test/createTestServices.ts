@@ -1,4 +1,5 @@
 import type { Services } from '@/services/services';
+import { createFakeAccountServices } from '@dev/account/createFakeAccountServices';
 
 import { createFakeCoreServices } from './fakes/coreServices';
 import { FakeEntitlements } from './fakes/fakeEntitlements';
@@ -6,6 +7,7 @@ import { FakeEntitlements } from './fakes/fakeEntitlements';
 function createFakeServices() {
   return {
     ...createFakeCoreServices(),
+    ...createFakeAccountServices(),
     entitlements: new FakeEntitlements(),
     billing: null,
   } satisfies Services;

@@ -1,10 +1,25 @@
+import { Platform } from 'react-native';
+
+import { createAuthSessionGoogleSignIn } from './authSessionGoogleSignIn';
 import { createCoreServices } from './createCoreServices';
+import { createFirebaseServices } from './firebase/createFirebaseServices';
+import { createFirebaseClient } from './firebase/firebaseClient';
+import { createSecurePersistence } from './firebase/securePersistence';
+import { createNetInfoNetwork } from './netInfoNetwork';
+import { readReleaseSettings } from './releaseSettings';
 import type { Services } from './services';
 
 export function createReleaseServices(): Services {
+  const { firebaseOptions, googleClientIds } = readReleaseSettings();
+  const coreServices = createCoreServices();
+  const persistence = createSecurePersistence(coreServices.storage);
   return {
-    ...createCoreServices(),
-    entitlements: { fetchEntitlement: async () => null },
+    ...coreServices,
+    ...createFirebaseServices(createFirebaseClient({ firebaseOptions, persistence })),
+    network: createNetInfoNetwork(),
+    googleSignIn: createAuthSessionGoogleSignIn(
+      Platform.OS === 'ios' ? googleClientIds.ios : googleClientIds.android,
+    ),
     billing: null,
   };
 }

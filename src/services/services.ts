@@ -1,10 +1,11 @@
+import type { AccountServices } from './accountServices';
 import type { Billing } from './billing';
 import type { CoreServices } from './coreServices';
 import type { DeviceServices } from './deviceServices';
 import type { EntitlementService } from './entitlements';
 
 /** Everything outside the app's own code. An entry point builds it and hands it to `startApp`. */
-export interface Services extends CoreServices, DeviceServices {
+export interface Services extends CoreServices, DeviceServices, AccountServices {
   entitlements: EntitlementService;
   /** Null in a build without a billing vendor. */
   billing: Billing | null;
