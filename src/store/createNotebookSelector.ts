@@ -4,6 +4,14 @@ import type { Notebook } from '@/db/notebook';
 
 type Selector<Args extends unknown[], Result> = (notebook: Notebook, ...args: Args) => Result;
 
+interface CacheEntry<Result> {
+  dependencies: readonly unknown[];
+  result: Result;
+}
+
+/** How many mounted components can call one selector with different arguments. */
+const CACHE_SIZE = 4;
+
 /**
  * Memoises `compute` per notebook: it runs again only when an element of `listDependencies`
  * changes identity. The result is therefore safe to return from a `useNotebook` selector.
@@ -12,14 +20,16 @@ export function createNotebookSelector<Args extends unknown[], Result>(
   listDependencies: Selector<Args, readonly unknown[]>,
   compute: Selector<Args, Result>,
 ): Selector<Args, Result> {
-  const cache = new WeakMap<Notebook, { dependencies: readonly unknown[]; result: Result }>();
+  const caches = new WeakMap<Notebook, CacheEntry<Result>[]>();
   return (notebook, ...args) => {
     const dependencies = listDependencies(notebook, ...args);
-    let cached = cache.get(notebook);
-    if (!cached || !shallow(cached.dependencies, dependencies)) {
-      cached = { dependencies, result: compute(notebook, ...args) };
-      cache.set(notebook, cached);
-    }
-    return cached.result;
+    const cache = caches.get(notebook) ?? [];
+    const entry = cache.find((candidate) => shallow(candidate.dependencies, dependencies)) ?? {
+      dependencies,
+      result: compute(notebook, ...args),
+    };
+    const otherEntries = cache.filter((candidate) => candidate !== entry);
+    caches.set(notebook, [entry, ...otherEntries].slice(0, CACHE_SIZE));
+    return entry.result;
   };
 }

@@ -35,8 +35,10 @@ export function searchIdeaGroup(
 
 /** Returns the matching ideas, most urgent first and completed last. Memoised. */
 export const searchIdeas = createNotebookSelector(
-  (notebook, query: string) =>
-    LIVE_IDEA_GROUPS.map((group) => searchIdeaGroup(notebook, group, query)),
+  ({ indexes }, query: string) => [
+    query,
+    ...LIVE_IDEA_GROUPS.map((group) => indexes.ideas.get(group)),
+  ],
   (notebook, query): readonly IdeaRow[] =>
     concatenate(LIVE_IDEA_GROUPS.map((group) => searchIdeaGroup(notebook, group, query))),
 );
