@@ -34,7 +34,7 @@ export interface FileSystem {
   openWriter(location: FileLocation): Promise<FileWriter>;
   /** Replaces `target` if it exists, and creates its parent directories. */
   copy(source: FileLocation, target: FileLocation): Promise<void>;
-  /** Does nothing if the file is missing. */
+  /** Does nothing if the file is missing or belongs to another app. */
   delete(location: FileLocation): Promise<void>;
   /** Opens the system viewer. Resolves to false if no installed app can show the file. */
   openInViewer(location: FileLocation, file: { fileName: string; mime: string }): Promise<boolean>;
