@@ -64,10 +64,12 @@ export class Notebook extends NotebookContents {
     const notebook = new Notebook(ownerId, services);
     await migrateDatabase(notebook.database);
     notebook.storedKeys = await notebook.database.getAllKeys();
-    notebook.hasFormatVersion = notebook.storedKeys.includes(FORMAT_VERSION_KEY);
-    await notebook.loadValues();
-    await notebook.loadRows('categories');
-    await notebook.loadRows('ideas');
+    // Most keys are entries. Dropping them once shortens each of the scans below.
+    const startUpKeys = notebook.storedKeys.filter((key) => !key.startsWith('entries/'));
+    notebook.hasFormatVersion = startUpKeys.includes(FORMAT_VERSION_KEY);
+    await notebook.loadValues(startUpKeys);
+    await notebook.loadRows('categories', startUpKeys);
+    await notebook.loadRows('ideas', startUpKeys);
     return notebook;
   }
 
@@ -165,13 +167,13 @@ export class Notebook extends NotebookContents {
   private async readHistory(): Promise<void> {
     this.setHistoryStatus('loading');
     try {
-      await this.loadRows('entries', async () => {
+      await this.loadRows('entries', this.storedKeys, async () => {
         // Reading a group sorts its new rows now, instead of all of them when a timeline opens.
         ENTRY_KINDS.forEach((kind) => this.indexes.entries.get(kind));
         this.indexes.allEntries.get('live');
         await yieldToEventLoop();
       });
-      await this.loadRows('attachments', yieldToEventLoop);
+      await this.loadRows('attachments', this.storedKeys, yieldToEventLoop);
     } catch (error) {
       this.historyPromise = undefined;
       this.setHistoryStatus('failed');
@@ -181,19 +183,23 @@ export class Notebook extends NotebookContents {
     this.setHistoryStatus('ready');
   }
 
-  private loadRows(collection: CollectionName, afterBatch?: () => Promise<void>): Promise<void> {
+  private loadRows(
+    collection: CollectionName,
+    candidateKeys: string[],
+    afterBatch?: () => Promise<void>,
+  ): Promise<void> {
     const addRow = (row: unknown): void => {
       // A repeated load must not replace a row that was edited since the first attempt.
       if (!this.getRow(collection, (row as Row).record.id)) {
         this.setRow(collection, row as Row);
       }
     };
-    return this.readKeys(`${collection}/`, addRow, afterBatch);
+    return this.readKeys(candidateKeys, `${collection}/`, addRow, afterBatch);
   }
 
-  private async loadValues(): Promise<void> {
+  private async loadValues(candidateKeys: string[]): Promise<void> {
     const removedKeys: string[] = [];
-    await this.readKeys(VALUE_KEY_PREFIX, (value, key) => {
+    await this.readKeys(candidateKeys, VALUE_KEY_PREFIX, (value, key) => {
       this.setValue(key.slice(VALUE_KEY_PREFIX.length), value);
       if (value === null) {
         removedKeys.push(key);
@@ -207,11 +213,12 @@ export class Notebook extends NotebookContents {
   }
 
   private async readKeys(
+    candidateKeys: string[],
     prefix: string,
     add: (value: unknown, key: string) => void,
     afterBatch?: () => Promise<void>,
   ): Promise<void> {
-    const matchingKeys = this.storedKeys.filter((key) => key.startsWith(prefix));
+    const matchingKeys = candidateKeys.filter((key) => key.startsWith(prefix));
     for (const keys of chunk(matchingKeys, MAX_KEYS_PER_CALL)) {
       const jsonByKey = await this.database.getMany(keys);
       for (const key of keys) {

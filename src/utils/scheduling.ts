@@ -1,5 +1,5 @@
-/** Half of the 50 ms for which background work may block the UI thread. */
-const TIME_SLICE_MS = 25;
+/** One frame, which leaves room for garbage collection within the 50 ms limit on blocking. */
+const TIME_SLICE_MS = 16;
 
 export function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));

@@ -36,7 +36,7 @@ const SUBSTITUTIONS: Record<string, string> = {
 };
 
 /** The number of characters that a snippet shows before the first match, at most. */
-const SNIPPET_LEAD_LENGTH = 32;
+const SNIPPET_LEAD_LENGTH = 36;
 
 const foldedCharacterCache = new Map<string, string>();
 

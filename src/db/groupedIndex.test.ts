@@ -1,0 +1,41 @@
+import * as fc from 'fast-check';
+
+import { GroupedIndex } from './groupedIndex';
+
+interface Item {
+  id: number;
+  group: number | null;
+  rank: number;
+}
+
+const compare = (first: Item, second: Item) => first.rank - second.rank || first.id - second.id;
+const createIndex = () => new GroupedIndex<Item, number>((item) => item.group, compare);
+
+it('equals a filter and sort after any batches of replacements', () => {
+  const item = fc.record({ id: fc.nat(15), group: fc.option(fc.nat(1)), rank: fc.nat(5) });
+  fc.assert(
+    fc.property(fc.array(fc.array(item)), (batches) => {
+      const index = createIndex();
+      const itemsById = new Map<number, Item>();
+      for (const batch of batches) {
+        for (const next of batch) {
+          index.replace(itemsById.get(next.id), next);
+          itemsById.set(next.id, next);
+        }
+        const expected = [...itemsById.values()].filter(({ group }) => group === 0).sort(compare);
+        expect(index.get(0)).toEqual(expected);
+      }
+    }),
+    { seed: 1 },
+  );
+});
+
+it('keeps the identity of a group when another group changes', () => {
+  const index = createIndex();
+  index.replace(undefined, { id: 1, group: 0, rank: 0 });
+  const group = index.get(0);
+
+  index.replace(undefined, { id: 2, group: 1, rank: 0 });
+
+  expect(index.get(0)).toBe(group);
+});
