@@ -1,0 +1,119 @@
+import { Mutex } from 'es-toolkit/promise';
+
+import type { StoredFile } from '@/db/entryRepository';
+import type { NotebookContents } from '@/db/notebookContents';
+import type { SourceFile } from '@/services/files';
+
+import {
+  applyDraftValues,
+  createEntryDraft,
+  getEntryDraftKey,
+  isEntryDraftChanged,
+  saveEntryDraft,
+  type EntryDraft,
+  type EntryTarget,
+  type EntryValues,
+} from './entryDrafts';
+import {
+  deleteStoredFiles,
+  ingestFiles,
+  type FileRefusal,
+  type IngestionServices,
+} from './fileIngestion';
+import type { NotebookStore } from './notebookStore';
+
+type AudioDetails = Partial<Pick<StoredFile, 'durationMs' | 'waveform' | 'transcript'>>;
+
+/**
+ * Changes the stored draft of one target. It holds no draft state itself, so a file or recording
+ * that arrives after the editor was dismissed still reaches the draft. If storing a change
+ * rejects, the change stays in memory.
+ */
+export class EntryDraftEditor {
+  private readonly unchangedDraft: EntryDraft;
+  /** Makes saving and discarding wait for the files that are still being copied. */
+  private readonly fileMutex = new Mutex();
+
+  constructor(
+    private readonly target: EntryTarget,
+    private readonly notebookStore: NotebookStore,
+    private readonly services: IngestionServices,
+  ) {
+    this.unchangedDraft = createEntryDraft(target, services.clock.now());
+  }
+
+  selectDraft(notebook: NotebookContents): EntryDraft {
+    return notebook.getValue(getEntryDraftKey(this.target)) ?? this.unchangedDraft;
+  }
+
+  getDraft(): EntryDraft {
+    return this.selectDraft(this.notebookStore.getState().notebook);
+  }
+
+  setValues(values: Partial<EntryValues>): Promise<void> {
+    const { notebook } = this.notebookStore.getState();
+    return this.storeDraft(applyDraftValues(notebook, this.getDraft(), values));
+  }
+
+  /** Copies the accepted `sources` into the draft and returns why the others were refused. */
+  addFiles(sources: readonly SourceFile[], details: AudioDetails = {}): Promise<FileRefusal[]> {
+    return this.runExclusively(async () => {
+      const { files, refusals } = await ingestFiles(this.services, sources);
+      await this.addStoredFiles(files.map((file) => ({ ...file, ...details })));
+      return refusals;
+    });
+  }
+
+  addStoredFiles(files: readonly StoredFile[]): Promise<void> {
+    const draft = this.getDraft();
+    return this.storeDraft({ ...draft, files: [...draft.files, ...files] });
+  }
+
+  async removeFile(removedFile: StoredFile): Promise<void> {
+    const draft = this.getDraft();
+    const files = draft.files.filter((file) => file.localUri !== removedFile.localUri);
+    await this.storeDraft({ ...draft, files });
+    await deleteStoredFiles(this.services, [removedFile]);
+  }
+
+  /** The attachment stays on its entry until the draft is saved. */
+  removeAttachment(id: string): Promise<void> {
+    const draft = this.getDraft();
+    return this.storeDraft({ ...draft, removedAttachmentIds: [...draft.removedAttachmentIds, id] });
+  }
+
+  /**
+   * Returns the id of the saved entry. If it rejects, the draft and its files are unchanged.
+   * @throws FreeLimitError
+   */
+  save(): Promise<string> {
+    return this.runExclusively(() =>
+      this.notebookStore
+        .getState()
+        .writeWithHistory((transaction) => saveEntryDraft(transaction, this.getDraft())),
+    );
+  }
+
+  discard(): Promise<void> {
+    return this.runExclusively(async () => {
+      const { files } = this.getDraft();
+      await this.storeDraft(this.unchangedDraft);
+      await deleteStoredFiles(this.services, files);
+    });
+  }
+
+  private storeDraft(draft: EntryDraft): Promise<void> {
+    const { notebook } = this.notebookStore.getState();
+    const key = getEntryDraftKey(this.target);
+    return notebook.saveDraft(key, isEntryDraftChanged(draft) ? draft : null);
+  }
+
+  private async runExclusively<Result>(operation: () => Promise<Result>): Promise<Result> {
+    await this.fileMutex.acquire();
+    try {
+      return await operation();
+    } finally {
+      this.fileMutex.release();
+    }
+  }
+}
