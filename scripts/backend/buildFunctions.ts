@@ -1,0 +1,5 @@
+import { buildSync } from 'esbuild';
+
+import { getBundleOptions } from './functionsBundle';
+
+buildSync(getBundleOptions('functions/src/index.ts', 'functions/lib/index.js'));
