@@ -1,0 +1,43 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+import { defineConfig } from '@playwright/test';
+
+import type { PreviewOptions } from './test/browser/fixtures';
+import { PHONE, VARIANTS } from './test/browser/variants';
+
+const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromium(): string {
+  const candidates = (process.env.PATH ?? '')
+    .split(path.delimiter)
+    .flatMap((directory) => CHROMIUM_NAMES.map((name) => path.join(directory, name)));
+  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
+  if (!executablePath) {
+    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
+  }
+  return executablePath;
+}
+
+export default defineConfig<PreviewOptions>({
+  testDir: 'test/browser',
+  fullyParallel: true,
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    // `npm test` and `npm run screenshots` start the preview and set this variable.
+    baseURL: process.env.PREVIEW_URL,
+    actionTimeout: 15_000,
+    timezoneId: 'Europe/London',
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] },
+  },
+  projects: [
+    { name: 'browser', testMatch: '*.spec.ts', use: PHONE },
+    ...Object.entries(VARIANTS).map(([name, variant]) => ({
+      name: `screenshots-${name}`,
+      testMatch: '*.scenes.ts',
+      use: { ...variant, variantName: name, deviceScaleFactor: 2 },
+    })),
+  ],
+});
