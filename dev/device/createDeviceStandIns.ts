@@ -13,7 +13,7 @@ import { FakeShareOut } from './fakeShareOut';
 import { FakeSpeechRecognizer } from './fakeSpeechRecognizer';
 import { MemoryFileSystem } from './memoryFileSystem';
 
-export interface DeviceStandIns extends Omit<DeviceServices, 'DateTimePicker'> {
+export interface DeviceStandIns extends DeviceServices {
   files: MemoryFileSystem;
   imageCompressor: FakeImageCompressor;
   pickers: FakePickers;
@@ -29,7 +29,7 @@ export interface DeviceStandIns extends Omit<DeviceServices, 'DateTimePicker'> {
   openedUrls: string[];
 }
 
-/** Runs in plain Node, so it leaves out the one React component, `DateTimePickerStandIn`. */
+/** Runs in plain Node. Code that renders replaces `DateTimePicker` with `DateTimePickerStandIn`. */
 export function createDeviceStandIns(files = new MemoryFileSystem()): DeviceStandIns {
   const permissions = new FakePermissions();
   const openedUrls: string[] = [];
@@ -45,6 +45,7 @@ export function createDeviceStandIns(files = new MemoryFileSystem()): DeviceStan
     shareIn: new FakeShareIn(files),
     shareOut: new FakeShareOut(files),
     pdfPrinter: new FakePdfPrinter(files),
+    DateTimePicker: () => null,
     appState: new FakeAppState(),
     openedUrls,
     async openUrl(url) {

@@ -1,5 +1,3 @@
-import type { DeviceServices } from '@/services/deviceServices';
-
 import { createDeviceStandIns, type DeviceStandIns } from '../createDeviceStandIns';
 import { DateTimePickerStandIn } from '../DateTimePickerStandIn';
 import { createSamplePicture } from '../sampleFiles';
@@ -15,7 +13,7 @@ const DICTATED_SENTENCES = [
 ];
 
 /** The stand-ins that tests use, connected to the browser's storage, file chooser and timers. */
-export async function createPreviewDeviceServices(): Promise<DeviceStandIns & DeviceServices> {
+export async function createPreviewDeviceServices(): Promise<DeviceStandIns> {
   const standIns = createDeviceStandIns(await BrowserFileSystem.open());
   const { pickers, audioRecorder, audioPlayer, speechRecognizer, appState } = standIns;
 

@@ -1,0 +1,85 @@
+import { File, FileMode, Paths } from 'expo-file-system';
+
+import { isAbsoluteUri, type FileLocation, type FileSystem } from '../files';
+
+const CHUNK_SIZE_BYTES = 256 * 1024;
+
+function getFile(location: FileLocation): File {
+  return isAbsoluteUri(location) ? new File(location) : new File(Paths.document, location);
+}
+
+function createParentDirectory(file: File): void {
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+}
+
+/** On iOS, "/var" is a symbolic link to "/private/var", and the native modules report both. */
+function normalizeUri(uri: string): string {
+  return uri.replace('file:///private/var/', 'file:///var/');
+}
+
+/** A share can name the sender's original, which deleting would take from the user. */
+function isOwnedByApp(file: File): boolean {
+  const directories = [Paths.document, Paths.cache, ...Object.values(Paths.appleSharedContainers)];
+  return directories.some(({ uri }) => normalizeUri(file.uri).startsWith(normalizeUri(uri)));
+}
+
+export function createExpoFileSystem(generateId: () => string): FileSystem {
+  return {
+    generatePath: (extension) => `attachments/${generateId()}.${extension}`,
+    createTemporaryUri: (fileName) =>
+      new File(Paths.cache, 'temporary', generateId(), fileName).uri,
+    resolveUri: (location) => getFile(location).uri,
+    exists: async (location) => getFile(location).exists,
+    readBytes: async (location) => getFile(location).bytes(),
+
+    async getSize(location) {
+      const file = getFile(location);
+      if (!file.exists) {
+        throw new Error('No readable file at location');
+      }
+      return file.size;
+    },
+
+    async *readChunks(location) {
+      const handle = getFile(location).open(FileMode.ReadOnly);
+      try {
+        let chunk = await handle.readBytes(CHUNK_SIZE_BYTES);
+        while (chunk.length > 0) {
+          yield chunk;
+          chunk = await handle.readBytes(CHUNK_SIZE_BYTES);
+        }
+      } finally {
+        handle.close();
+      }
+    },
+
+    async openWriter(location) {
+      const file = getFile(location);
+      file.create({ intermediates: true, overwrite: true });
+      const handle = file.open(FileMode.WriteOnly);
+      return { write: (chunk) => handle.writeBytes(chunk), close: async () => handle.close() };
+    },
+
+    async copy(source, target) {
+      const targetFile = getFile(target);
+      createParentDirectory(targetFile);
+      await getFile(source).copy(targetFile, { overwrite: true });
+    },
+
+    async delete(location) {
+      const file = getFile(location);
+      if (isOwnedByApp(file) && file.exists) {
+        file.delete();
+      }
+    },
+
+    async openInViewer(location, { fileName, mime }) {
+      const file = getFile(location);
+      const canPreview = await file.canPreview({ mimeType: mime });
+      if (canPreview) {
+        await file.preview({ title: fileName, mimeType: mime });
+      }
+      return canPreview;
+    },
+  };
+}
