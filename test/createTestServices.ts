@@ -1,5 +1,6 @@
 import type { Services } from '@/services/services';
 import { createFakeAccountServices } from '@dev/account/createFakeAccountServices';
+import { createDeviceStandIns } from '@dev/device/createDeviceStandIns';
 
 import { createFakeCoreServices } from './fakes/coreServices';
 import { FakeEntitlements } from './fakes/fakeEntitlements';
@@ -7,6 +8,7 @@ import { FakeEntitlements } from './fakes/fakeEntitlements';
 function createFakeServices() {
   return {
     ...createFakeCoreServices(),
+    ...createDeviceStandIns(),
     ...createFakeAccountServices(),
     entitlements: new FakeEntitlements(),
     billing: null,

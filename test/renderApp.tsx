@@ -7,6 +7,7 @@ import { AppProviders, createQueryClient } from '@/components/AppProviders';
 import { ENTITLEMENT_KEY } from '@/db/selectors';
 import type { Services } from '@/services/services';
 import { createStores } from '@/store/createStores';
+import { DateTimePickerStandIn } from '@dev/device/DateTimePickerStandIn';
 
 import { createTestServices, type TestServices } from './createTestServices';
 import { FakeEntitlements, PERMANENT_PREMIUM } from './fakes/fakeEntitlements';
@@ -60,6 +61,7 @@ export async function renderApp<AppServices extends Services = TestServices>({
     await grantPremium(services);
   }
   setWindowWidth(windowWidth);
+  services.DateTimePicker = DateTimePickerStandIn;
 
   const stores = createStores(services);
   const app = { services, stores };

@@ -5,6 +5,7 @@ import { createCoreServices } from './createCoreServices';
 import { createFirebaseServices } from './firebase/createFirebaseServices';
 import { createFirebaseClient } from './firebase/firebaseClient';
 import { createSecurePersistence } from './firebase/securePersistence';
+import { createDeviceServices } from './native/createDeviceServices';
 import { createNetInfoNetwork } from './netInfoNetwork';
 import { readReleaseSettings } from './releaseSettings';
 import type { Services } from './services';
@@ -15,6 +16,7 @@ export function createReleaseServices(): Services {
   const persistence = createSecurePersistence(coreServices.storage);
   return {
     ...coreServices,
+    ...createDeviceServices(coreServices),
     ...createFirebaseServices(createFirebaseClient({ firebaseOptions, persistence })),
     network: createNetInfoNetwork(),
     googleSignIn: createAuthSessionGoogleSignIn(

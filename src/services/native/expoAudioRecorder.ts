@@ -51,7 +51,11 @@ function monitorRecorder(
   let durationMs = 0;
   const timer = setInterval(pollStatus, POLL_INTERVAL_MS);
   // Timers stop in the background, so the poll would not see that the system paused the recorder.
-  const unsubscribe = appState.subscribe(reportInterruption);
+  const unsubscribe = appState.subscribe((isInForeground) => {
+    if (!isInForeground) {
+      reportInterruption();
+    }
+  });
 
   function stopMonitoring(): void {
     clearInterval(timer);
