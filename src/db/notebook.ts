@@ -188,10 +188,14 @@ export class Notebook extends NotebookContents {
     candidateKeys: string[],
     afterBatch?: () => Promise<void>,
   ): Promise<void> {
-    const addRow = (row: unknown): void => {
+    const addRow = (value: unknown, key: string): void => {
+      const row = value as Row;
+      if (!key.endsWith(row.record.id)) {
+        throw new Error(`The row's record.id "${row.record.id}" does not match its key`);
+      }
       // A repeated load must not replace a row that was edited since the first attempt.
-      if (!this.getRow(collection, (row as Row).record.id)) {
-        this.setRow(collection, row as Row);
+      if (!this.getRow(collection, row.record.id)) {
+        this.setRow(collection, row);
       }
     };
     return this.readKeys(candidateKeys, `${collection}/`, addRow, afterBatch);
