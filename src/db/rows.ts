@@ -32,6 +32,8 @@ export interface Row<C extends CollectionName = CollectionName> {
   baseValues?: Partial<RecordOf<C>>;
   /** The values of pushes whose outcome is unknown, oldest first. */
   sentValues?: Partial<RecordOf<C>>[];
+  /** Set from a guest merge until the server has acknowledged the record. */
+  isFromGuest?: true;
   refusalReason?: RefusalReason;
   conflictCopies?: ConflictCopy[];
   /** Ideas only. */
