@@ -19,6 +19,12 @@ import { startEmulators } from './startEmulators';
 
 type BackendEnv = Record<string, string>;
 
+interface BackendOptions {
+  mode: 'dev' | 'test';
+  /** The address that the emulators and the mail inbox listen on. */
+  host?: string;
+}
+
 export interface RunningBackend {
   /** The variables through which the app, the tests and firebase-admin find this backend. */
   env: BackendEnv;
@@ -67,9 +73,11 @@ export async function isFirebaseCliInstalled(): Promise<boolean> {
  * are ready. `dev` uses fixed ports, saves its data, seeds the test logins, prints each e-mail and
  * rebuilds the functions on change. `test` uses free ports and keeps nothing.
  */
-export async function startBackend({ mode }: { mode: 'dev' | 'test' }): Promise<RunningBackend> {
+export async function startBackend({
+  mode,
+  host = LOOPBACK_HOST,
+}: BackendOptions): Promise<RunningBackend> {
   const isDev = mode === 'dev';
-  const host = (isDev && process.env.DEV_BACKEND_HOST) || LOOPBACK_HOST;
   const ports = isDev ? DEV_PORTS : await getFreePorts();
 
   // Releases what has started so far if a later step throws.
