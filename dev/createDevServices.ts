@@ -1,6 +1,13 @@
+import { Platform } from 'react-native';
+
 import { createCoreServices } from '@/services/createCoreServices';
+import { createHaptics } from '@/services/createHaptics';
+import { createLocaleService } from '@/services/createLocaleService';
+import { createSystemAppearance } from '@/services/createSystemAppearance';
 import type { DeviceServices } from '@/services/deviceServices';
 import type { Services } from '@/services/services';
+import { FakeBilling } from '@test/fakes/fakeBilling';
+import { FakeHaptics, FakeSystemAppearance } from '@test/fakes/interfaceServices';
 
 import { createFakeAccountServices } from './account/createFakeAccountServices';
 import { addPlanOverride } from './planOverride';
@@ -17,11 +24,15 @@ export function createDevServices(
 ): Services {
   const coreServices = createCoreServices();
   const entitlements = { fetchEntitlement: async (): Promise<null> => null };
+  const isPreview = Platform.OS === 'web';
   return {
     ...coreServices,
     ...deviceServices,
     ...createFakeAccountServices(),
     entitlements: addPlanOverride(entitlements, coreServices.storage),
-    billing: null,
+    haptics: isPreview ? new FakeHaptics() : createHaptics(),
+    locale: createLocaleService(),
+    systemAppearance: isPreview ? new FakeSystemAppearance() : createSystemAppearance(),
+    billing: new FakeBilling(),
   };
 }

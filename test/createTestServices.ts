@@ -3,7 +3,9 @@ import { createFakeAccountServices } from '@dev/account/createFakeAccountService
 import { createDeviceStandIns } from '@dev/device/createDeviceStandIns';
 
 import { createFakeCoreServices } from './fakes/coreServices';
+import { FakeBilling } from './fakes/fakeBilling';
 import { FakeEntitlements } from './fakes/fakeEntitlements';
+import { FakeHaptics, FakeLocale, FakeSystemAppearance } from './fakes/interfaceServices';
 
 function createFakeServices() {
   return {
@@ -11,7 +13,10 @@ function createFakeServices() {
     ...createDeviceStandIns(),
     ...createFakeAccountServices(),
     entitlements: new FakeEntitlements(),
-    billing: null,
+    haptics: new FakeHaptics(),
+    locale: new FakeLocale(),
+    systemAppearance: new FakeSystemAppearance(),
+    billing: new FakeBilling(),
   } satisfies Services;
 }
 

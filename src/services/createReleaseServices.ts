@@ -2,6 +2,9 @@ import { Platform } from 'react-native';
 
 import { createAuthSessionGoogleSignIn } from './authSessionGoogleSignIn';
 import { createCoreServices } from './createCoreServices';
+import { createHaptics } from './createHaptics';
+import { createLocaleService } from './createLocaleService';
+import { createSystemAppearance } from './createSystemAppearance';
 import { createFirebaseServices } from './firebase/createFirebaseServices';
 import { createFirebaseClient } from './firebase/firebaseClient';
 import { createSecurePersistence } from './firebase/securePersistence';
@@ -22,6 +25,9 @@ export function createReleaseServices(): Services {
     googleSignIn: createAuthSessionGoogleSignIn(
       Platform.OS === 'ios' ? googleClientIds.ios : googleClientIds.android,
     ),
+    haptics: createHaptics(),
+    locale: createLocaleService(),
+    systemAppearance: createSystemAppearance(),
     billing: null,
   };
 }

@@ -3,10 +3,16 @@ import type { Billing } from './billing';
 import type { CoreServices } from './coreServices';
 import type { DeviceServices } from './deviceServices';
 import type { EntitlementService } from './entitlements';
+import type { Haptics } from './haptics';
+import type { LocaleService } from './locale';
+import type { SystemAppearance } from './systemAppearance';
 
 /** Everything outside the app's own code. An entry point builds it and hands it to `startApp`. */
 export interface Services extends CoreServices, DeviceServices, AccountServices {
   entitlements: EntitlementService;
+  haptics: Haptics;
+  locale: LocaleService;
+  systemAppearance: SystemAppearance;
   /** Null in a build without a billing vendor. */
   billing: Billing | null;
 }

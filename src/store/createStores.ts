@@ -1,13 +1,25 @@
 import type { Services } from '@/services/services';
 
+import { createDialogStore, type DialogStore } from './dialogStore';
 import { createNotebookStore, type NotebookStore } from './notebookStore';
+import { createSettingsStore, type SettingsStore } from './settingsStore';
+import { createToastStore, type ToastStore } from './toastStore';
 
 export interface Stores {
   notebookStore: NotebookStore;
+  settingsStore: SettingsStore;
+  dialogStore: DialogStore;
+  toastStore: ToastStore;
 }
 
 /** Creates the state of one app instance. Tests create several to simulate several devices. */
 export function createStores(services: Services): Stores {
   const notebookStore = createNotebookStore(services);
-  return { notebookStore };
+  const toastStore = createToastStore();
+  return {
+    notebookStore,
+    toastStore,
+    settingsStore: createSettingsStore(services),
+    dialogStore: createDialogStore(),
+  };
 }

@@ -1,0 +1,111 @@
+import { useSegments } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, useWindowDimensions } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
+import { useStore } from 'zustand';
+
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { commonStrings } from '@/constants/strings/common';
+import { ANIMATION_DURATION_MS, RADIUS, SIZES, SPACING } from '@/constants/theme';
+import { useStores } from '@/hooks/useAppContext';
+import { useIsWideLayout, useListPaneWidth } from '@/hooks/useIsWideLayout';
+import { useStrings } from '@/hooks/useStrings';
+import { useTheme } from '@/hooks/useTheme';
+import type { Toast } from '@/store/toastStore';
+
+const TOAST_DURATION_MS = 6000;
+
+/** Returns a frame that is clear of the tab bar, a screen's footer and the + button. */
+function useToastFrame(): { left: number; bottom: number; width: number } {
+  const insets = useSafeAreaInsets();
+  const windowWidth = useWindowDimensions().width;
+  const listPaneWidth = useListPaneWidth();
+  const paneWidth = useIsWideLayout() ? listPaneWidth : windowWidth;
+  const [group, tab]: string[] = useSegments();
+  const hasAddButton = group === '(tabs)' && tab !== 'more';
+  return {
+    left: insets.left + SPACING.lg,
+    bottom: insets.bottom + SIZES.tabBar + SPACING.lg + SPACING.xs,
+    width: paneWidth - 2 * SPACING.lg - (hasAddButton ? SIZES.addButton + SPACING.md : 0),
+  };
+}
+
+function ToastView({ toast, onHide }: { toast: Toast; onHide(): void }): ReactNode {
+  const { colors, shadows } = useTheme();
+  const strings = useStrings(commonStrings);
+  const frame = useToastFrame();
+
+  useEffect(() => {
+    const timeout = setTimeout(onHide, TOAST_DURATION_MS);
+    return () => clearTimeout(timeout);
+  }, [toast, onHide]);
+
+  useEffect(() => AccessibilityInfo.announceForAccessibility(toast.message), [toast.message]);
+
+  function handleUndo(): void {
+    // The write is queued first, so sync never sees the record released but not yet restored.
+    toast.undo?.run();
+    onHide();
+  }
+
+  return (
+    <KeyboardStickyView style={[styles.frame, frame]}>
+      <Animated.View
+        entering={FadeInDown.duration(ANIMATION_DURATION_MS)}
+        style={[styles.toast, { backgroundColor: colors.text, boxShadow: shadows.floating }]}
+      >
+        <Text variant="secondary" color="background" style={styles.message}>
+          {toast.message}
+        </Text>
+        {toast.undo && (
+          <Touchable label={strings.undo} onPress={handleUndo} style={styles.action}>
+            <Text variant="button" color="background">
+              {strings.undo}
+            </Text>
+          </Touchable>
+        )}
+      </Animated.View>
+    </KeyboardStickyView>
+  );
+}
+
+export function ToastHost(): ReactNode {
+  const { toast, hideToast } = useStore(useStores().toastStore);
+  if (!toast) {
+    return null;
+  }
+
+  const content = <ToastView toast={toast} onHide={hideToast} />;
+  // On iOS, a modal route covers the root view.
+  if (Platform.OS === 'ios') {
+    return (
+      <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+        {content}
+      </FullWindowOverlay>
+    );
+  }
+  return content;
+}
+
+const styles = StyleSheet.create({
+  frame: { position: 'absolute' },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: SIZES.button,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.control,
+  },
+  message: { flex: 1, paddingVertical: SPACING.sm },
+  action: {
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    marginRight: -SPACING.lg,
+    paddingLeft: SPACING.sm,
+    paddingRight: SPACING.lg,
+  },
+});

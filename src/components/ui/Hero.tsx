@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SIZES, SPACING, type AccentColor } from '@/constants/theme';
+
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+
+export interface HeroProps {
+  icon: IconName;
+  color?: AccentColor;
+  title: string;
+  /** Inside a sheet, use `sheetTitle`. */
+  titleVariant?: 'heading' | 'sheetTitle';
+  message?: string;
+  /** Buttons. */
+  children?: ReactNode;
+}
+
+/** A large icon above a centred title and message. */
+export function Hero({
+  icon,
+  color,
+  title,
+  titleVariant = 'heading',
+  message,
+  children,
+}: HeroProps): ReactNode {
+  return (
+    <View style={styles.hero}>
+      <IconTile icon={icon} color={color} size="large" />
+      <Text role="heading" variant={titleVariant} align="center" style={styles.title}>
+        {title}
+      </Text>
+      {message !== undefined && (
+        <Text color="textSecondary" align="center">
+          {message}
+        </Text>
+      )}
+      {children && <View style={styles.actions}>{children}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    alignItems: 'center',
+    alignSelf: 'center',
+    gap: SPACING.sm,
+    width: '100%',
+    maxWidth: SIZES.messageMaxWidth,
+  },
+  title: { marginTop: SPACING.sm },
+  actions: { gap: SPACING.sm, maxWidth: '100%', marginTop: SPACING.lg },
+});

@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { commonStrings } from '@/constants/strings/common';
+import { RADIUS, SIZES, SPACING, TYPOGRAPHY } from '@/constants/theme';
+import { useStrings } from '@/hooks/useStrings';
+import { useTheme } from '@/hooks/useTheme';
+
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+
+interface SearchFieldProps {
+  /** Also the placeholder. */
+  label: string;
+  value: string;
+  onChangeText(text: string): void;
+  autoFocus?: boolean;
+}
+
+export function SearchField({ label, ...props }: SearchFieldProps): ReactNode {
+  const { colors } = useTheme();
+  const strings = useStrings(commonStrings);
+
+  return (
+    <View style={[styles.field, { backgroundColor: colors.fill }]}>
+      <Icon name="magnify" color="textSecondary" />
+      <TextInput
+        {...props}
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={colors.textSecondary}
+        cursorColor={colors.primary}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        numberOfLines={1}
+        style={[styles.input, { color: colors.text }]}
+      />
+      {props.value !== '' && (
+        <IconButton
+          icon="close-circle"
+          size="md"
+          color="textSecondary"
+          label={strings.clearSearch}
+          onPress={() => props.onChangeText('')}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.md,
+    borderRadius: RADIUS.control,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: SIZES.searchField,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 0,
+    fontSize: TYPOGRAPHY.body.fontSize,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

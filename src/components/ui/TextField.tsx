@@ -1,0 +1,102 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import {
+  StyleSheet,
+  TextInput,
+  View,
+  type TextInputInstance,
+  type TextInputProps,
+} from 'react-native';
+
+import { RADIUS, SIZES, SPACING, TYPOGRAPHY } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+
+import { FieldError } from './FieldError';
+import { Text } from './Text';
+
+interface TextFieldProps extends TextInputProps {
+  /** Shown above a boxed field. The other variants give it only to screen readers. */
+  label: string;
+  variant?: 'boxed' | 'plain' | 'title';
+  error?: string;
+  hint?: string;
+  ref?: Ref<TextInputInstance>;
+}
+
+export function TextField({
+  label,
+  variant = 'boxed',
+  error,
+  hint,
+  style,
+  onFocus,
+  onBlur,
+  ...props
+}: TextFieldProps): ReactNode {
+  const { colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const isBoxed = variant === 'boxed';
+  const validBorderColor = isFocused ? colors.primary : colors.border;
+  const boxStyle = {
+    backgroundColor: colors.surface,
+    borderColor: error ? colors.danger : validBorderColor,
+  };
+
+  return (
+    <View style={styles.field}>
+      {isBoxed && (
+        <Text aria-hidden variant="section" color="textSecondary">
+          {label}
+        </Text>
+      )}
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={colors.textSecondary}
+        cursorColor={colors.primary}
+        textAlignVertical={props.multiline ? 'top' : 'center'}
+        {...props}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[styles.input, styles[variant], { color: colors.text }, isBoxed && boxStyle, style]}
+      />
+      <FieldError message={error} />
+      {hint !== undefined && !error && (
+        <Text variant="caption" color="textSecondary">
+          {hint}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACING.xs },
+  input: { outlineStyle: 'solid', outlineWidth: 0 },
+  boxed: {
+    minHeight: SIZES.field,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.control,
+    borderWidth: SIZES.border,
+    // A line height shifts the text of a single-line input on iOS.
+    fontSize: TYPOGRAPHY.body.fontSize,
+  },
+  plain: {
+    ...TYPOGRAPHY.body,
+    minHeight: SIZES.touchTarget,
+    paddingHorizontal: 0,
+    paddingVertical: 0,
+  },
+  title: {
+    ...TYPOGRAPHY.titleInput,
+    minHeight: SIZES.touchTarget,
+    paddingHorizontal: 0,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.sm,
+  },
+});

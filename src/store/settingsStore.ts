@@ -1,0 +1,75 @@
+import { isEqual } from 'es-toolkit/predicate';
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { LANGUAGES, type Language } from '@/constants/strings/catalog';
+import { DEVICE_DATABASE_NAME } from '@/db/storageKeys';
+import type { CoreServices } from '@/services/coreServices';
+import type { DeviceLocale, LocaleService } from '@/services/locale';
+import { APPEARANCES } from '@/services/systemAppearance';
+
+export const LANGUAGE_PREFERENCES = ['system', ...LANGUAGES] as const;
+
+/** Each setting is stored under its own name. A missing or unknown value means "system". */
+const settingsSchema = z.object({
+  appearance: z.enum(APPEARANCES).catch('system'),
+  language: z.enum(LANGUAGE_PREFERENCES).catch('system'),
+});
+
+type Settings = z.infer<typeof settingsSchema>;
+
+export interface SettingsState extends Settings {
+  isLoaded: boolean;
+  deviceLocale: DeviceLocale;
+  /** Never rejects: if storage is unreadable, the defaults apply. */
+  loadSettings(): Promise<void>;
+  updateSettings(changes: Partial<Settings>): Promise<void>;
+  refreshDeviceLocale(): void;
+}
+
+export type SettingsStore = StoreApi<SettingsState>;
+
+/** Returns the chosen language, or else the device's most preferred one that the app has. */
+export function selectLanguage({ language, deviceLocale }: SettingsState): Language {
+  if (language !== 'system') {
+    return language;
+  }
+  const supportedLanguages = deviceLocale.languageTags.flatMap((tag) =>
+    LANGUAGES.filter((candidate) => candidate === tag.split('-')[0]),
+  );
+  return supportedLanguages[0] ?? 'en';
+}
+
+export function createSettingsStore(
+  services: Pick<CoreServices, 'storage' | 'logger'> & { locale: LocaleService },
+): SettingsStore {
+  const database = services.storage.openDatabase(DEVICE_DATABASE_NAME);
+
+  return createStore<SettingsState>((set, get) => ({
+    appearance: 'system',
+    language: 'system',
+    isLoaded: false,
+    deviceLocale: services.locale.getDeviceLocale(),
+
+    async loadSettings() {
+      try {
+        set(settingsSchema.parse(await database.getMany(Object.keys(settingsSchema.shape))));
+      } catch (error) {
+        services.logger.logError('Loading the settings failed', error);
+      }
+      set({ isLoaded: true });
+    },
+
+    async updateSettings(changes) {
+      await database.setMany(changes);
+      set(changes);
+    },
+
+    refreshDeviceLocale() {
+      const deviceLocale = services.locale.getDeviceLocale();
+      if (!isEqual(deviceLocale, get().deviceLocale)) {
+        set({ deviceLocale });
+      }
+    },
+  }));
+}
