@@ -2,6 +2,43 @@ import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = 'com.braindumpnotes.app';
 
+const ENGLISH_PERMISSION_TEXTS = {
+  NSCalendarsFullAccessUsageDescription:
+    'Adds your ideas to the calendar as reminders, and changes or removes them when you ask.',
+  NSCameraUsageDescription: 'Takes photos for your events and thoughts.',
+  NSMicrophoneUsageDescription: 'Records your voice notes and dictation.',
+  NSPhotoLibraryUsageDescription: 'Attaches the photos you choose to your events and thoughts.',
+  NSSpeechRecognitionUsageDescription: 'Turns what you say into text.',
+};
+
+const GERMAN_PERMISSION_TEXTS: typeof ENGLISH_PERMISSION_TEXTS = {
+  NSCalendarsFullAccessUsageDescription:
+    'Trägt deine Ideen als Erinnerung in den Kalender ein und ändert oder entfernt sie auf Wunsch.',
+  NSCameraUsageDescription: 'Nimmt Fotos für deine Ereignisse und Gedanken auf.',
+  NSMicrophoneUsageDescription: 'Nimmt deine Sprachnotizen und Diktate auf.',
+  NSPhotoLibraryUsageDescription: 'Hängt ausgewählte Fotos an deine Ereignisse und Gedanken an.',
+  NSSpeechRecognitionUsageDescription: 'Wandelt in Text um, was du sagst.',
+};
+
+/** Adds the calendar key that iOS 16 reads. */
+function listPermissionTexts(texts: typeof ENGLISH_PERMISSION_TEXTS): Record<string, string> {
+  return { ...texts, NSCalendarsUsageDescription: texts.NSCalendarsFullAccessUsageDescription };
+}
+
+const SHARED_FILE_MIMES = [
+  'image/*',
+  'audio/*',
+  'application/pdf',
+  'application/msword',
+  'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
+  'application/vnd.ms-excel',
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  // Mail apps and file managers send documents under this type. The file name then decides.
+  'application/octet-stream',
+];
+
+const MAX_SHARED_FILE_COUNT = 50;
+
 const config: ExpoConfig = {
   name: 'Brain Dump Notes',
   slug: 'brain-dump-notes',
@@ -11,9 +48,55 @@ const config: ExpoConfig = {
   platforms: ['android', 'ios'],
   orientation: 'default',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
-  android: { package: APPLICATION_ID },
-  plugins: ['expo-router'],
+  locales: {
+    en: { ios: listPermissionTexts(ENGLISH_PERMISSION_TEXTS) },
+    de: { ios: listPermissionTexts(GERMAN_PERMISSION_TEXTS) },
+  },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    // The plugins below keep a text that is already in Info.plist.
+    infoPlist: listPermissionTexts(ENGLISH_PERMISSION_TEXTS),
+  },
+  android: {
+    package: APPLICATION_ID,
+    allowBackup: true,
+    // WRITE_EXTERNAL_STORAGE stays, because the camera requires it before Android 10.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+    ],
+  },
+  plugins: [
+    'expo-router',
+    ['expo-audio', { enableBackgroundPlayback: false }],
+    ['expo-calendar', { remindersPermission: false }],
+    // `microphonePermission: false` here would block recording in the whole Android app.
+    'expo-image-picker',
+    'expo-speech-recognition',
+    ['expo-localization', { supportedLocales: ['en', 'de'] }],
+    '@react-native-community/datetimepicker',
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    './plugins/withDeviceBackup',
+    // expo-sharing's plugin stays out: its share target would intercept these intents.
+    [
+      'expo-share-intent',
+      {
+        androidIntentFilters: ['text/plain', ...SHARED_FILE_MIMES],
+        androidMultiIntentFilters: SHARED_FILE_MIMES,
+        iosShareExtensionDisplayName: 'Brain Dump Notes',
+        iosActivationRules: {
+          NSExtensionActivationSupportsText: true,
+          NSExtensionActivationSupportsWebURLWithMaxCount: 1,
+          NSExtensionActivationSupportsWebPageWithMaxCount: 1,
+          NSExtensionActivationSupportsImageWithMaxCount: MAX_SHARED_FILE_COUNT,
+          NSExtensionActivationSupportsFileWithMaxCount: MAX_SHARED_FILE_COUNT,
+        },
+      },
+    ],
+  ],
   experiments: { typedRoutes: true, reactCompiler: true },
 };
 

@@ -1,5 +1,7 @@
 import {
+  matchesReference,
   NoWritableCalendarError,
+  type EventReference,
   type CalendarEvent,
   type DeviceCalendar,
 } from '@/services/calendar';
@@ -16,18 +18,25 @@ export class FakeCalendar implements DeviceCalendar {
 
   constructor(private readonly permissions: FakePermissions) {}
 
-  async saveEvent(eventId: string | null, event: CalendarEvent): Promise<string> {
+  async saveEvent(previous: EventReference | null, event: CalendarEvent): Promise<string> {
     this.permissions.assertGranted('calendar');
     if (!this.hasWritableCalendar) {
       throw new NoWritableCalendarError();
     }
-    const id = eventId !== null && this.events.has(eventId) ? eventId : String(this.nextEventId++);
+    const id = previous && this.hasEvent(previous) ? previous.id : String(this.nextEventId++);
     this.events.set(id, event);
     return id;
   }
 
-  async deleteEvent(eventId: string): Promise<void> {
+  async deleteEvent(reference: EventReference): Promise<void> {
     this.permissions.assertGranted('calendar');
-    this.events.delete(eventId);
+    if (this.hasEvent(reference)) {
+      this.events.delete(reference.id);
+    }
+  }
+
+  private hasEvent(reference: EventReference): boolean {
+    const event = this.events.get(reference.id);
+    return event !== undefined && matchesReference(event, reference);
   }
 }

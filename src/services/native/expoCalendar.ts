@@ -2,15 +2,21 @@
 import * as Calendar from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
 
-import { NoWritableCalendarError, type CalendarEvent, type DeviceCalendar } from '../calendar';
+import {
+  matchesReference,
+  NoWritableCalendarError,
+  type CalendarEvent,
+  type DeviceCalendar,
+  type EventReference,
+} from '../calendar';
 
 /** The codes of `EventNotFoundException` on Android and on iOS. */
 const NOT_FOUND_CODES: readonly unknown[] = ['E_EVENT_NOT_FOUND', 'ERR_EVENT_NOT_FOUND'];
 
-async function hasEvent(eventId: string): Promise<boolean> {
+async function hasEvent(reference: EventReference): Promise<boolean> {
   try {
-    await Calendar.getEventAsync(eventId);
-    return true;
+    const { title, startDate } = await Calendar.getEventAsync(reference.id);
+    return matchesReference({ title, startsAt: new Date(startDate).getTime() }, reference);
   } catch (error) {
     if (NOT_FOUND_CODES.includes((error as { code?: unknown }).code)) {
       return false;
@@ -53,17 +59,17 @@ function createEventDetails(event: CalendarEvent): Partial<Calendar.Event> {
 // Both methods check that the event exists: on Android, updating a deleted event succeeds without
 // effect, and deleting one rejects.
 export const expoCalendar: DeviceCalendar = {
-  async saveEvent(eventId, event) {
+  async saveEvent(previous, event) {
     const details = createEventDetails(event);
-    if (eventId !== null && (await hasEvent(eventId))) {
-      return Calendar.updateEventAsync(eventId, details);
+    if (previous && (await hasEvent(previous))) {
+      return Calendar.updateEventAsync(previous.id, details);
     }
     return Calendar.createEventAsync(await findWritableCalendarId(), details);
   },
 
-  async deleteEvent(eventId) {
-    if (await hasEvent(eventId)) {
-      await Calendar.deleteEventAsync(eventId);
+  async deleteEvent(reference) {
+    if (await hasEvent(reference)) {
+      await Calendar.deleteEventAsync(reference.id);
     }
   },
 };

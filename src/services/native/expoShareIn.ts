@@ -14,12 +14,11 @@ import type { SourceFile } from '../files';
 import type { IncomingShare, ShareIn } from '../shareIn';
 
 function getFileUri({ path }: ShareIntentFile): string {
-  const isEncoded = Platform.OS === 'ios' ? path.includes('://') : !path.startsWith('file://');
-  if (isEncoded) {
-    return path;
-  }
-  // Unescaped, a "#" or "?" in the file's name would end the path.
-  return `file://${path.replace('file://', '').split('/').map(encodeURIComponent).join('/')}`;
+  // On Android the library prefixes an unescaped path, which a "#" or "?" in the name would end.
+  const unescapedPath = Platform.OS === 'android' ? path.replace(/^file:\/\//, '') : path;
+  return unescapedPath.startsWith('/')
+    ? `file://${unescapedPath.split('/').map(encodeURIComponent).join('/')}`
+    : path;
 }
 
 function parseShare(value: string): IncomingShare {
@@ -64,10 +63,15 @@ export function createExpoShareIn(appState: AppStateService): ShareIn {
         }),
         shareModule.addListener('onError', ({ value }) => onError(new Error(value))),
         Linking.addEventListener('url', ({ url }) => requestShare(url)),
-        { remove: appState.subscribe((isInForeground) => isInForeground && requestShare(null)) },
       ];
+      // Android can create a new activity for a share while the JavaScript runtime keeps running.
+      const unsubscribeFromAppState = appState.subscribe(() => requestShare(null));
       requestShare(Linking.getLinkingURL());
-      return () => subscriptions.forEach((subscription) => subscription.remove());
+
+      return () => {
+        subscriptions.forEach((subscription) => subscription.remove());
+        unsubscribeFromAppState();
+      };
     },
   };
 }
