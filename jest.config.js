@@ -15,6 +15,9 @@ const NATIVE_SOURCE_PACKAGES = [
   '@firebase',
 ];
 
+// React Native hoists an older babel-jest, so every project uses the one that jest-expo resolves.
+const [babelJestPath] = iosPreset.transform[SOURCE_FILE_PATTERN];
+
 const sharedOptions = {
   modulePathIgnorePatterns: ['<rootDir>/(.cache|dist)/'],
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/browser/'],
@@ -31,7 +34,7 @@ const unitProject = {
   },
   transform: {
     [SOURCE_FILE_PATTERN]: [
-      'babel-jest',
+      babelJestPath,
       {
         configFile: false,
         presets: ['@babel/preset-typescript'],
@@ -44,7 +47,7 @@ const unitProject = {
 
 /** Tests on React Native's renderer, compiled with React Compiler as the app is. */
 function createNativeProject(displayName, preset, testMatch) {
-  const [babelJestPath, babelOptions] = preset.transform[SOURCE_FILE_PATTERN];
+  const [, babelOptions] = preset.transform[SOURCE_FILE_PATTERN];
   const caller = { ...babelOptions.caller, supportsReactCompiler: true };
   return {
     ...sharedOptions,
