@@ -10,6 +10,7 @@ import { FakeBilling } from '@test/fakes/fakeBilling';
 import { FakeHaptics, FakeSystemAppearance } from '@test/fakes/interfaceServices';
 
 import { createFakeAccountServices } from './account/createFakeAccountServices';
+import { addDeviceOverrides } from './device/deviceOverrides';
 import { addPlanOverride } from './planOverride';
 
 export interface DevServiceOptions {
@@ -27,7 +28,7 @@ export function createDevServices(
   const isPreview = Platform.OS === 'web';
   return {
     ...coreServices,
-    ...deviceServices,
+    ...addDeviceOverrides(deviceServices),
     ...createFakeAccountServices(),
     entitlements: addPlanOverride(entitlements, coreServices.storage),
     haptics: isPreview ? new FakeHaptics() : createHaptics(),

@@ -1,16 +1,11 @@
+import { createCoreServices } from '@/services/createCoreServices';
+import { createDeviceServices } from '@/services/native/createDeviceServices';
 import { startApp } from '@/startApp';
 
 import { createDevServices } from './createDevServices';
-import { createDeviceStandIns } from './device/createDeviceStandIns';
-import { DateTimePickerStandIn } from './device/DateTimePickerStandIn';
 import { DevMenuHost } from './menu/DevMenuHost';
 
 export function startOnPhone(): void {
-  startApp(
-    createDevServices(
-      { ...createDeviceStandIns(), DateTimePicker: DateTimePickerStandIn },
-      { usesEmulators: true },
-    ),
-    DevMenuHost,
-  );
+  const deviceServices = createDeviceServices(createCoreServices());
+  startApp(createDevServices(deviceServices, { usesEmulators: true }), DevMenuHost);
 }

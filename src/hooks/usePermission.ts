@@ -23,7 +23,7 @@ export function usePermission(name: PermissionName): PermissionState {
   }
 
   useAppForeground(async () => {
-    if (isDenied && (await permissions.getStatus(name).catch(handleFailure)) === 'granted') {
+    if (isDenied && (await permissions.getStatus(name).catch(handleFailure)) !== 'denied') {
       setIsDenied(false);
     }
   });
