@@ -48,6 +48,7 @@ const config: ExpoConfig = {
   platforms: ['android', 'ios'],
   orientation: 'default',
   userInterfaceStyle: 'automatic',
+  icon: './assets/images/icon.png',
   locales: {
     en: { ios: listPermissionTexts(ENGLISH_PERMISSION_TEXTS) },
     de: { ios: listPermissionTexts(GERMAN_PERMISSION_TEXTS) },
@@ -55,11 +56,17 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
+    icon: { light: './assets/images/icon.png', dark: './assets/images/icon-dark.png' },
     // The plugins below keep a text that is already in Info.plist.
     infoPlist: listPermissionTexts(ENGLISH_PERMISSION_TEXTS),
   },
   android: {
     package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/images/adaptive-icon.png',
+      monochromeImage: './assets/images/adaptive-icon-monochrome.png',
+      backgroundColor: '#1766d3',
+    },
     allowBackup: true,
     // WRITE_EXTERNAL_STORAGE stays, because the camera requires it before Android 10.
     blockedPermissions: [
@@ -71,6 +78,15 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-router',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/images/splash.png',
+        imageWidth: 180,
+        backgroundColor: '#f6f7f9',
+        dark: { image: './assets/images/splash-dark.png', backgroundColor: '#121316' },
+      },
+    ],
     ['expo-audio', { enableBackgroundPlayback: false }],
     ['expo-calendar', { remindersPermission: false }],
     // `microphonePermission: false` here would block recording in the whole Android app.

@@ -8,7 +8,7 @@ const config: ExpoConfig = {
   scheme: 'braindumpnotes',
   platforms: ['android', 'ios', 'web'],
   userInterfaceStyle: 'automatic',
-  web: { bundler: 'metro', output: 'single' },
+  web: { bundler: 'metro', output: 'single', favicon: '../assets/images/icon.png' },
   experiments: { reactCompiler: true },
 };
 
