@@ -12,6 +12,7 @@ import { FakeHaptics, FakeSystemAppearance } from '@test/fakes/interfaceServices
 import { createFakeAccountServices } from './account/createFakeAccountServices';
 import { addDeviceOverrides } from './device/deviceOverrides';
 import { addPlanOverride } from './planOverride';
+import { createFakeSyncServices } from './sync/createFakeSyncServices';
 
 export interface DevServiceOptions {
   /** False selects in-memory fakes of the server, which screenshots use. */
@@ -25,11 +26,13 @@ export function createDevServices(
 ): Services {
   const coreServices = createCoreServices();
   const entitlements = { fetchEntitlement: async (): Promise<null> => null };
+  const accountServices = createFakeAccountServices();
   const isPreview = Platform.OS === 'web';
   return {
     ...coreServices,
     ...addDeviceOverrides(deviceServices),
-    ...createFakeAccountServices(),
+    ...accountServices,
+    ...createFakeSyncServices(accountServices, deviceServices.files),
     entitlements: addPlanOverride(entitlements, coreServices.storage),
     haptics: isPreview ? new FakeHaptics() : createHaptics(),
     locale: createLocaleService(),

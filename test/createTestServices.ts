@@ -1,6 +1,7 @@
 import type { Services } from '@/services/services';
 import { createFakeAccountServices } from '@dev/account/createFakeAccountServices';
 import { createDeviceStandIns } from '@dev/device/createDeviceStandIns';
+import { createFakeSyncServices } from '@dev/sync/createFakeSyncServices';
 
 import { createFakeCoreServices } from './fakes/coreServices';
 import { FakeBilling } from './fakes/fakeBilling';
@@ -8,10 +9,13 @@ import { FakeEntitlements } from './fakes/fakeEntitlements';
 import { FakeHaptics, FakeLocale, FakeSystemAppearance } from './fakes/interfaceServices';
 
 function createFakeServices() {
+  const deviceServices = createDeviceStandIns();
+  const accountServices = createFakeAccountServices();
   return {
     ...createFakeCoreServices(),
-    ...createDeviceStandIns(),
-    ...createFakeAccountServices(),
+    ...deviceServices,
+    ...accountServices,
+    ...createFakeSyncServices(accountServices, deviceServices.files),
     entitlements: new FakeEntitlements(),
     haptics: new FakeHaptics(),
     locale: new FakeLocale(),

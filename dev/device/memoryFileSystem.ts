@@ -104,6 +104,10 @@ export class MemoryFileSystem implements FileSystem {
     await this.setContents(this.getKey(target), bytes);
   }
 
+  download(url: string, target: FileLocation): Promise<void> {
+    return this.copy(url, target);
+  }
+
   async delete(location: FileLocation): Promise<void> {
     this.contents.delete(this.getKey(location));
   }

@@ -1,6 +1,8 @@
 import { useNotebookPreparation } from './useNotebookPreparation';
+import { useSyncTriggers } from './useSyncTriggers';
 
 /** The app-wide effects. They mount once, when the notebook is open and navigation works. */
 export function useAppEffects(): void {
   useNotebookPreparation();
+  useSyncTriggers();
 }

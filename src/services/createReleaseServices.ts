@@ -1,3 +1,4 @@
+import { nativeApplicationVersion, nativeBuildVersion } from 'expo-application';
 import { Platform } from 'react-native';
 
 import { createAuthSessionGoogleSignIn } from './authSessionGoogleSignIn';
@@ -28,6 +29,9 @@ export function createReleaseServices(): Services {
     haptics: createHaptics(),
     locale: createLocaleService(),
     systemAppearance: createSystemAppearance(),
+    appVersion: `${nativeApplicationVersion} (${nativeBuildVersion})`,
+    mediaStore: null,
+    pushGateway: null,
     billing: null,
   };
 }

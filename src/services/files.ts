@@ -34,6 +34,8 @@ export interface FileSystem {
   openWriter(location: FileLocation): Promise<FileWriter>;
   /** Replaces `target` if it exists, and creates its parent directories. */
   copy(source: FileLocation, target: FileLocation): Promise<void>;
+  /** Like `copy`, for a `url` that may be an HTTP URL. A failure can leave a partial `target`. */
+  download(url: string, target: FileLocation): Promise<void>;
   /** Does nothing if the file is missing or belongs to another app. */
   delete(location: FileLocation): Promise<void>;
   /** Opens the system viewer. Resolves to false if no installed app can show the file. */

@@ -6,9 +6,10 @@ import type { EntitlementService } from './entitlements';
 import type { Haptics } from './haptics';
 import type { LocaleService } from './locale';
 import type { SystemAppearance } from './systemAppearance';
+import type { SyncServices } from './syncServices';
 
 /** Everything outside the app's own code. An entry point builds it and hands it to `startApp`. */
-export interface Services extends CoreServices, DeviceServices, AccountServices {
+export interface Services extends CoreServices, SyncServices, DeviceServices, AccountServices {
   entitlements: EntitlementService;
   haptics: Haptics;
   locale: LocaleService;

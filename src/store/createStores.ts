@@ -3,22 +3,28 @@ import type { Services } from '@/services/services';
 import { createDialogStore, type DialogStore } from './dialogStore';
 import { createNotebookStore, type NotebookStore } from './notebookStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
-import { createToastStore, type ToastStore } from './toastStore';
+import { createSyncStore, type SyncStore } from './syncStore';
+import { createToastStore, selectUndoRecordIds, type ToastStore } from './toastStore';
 
 export interface Stores {
   notebookStore: NotebookStore;
   settingsStore: SettingsStore;
   dialogStore: DialogStore;
   toastStore: ToastStore;
+  syncStore: SyncStore;
 }
 
 /** Creates the state of one app instance. Tests create several to simulate several devices. */
 export function createStores(services: Services): Stores {
   const notebookStore = createNotebookStore(services);
   const toastStore = createToastStore();
+  const syncStore = createSyncStore(services, notebookStore, (id) =>
+    selectUndoRecordIds(toastStore.getState()).includes(id),
+  );
   return {
     notebookStore,
     toastStore,
+    syncStore,
     settingsStore: createSettingsStore(services),
     dialogStore: createDialogStore(),
   };

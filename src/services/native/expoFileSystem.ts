@@ -66,6 +66,16 @@ export function createExpoFileSystem(generateId: () => string): FileSystem {
       await getFile(source).copy(targetFile, { overwrite: true });
     },
 
+    async download(url, target) {
+      const targetFile = getFile(target);
+      createParentDirectory(targetFile);
+      if (/^https?:/.test(url)) {
+        await File.downloadFileAsync(url, targetFile, { idempotent: true });
+      } else {
+        await getFile(url).copy(targetFile, { overwrite: true });
+      }
+    },
+
     async delete(location) {
       const file = getFile(location);
       if (isOwnedByApp(file) && file.exists) {

@@ -1,0 +1,22 @@
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import { subscribeSyncTriggers } from '@/store/syncTriggers';
+
+import { useServices, useStores } from './useAppContext';
+
+/** Keeps the notebook in sync, and erases each opened notebook's expired records. */
+export function useSyncTriggers(): void {
+  const services = useServices();
+  const stores = useStores();
+  const notebook = useStore(stores.notebookStore, (state) => state.notebook);
+
+  useEffect(() => subscribeSyncTriggers(services, stores), [services, stores]);
+
+  useEffect(() => {
+    stores.syncStore
+      .getState()
+      .eraseExpiredRecords()
+      .catch((error: unknown) => services.logger.logError('Erasing expired records failed', error));
+  }, [notebook, services, stores]);
+}

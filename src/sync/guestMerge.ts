@@ -1,0 +1,69 @@
+import { chunk } from 'es-toolkit/array';
+import { isEqual } from 'es-toolkit/predicate';
+
+import type { Notebook } from '@/db/notebook';
+import type { Row } from '@/db/rows';
+import type { Transaction } from '@/db/transaction';
+import { yieldToEventLoop } from '@/utils/scheduling';
+import { COLLECTION_NAMES, type CollectionName } from '@domain/records';
+
+import { addDraft, listDraftKeys } from './drafts';
+import { mergeServerRecord } from './merge';
+
+/** The number of rows per write, small enough not to block the UI. */
+const BATCH_SIZE = 200;
+
+function copyRow<C extends CollectionName>(
+  transaction: Transaction,
+  collection: C,
+  { record: guestRecord, baseValues, ...deviceFields }: Row<C>,
+  ownerId: string,
+): void {
+  const record = { ...guestRecord, ownerId };
+  const earlierCopy = transaction.getRow(collection, record.id);
+  if (earlierCopy?.isOnServer) {
+    return;
+  }
+  // An earlier copy may have been edited. The guest's record is then the other side of a merge.
+  const mergedRow =
+    earlierCopy && mergeServerRecord(collection, earlierCopy, record, transaction.now);
+  const row: Row<C> = {
+    record,
+    ...mergedRow,
+    ...deviceFields,
+    isOnServer: false,
+    isFromGuest: true,
+  };
+  if (!isEqual(row, earlierCopy)) {
+    transaction.putRow(collection, row);
+  }
+}
+
+/**
+ * Copies the guest's rows to `account`, stamped with its uid. Files are shared by their `localUri`.
+ * A repeated call copies what has changed, as long as the account has not synced in between.
+ */
+export async function copyGuestRows(guest: Notebook, account: Notebook): Promise<void> {
+  await guest.loadHistory();
+  await account.loadHistory();
+  for (const collection of COLLECTION_NAMES) {
+    for (const rows of chunk(guest.listRows(collection), BATCH_SIZE)) {
+      await account.transact((transaction) =>
+        rows
+          .filter(({ record }) => record.ownerId === null)
+          .forEach((row) => copyRow(transaction, collection, row, account.ownerId!)),
+      );
+      await yieldToEventLoop();
+    }
+  }
+}
+
+/** Closes `guest`, copies its last changes and its drafts to `account`, and only then clears it. */
+export async function finishGuestMerge(guest: Notebook, account: Notebook): Promise<void> {
+  await guest.close();
+  await copyGuestRows(guest, account);
+  await account.transact((transaction) =>
+    listDraftKeys(guest).forEach((key) => addDraft(transaction, key, guest.getValue(key))),
+  );
+  await guest.destroy();
+}
