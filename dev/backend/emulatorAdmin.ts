@@ -24,7 +24,7 @@ function getAccountsUrl({ authUrl }: BackendAddresses): string {
 /** Returns the new user's uid. */
 export async function createAuthUser(
   addresses: BackendAddresses,
-  user: { email: string; password: string; emailVerified: boolean },
+  user: { email: string; password?: string; emailVerified: boolean; disabled?: boolean },
 ): Promise<string> {
   const url = getAccountsUrl(addresses);
   return (await sendAdminRequest<{ localId: string }>('POST', url, user)).localId;

@@ -21,10 +21,7 @@ export function createUniqueEmail(): string {
 }
 
 /** Signs in through the Auth emulator's REST API and returns the ID token. */
-export async function fetchIdToken(
-  credentials: { email: string; password: string } | { token: string },
-): Promise<string> {
-  const method = 'token' in credentials ? 'signInWithCustomToken' : 'signInWithPassword';
+async function requestIdToken(method: string, credentials: object): Promise<string> {
   const url = `${getBackendAddresses().authUrl}/identitytoolkit.googleapis.com/v1/accounts:${method}`;
   const response = await fetch(`${url}?key=${DEMO_FIREBASE_OPTIONS.apiKey}`, {
     method: 'POST',
@@ -36,6 +33,17 @@ export async function fetchIdToken(
     throw new Error(`${method} failed: ${body.error.message}`);
   }
   return body.idToken;
+}
+
+export function fetchIdToken({
+  email,
+  password,
+}: Pick<TestAccount, 'email' | 'password'>): Promise<string> {
+  return requestIdToken('signInWithPassword', { email, password });
+}
+
+export function exchangeCustomToken(token: string): Promise<string> {
+  return requestIdToken('signInWithCustomToken', { token });
 }
 
 export function setEntitlement(uid: string, overrides: Partial<Entitlement> = {}): Promise<void> {
