@@ -2,7 +2,7 @@ const androidPreset = require('jest-expo/android/jest-preset');
 const iosPreset = require('jest-expo/ios/jest-preset');
 
 const SOURCE_FILE_PATTERN = '\\.[jt]sx?$';
-const ES_MODULE_PACKAGES = ['fast-check', 'pure-rand', 'get-port'];
+const ES_MODULE_PACKAGES = ['jose', 'fast-check', 'pure-rand', 'get-port'];
 const NATIVE_SOURCE_PACKAGES = [
   ...ES_MODULE_PACKAGES,
   'react-native',
