@@ -3,6 +3,7 @@ import uuid from 'react-native-uuid';
 import {
   isAbsoluteUri,
   type FileLocation,
+  type FileReader,
   type FileSystem,
   type FileWriter,
   type SourceFile,
@@ -84,6 +85,15 @@ export class MemoryFileSystem implements FileSystem {
     for (let offset = 0; offset < bytes.length; offset += this.chunkSizeBytes) {
       yield bytes.slice(offset, offset + this.chunkSizeBytes);
     }
+  }
+
+  async openReader(location: FileLocation): Promise<FileReader> {
+    const bytes = await this.readBytes(location);
+    return {
+      sizeBytes: bytes.length,
+      read: (offset, length) => bytes.slice(offset, offset + length),
+      close: () => {},
+    };
   }
 
   async openWriter(location: FileLocation): Promise<FileWriter> {

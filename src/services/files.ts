@@ -18,6 +18,13 @@ export interface FileWriter {
   close(): Promise<void>;
 }
 
+export interface FileReader {
+  sizeBytes: number;
+  /** Blocks, so keep `length` small. Returns fewer bytes only at the end of the file. */
+  read(offset: number, length: number): Uint8Array;
+  close(): void;
+}
+
 export interface FileSystem {
   /** Returns an unused relative path with a generated name. `extension` has no leading dot. */
   generatePath(extension: string): string;
@@ -30,6 +37,8 @@ export interface FileSystem {
   getSize(location: FileLocation): Promise<number>;
   readBytes(location: FileLocation): Promise<Uint8Array>;
   readChunks(location: FileLocation): AsyncIterable<Uint8Array>;
+  /** Opens the file for random access. Rejects if it is missing. */
+  openReader(location: FileLocation): Promise<FileReader>;
   /** Creates or truncates the file, and creates its parent directories. */
   openWriter(location: FileLocation): Promise<FileWriter>;
   /** Replaces `target` if it exists, and creates its parent directories. */

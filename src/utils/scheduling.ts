@@ -5,17 +5,30 @@ export function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
+/** Tells a long-running loop when to yield to the event loop. */
+export class TimeSlicer {
+  private deadline = Date.now() + TIME_SLICE_MS;
+
+  isExpired(): boolean {
+    return Date.now() >= this.deadline;
+  }
+
+  async startNextSlice(): Promise<void> {
+    await yieldToEventLoop();
+    this.deadline = Date.now() + TIME_SLICE_MS;
+  }
+}
+
 /** Calls `visit` for each item, and yields to the event loop whenever a time slice is used up. */
 export async function forEachInTimeSlices<T>(
   items: Iterable<T>,
   visit: (item: T) => void,
 ): Promise<void> {
-  let deadline = Date.now() + TIME_SLICE_MS;
+  const slicer = new TimeSlicer();
   for (const item of items) {
     visit(item);
-    if (Date.now() >= deadline) {
-      await yieldToEventLoop();
-      deadline = Date.now() + TIME_SLICE_MS;
+    if (slicer.isExpired()) {
+      await slicer.startNextSlice();
     }
   }
 }

@@ -53,6 +53,19 @@ export function createExpoFileSystem(generateId: () => string): FileSystem {
       }
     },
 
+    async openReader(location) {
+      const file = getFile(location);
+      const handle = file.open(FileMode.ReadOnly);
+      return {
+        sizeBytes: file.size,
+        read(offset, length) {
+          handle.offset = offset;
+          return handle.readBytesSync(length);
+        },
+        close: () => handle.close(),
+      };
+    },
+
     async openWriter(location) {
       const file = getFile(location);
       file.create({ intermediates: true, overwrite: true });
