@@ -10,6 +10,7 @@ import { FakeBilling } from '@test/fakes/fakeBilling';
 import { FakeHaptics, FakeSystemAppearance } from '@test/fakes/interfaceServices';
 
 import { createFakeAccountServices } from './account/createFakeAccountServices';
+import { createEmulatorServices } from './account/createEmulatorServices';
 import { addDeviceOverrides } from './device/deviceOverrides';
 import { addPlanOverride } from './planOverride';
 import { createFakeSyncServices } from './sync/createFakeSyncServices';
@@ -22,18 +23,22 @@ export interface DevServiceOptions {
 /** Builds the services of the dev entry around a phone's adapters or the preview's stand-ins. */
 export function createDevServices(
   deviceServices: DeviceServices,
-  _options: DevServiceOptions,
+  { usesEmulators }: DevServiceOptions,
 ): Services {
   const coreServices = createCoreServices();
-  const entitlements = { fetchEntitlement: async (): Promise<null> => null };
   const accountServices = createFakeAccountServices();
   const isPreview = Platform.OS === 'web';
+  const serverServices = {
+    ...accountServices,
+    ...createFakeSyncServices(accountServices, deviceServices.files),
+    entitlements: { fetchEntitlement: async (): Promise<null> => null },
+    ...(usesEmulators && createEmulatorServices(coreServices.storage)),
+  };
   return {
     ...coreServices,
     ...addDeviceOverrides(deviceServices),
-    ...accountServices,
-    ...createFakeSyncServices(accountServices, deviceServices.files),
-    entitlements: addPlanOverride(entitlements, coreServices.storage),
+    ...serverServices,
+    entitlements: addPlanOverride(serverServices.entitlements, coreServices.storage),
     haptics: isPreview ? new FakeHaptics() : createHaptics(),
     locale: createLocaleService(),
     systemAppearance: isPreview ? new FakeSystemAppearance() : createSystemAppearance(),

@@ -35,7 +35,7 @@ export function createFakeAccountApi(server: FakeAccountServer, auth: AuthServic
       if (!caller) {
         throw new ServerError({ reason: 'signed-out' });
       }
-      if (!server.deletedUids.has(caller.uid)) {
+      if (server.findAccount(caller.email)?.uid === caller.uid) {
         server.deleteAccount(caller.email);
       }
     },

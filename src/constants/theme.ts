@@ -10,6 +10,7 @@ export const SIZES = {
   touchTarget: 44,
   button: 48,
   field: 48,
+  codeBox: 56,
   searchField: 44,
   chip: 34,
   tag: 22,
@@ -35,6 +36,7 @@ export const SIZES = {
   listPaneMaxWidth: 400,
   dialogMaxWidth: 360,
   messageMaxWidth: 340,
+  formMaxWidth: 400,
   sheetMaxWidth: 560,
   contentMaxWidth: 680,
 } as const;

@@ -1,8 +1,10 @@
 import { useNotebookPreparation } from './useNotebookPreparation';
+import { useSessionEffects } from './useSessionEffects';
 import { useSyncTriggers } from './useSyncTriggers';
 
 /** The app-wide effects. They mount once, when the notebook is open and navigation works. */
 export function useAppEffects(): void {
   useNotebookPreparation();
+  useSessionEffects();
   useSyncTriggers();
 }

@@ -2,6 +2,7 @@ import type { Services } from '@/services/services';
 
 import { createDialogStore, type DialogStore } from './dialogStore';
 import { createNotebookStore, type NotebookStore } from './notebookStore';
+import { createSessionStore, type SessionStore } from './sessionStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
 import { createSyncStore, type SyncStore } from './syncStore';
 import { createToastStore, selectUndoRecordIds, type ToastStore } from './toastStore';
@@ -12,6 +13,7 @@ export interface Stores {
   dialogStore: DialogStore;
   toastStore: ToastStore;
   syncStore: SyncStore;
+  sessionStore: SessionStore;
 }
 
 /** Creates the state of one app instance. Tests create several to simulate several devices. */
@@ -25,6 +27,7 @@ export function createStores(services: Services): Stores {
     notebookStore,
     toastStore,
     syncStore,
+    sessionStore: createSessionStore(services, notebookStore, syncStore),
     settingsStore: createSettingsStore(services),
     dialogStore: createDialogStore(),
   };

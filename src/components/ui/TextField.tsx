@@ -19,6 +19,8 @@ interface TextFieldProps extends TextInputProps {
   variant?: 'boxed' | 'plain' | 'title';
   error?: string;
   hint?: string;
+  /** An `IconButton` inside the end of a boxed field. */
+  trailing?: ReactNode;
   ref?: Ref<TextInputInstance>;
 }
 
@@ -27,6 +29,7 @@ export function TextField({
   variant = 'boxed',
   error,
   hint,
+  trailing,
   style,
   onFocus,
   onBlur,
@@ -48,22 +51,32 @@ export function TextField({
           {label}
         </Text>
       )}
-      <TextInput
-        aria-label={label}
-        placeholderTextColor={colors.textSecondary}
-        cursorColor={colors.primary}
-        textAlignVertical={props.multiline ? 'top' : 'center'}
-        {...props}
-        onFocus={(event) => {
-          setIsFocused(true);
-          onFocus?.(event);
-        }}
-        onBlur={(event) => {
-          setIsFocused(false);
-          onBlur?.(event);
-        }}
-        style={[styles.input, styles[variant], { color: colors.text }, isBoxed && boxStyle, style]}
-      />
+      <View style={styles.inputFrame}>
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={colors.textSecondary}
+          cursorColor={colors.primary}
+          textAlignVertical={props.multiline ? 'top' : 'center'}
+          {...props}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            styles[variant],
+            { color: colors.text },
+            isBoxed && boxStyle,
+            trailing !== undefined && styles.withTrailing,
+            style,
+          ]}
+        />
+        {trailing !== undefined && <View style={styles.trailing}>{trailing}</View>}
+      </View>
       <FieldError message={error} />
       {hint !== undefined && !error && (
         <Text variant="caption" color="textSecondary">
@@ -76,6 +89,9 @@ export function TextField({
 
 const styles = StyleSheet.create({
   field: { gap: SPACING.xs },
+  inputFrame: { justifyContent: 'center' },
+  trailing: { position: 'absolute', right: 0 },
+  withTrailing: { paddingRight: SIZES.touchTarget },
   input: { outlineStyle: 'solid', outlineWidth: 0 },
   boxed: {
     minHeight: SIZES.field,

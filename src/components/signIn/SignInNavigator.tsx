@@ -1,0 +1,38 @@
+import { Stack, useNavigation, useRouter } from 'expo-router';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+
+import { signInStrings } from '@/constants/strings/signIn';
+import { useStores } from '@/hooks/useAppContext';
+import { useAccountEmail, useSessionStatus } from '@/hooks/useSession';
+import { useStrings } from '@/hooks/useStrings';
+import { useToast } from '@/hooks/useToast';
+
+/** Holds the sign-in steps, and closes all of them once the account is open. */
+export function SignInNavigator(): ReactNode {
+  const { sessionStore } = useStores();
+  const isSignedIn = useSessionStatus() === 'signedIn';
+  const email = useAccountEmail();
+  const strings = useStrings(signInStrings);
+  const { showToast } = useToast();
+  const rootNavigation = useNavigation();
+  const router = useRouter();
+
+  const finishSignIn = useEffectEvent(() => {
+    showToast(strings.signedInAs(email ?? ''));
+    if (rootNavigation.canGoBack()) {
+      rootNavigation.goBack();
+    } else {
+      router.replace('/');
+    }
+  });
+
+  useEffect(() => {
+    if (isSignedIn) {
+      finishSignIn();
+    }
+  }, [isSignedIn]);
+
+  useEffect(() => () => void sessionStore.getState().discardUnverifiedSession(), [sessionStore]);
+
+  return <Stack screenOptions={{ headerShown: false }} />;
+}

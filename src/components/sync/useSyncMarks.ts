@@ -1,0 +1,28 @@
+import { compact } from 'es-toolkit/array';
+
+import type { IconName } from '@/components/ui/Icon';
+import { syncStrings } from '@/constants/strings/sync';
+import { useNotebook } from '@/hooks/useNotebook';
+import { useStrings } from '@/hooks/useStrings';
+
+import { selectHasConflict, selectRefusalReason, type RecordReference } from './syncIssues';
+
+export interface SyncMark {
+  icon: IconName;
+  label: string;
+}
+
+/** Returns what a list row says about a record that was refused or has a conflict copy. */
+export function useSyncMarks(reference: RecordReference): SyncMark[] {
+  const strings = useStrings(syncStrings);
+  const refusalReason = useNotebook((notebook) => selectRefusalReason(notebook, reference));
+  const hasConflict = useNotebook((notebook) => selectHasConflict(notebook, reference));
+
+  return compact<SyncMark | false | undefined>([
+    refusalReason && {
+      icon: 'cloud-alert-outline',
+      label: strings.refusalMarks[refusalReason === 'denied' ? 'denied' : 'limit'],
+    },
+    hasConflict && { icon: 'devices', label: strings.conflictMark },
+  ]);
+}

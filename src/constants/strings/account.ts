@@ -1,0 +1,96 @@
+import { defineCatalog, selectPlural } from './catalog';
+
+export const accountStrings = defineCatalog({
+  en: {
+    title: 'Account',
+    signIn: 'Sign in',
+    signInBenefit: 'Keep your ideas on all your devices',
+    guestTitle: 'Your notes are on this device',
+    guestMessage: 'Sign in to keep them safe and use them on your other devices.',
+    signInAgain: 'Sign in again',
+    freePlan: 'Free plan',
+    premiumPlan: 'Premium',
+    syncSection: 'Sync',
+    lastSynced: 'Last synced',
+    neverSynced: 'Not yet',
+    syncNow: 'Sync now',
+    signOut: 'Sign out',
+    signOutTitle: 'Sign out?',
+    signOutMessage:
+      'Your notes are safe in your account. They will be removed from this device until you sign in again.',
+    deviceOnlyTitle: 'Some things are only on this device',
+    deviceOnlyMessage: (items: string, email: string) =>
+      `Not in your account: ${items}. If you sign out, they stay here, hidden, until you sign in again as ${email}.`,
+    changeCount: (count: number) => `${count} ${selectPlural(count, 'change', 'changes')}`,
+    fileCount: (count: number) => `${count} ${selectPlural(count, 'file', 'files')}`,
+    draftCount: (count: number) => `${count} ${selectPlural(count, 'draft', 'drafts')}`,
+    conflictCopyCount: (count: number) =>
+      `${count} other ${selectPlural(count, 'version', 'versions')} of a text`,
+    signedOut: 'Signed out',
+    signOutFailed: 'Couldn’t sign out. Please try again.',
+    deleteAccount: 'Delete account',
+    deleteTitle: 'Delete your account?',
+    deleteIntroduction: (email: string) => `This deletes ${email} for good. It can’t be undone.`,
+    deletesRecords: 'All ideas, events, thoughts and files are erased from your account.',
+    deletesLocalData: 'They are also removed from this device and your other devices.',
+    subscriptionNote:
+      'A subscription is not cancelled for you. Cancel it in the App Store or Google Play so that you aren’t charged again.',
+    confirmationWord: 'DELETE',
+    confirmationLabel: 'Type DELETE to confirm',
+    confirmationMismatch: 'Type the word DELETE to go ahead.',
+    confirmDeletion: 'Delete my account',
+    deleteOffline: 'You’re offline. Connect to delete your account.',
+    deleteExpired: 'Your session has ended. Sign in again to delete your account.',
+    deleteFailed: 'The deletion didn’t finish. Check your connection and try again.',
+    deleted: 'Your account was deleted',
+    deletedElsewhereMessage:
+      'Its notes have been removed from this device too. You can carry on without an account.',
+  },
+  de: {
+    title: 'Konto',
+    signIn: 'Anmelden',
+    signInBenefit: 'Deine Ideen auf all deinen Geräten',
+    guestTitle: 'Deine Notizen liegen auf diesem Gerät',
+    guestMessage: 'Melde dich an, um sie zu sichern und auf anderen Geräten zu nutzen.',
+    signInAgain: 'Erneut anmelden',
+    freePlan: 'Kostenloser Tarif',
+    premiumPlan: 'Premium',
+    syncSection: 'Synchronisierung',
+    lastSynced: 'Zuletzt',
+    neverSynced: 'Noch nie',
+    syncNow: 'Jetzt synchronisieren',
+    signOut: 'Abmelden',
+    signOutTitle: 'Abmelden?',
+    signOutMessage:
+      'Deine Notizen sind sicher in deinem Konto. Von diesem Gerät werden sie entfernt, bis du dich wieder anmeldest.',
+    deviceOnlyTitle: 'Manches ist nur auf diesem Gerät',
+    deviceOnlyMessage: (items: string, email: string) =>
+      `Nicht in deinem Konto: ${items}. Wenn du dich abmeldest, bleibt das verborgen hier, bis du dich wieder als ${email} anmeldest.`,
+    changeCount: (count: number) => `${count} ${selectPlural(count, 'Änderung', 'Änderungen')}`,
+    fileCount: (count: number) => `${count} ${selectPlural(count, 'Datei', 'Dateien')}`,
+    draftCount: (count: number) => `${count} ${selectPlural(count, 'Entwurf', 'Entwürfe')}`,
+    conflictCopyCount: (count: number) =>
+      `${count} andere ${selectPlural(count, 'Textfassung', 'Textfassungen')}`,
+    signedOut: 'Abgemeldet',
+    signOutFailed: 'Das Abmelden hat nicht geklappt. Versuch es bitte erneut.',
+    deleteAccount: 'Konto löschen',
+    deleteTitle: 'Konto wirklich löschen?',
+    deleteIntroduction: (email: string) =>
+      `${email} wird endgültig gelöscht. Das lässt sich nicht rückgängig machen.`,
+    deletesRecords: 'Alle Ideen, Ereignisse, Gedanken und Dateien werden aus dem Konto gelöscht.',
+    deletesLocalData: 'Sie verschwinden auch von diesem und deinen anderen Geräten.',
+    subscriptionNote:
+      'Ein Abo endet dadurch nicht. Kündige es im App Store oder bei Google Play, damit nichts mehr abgebucht wird.',
+    confirmationWord: 'LÖSCHEN',
+    confirmationLabel: 'Gib zur Bestätigung LÖSCHEN ein',
+    confirmationMismatch: 'Gib das Wort LÖSCHEN ein, um fortzufahren.',
+    confirmDeletion: 'Mein Konto löschen',
+    deleteOffline: 'Du bist offline. Zum Löschen brauchst du eine Verbindung.',
+    deleteExpired: 'Deine Sitzung ist abgelaufen. Melde dich zum Löschen erneut an.',
+    deleteFailed:
+      'Das Löschen wurde nicht abgeschlossen. Prüfe die Verbindung und versuch es erneut.',
+    deleted: 'Dein Konto wurde gelöscht',
+    deletedElsewhereMessage:
+      'Seine Notizen wurden auch von diesem Gerät entfernt. Du kannst ohne Konto weitermachen.',
+  },
+});

@@ -1,0 +1,103 @@
+import { EMAIL_CODE_LENGTH, EMAIL_CODE_LIFETIME_MS, PASSWORD_LENGTH } from '@domain/callables';
+
+import { defineCatalog } from './catalog';
+
+const MINUTE_MS = 60_000;
+const CODE_LIFETIME_MINUTES = EMAIL_CODE_LIFETIME_MS / MINUTE_MS;
+
+export const signInStrings = defineCatalog({
+  en: {
+    title: 'Keep your ideas everywhere',
+    introduction:
+      'Sign in or create an account to sync your devices. Everything you have written comes with you.',
+    expiredTitle: 'Sign in again',
+    expiredIntroduction:
+      'Your session has ended. Your notes are still here, and sync will carry on.',
+    continueWithGoogle: 'Continue with Google',
+    or: 'or',
+    email: 'E-mail address',
+    emailPlaceholder: 'you@example.com',
+    sendCode: 'E-mail me a code',
+    usePassword: 'Use a password instead',
+    privacyNote: 'Your notes are private to your account. No ads, no data selling.',
+    offline:
+      'You’re offline, so signing in isn’t available. Your notes keep working on this device.',
+    passwordTitle: 'Sign in with a password',
+    passwordIntroduction: 'Welcome back. Your notes on this device will join your account.',
+    password: 'Password',
+    showPassword: 'Show password',
+    hidePassword: 'Hide password',
+    signIn: 'Sign in',
+    forgotPassword: 'Forgot your password?',
+    createAccount: 'Create an account',
+    signUpTitle: 'Create your account',
+    signUpIntroduction: 'We’ll e-mail you a code to confirm your address.',
+    signUp: 'Create account',
+    haveAccount: 'I already have an account',
+    passwordHint: `At least ${PASSWORD_LENGTH.min} characters`,
+    codeTitle: 'Check your e-mail',
+    confirmTitle: 'Confirm your address',
+    resetTitle: 'Choose a new password',
+    codeSent: (email: string) =>
+      `We sent a code to ${email}. It works for ${CODE_LIFETIME_MINUTES} minutes.`,
+    code: `${EMAIL_CODE_LENGTH}-digit code`,
+    checkingCode: 'Signing you in…',
+    resendIn: (countdown: string) => `Send a new code in ${countdown}`,
+    resend: 'Send a new code',
+    newPassword: 'New password',
+    resetNote: 'Your other devices will ask you to sign in again.',
+    savePassword: 'Save and sign in',
+    signedInAs: (email: string) => `Signed in as ${email}`,
+    emailInvalid: 'Enter an address like you@example.com.',
+    passwordMissing: 'Enter your password.',
+    passwordLength: `Use ${PASSWORD_LENGTH.min} to ${PASSWORD_LENGTH.max} characters.`,
+    codeIncomplete: `Enter all ${EMAIL_CODE_LENGTH} digits.`,
+  },
+  de: {
+    title: 'Deine Ideen, überall',
+    introduction:
+      'Melde dich an oder erstelle ein Konto, um deine Geräte zu synchronisieren. Alles Notierte kommt mit.',
+    expiredTitle: 'Erneut anmelden',
+    expiredIntroduction:
+      'Deine Sitzung ist abgelaufen. Deine Notizen sind noch da und werden danach wieder synchronisiert.',
+    continueWithGoogle: 'Weiter mit Google',
+    or: 'oder',
+    email: 'E-Mail-Adresse',
+    emailPlaceholder: 'du@example.com',
+    sendCode: 'Code per E-Mail senden',
+    usePassword: 'Lieber ein Passwort verwenden',
+    privacyNote: 'Deine Notizen bleiben privat. Keine Werbung, kein Datenverkauf.',
+    offline:
+      'Du bist offline, deshalb geht die Anmeldung gerade nicht. Deine Notizen funktionieren weiter.',
+    passwordTitle: 'Mit Passwort anmelden',
+    passwordIntroduction: 'Willkommen zurück. Die Notizen auf diesem Gerät kommen in dein Konto.',
+    password: 'Passwort',
+    showPassword: 'Passwort anzeigen',
+    hidePassword: 'Passwort verbergen',
+    signIn: 'Anmelden',
+    forgotPassword: 'Passwort vergessen?',
+    createAccount: 'Neues Konto erstellen',
+    signUpTitle: 'Erstelle dein Konto',
+    signUpIntroduction: 'Wir senden dir einen Code, mit dem du deine Adresse bestätigst.',
+    signUp: 'Konto erstellen',
+    haveAccount: 'Ich habe schon ein Konto',
+    passwordHint: `Mindestens ${PASSWORD_LENGTH.min} Zeichen`,
+    codeTitle: 'Sieh in dein Postfach',
+    confirmTitle: 'Bestätige deine Adresse',
+    resetTitle: 'Wähle ein neues Passwort',
+    codeSent: (email: string) =>
+      `Wir haben einen Code an ${email} gesendet. Er gilt ${CODE_LIFETIME_MINUTES} Minuten.`,
+    code: `${EMAIL_CODE_LENGTH}-stelliger Code`,
+    checkingCode: 'Du wirst angemeldet …',
+    resendIn: (countdown: string) => `Neuer Code in ${countdown}`,
+    resend: 'Neuen Code senden',
+    newPassword: 'Neues Passwort',
+    resetNote: 'Auf deinen anderen Geräten musst du dich danach neu anmelden.',
+    savePassword: 'Speichern und anmelden',
+    signedInAs: (email: string) => `Angemeldet als ${email}`,
+    emailInvalid: 'Gib eine Adresse wie du@example.com ein.',
+    passwordMissing: 'Gib dein Passwort ein.',
+    passwordLength: `Verwende ${PASSWORD_LENGTH.min} bis ${PASSWORD_LENGTH.max} Zeichen.`,
+    codeIncomplete: `Gib alle ${EMAIL_CODE_LENGTH} Ziffern ein.`,
+  },
+});

@@ -1,0 +1,40 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useStore } from 'zustand';
+
+import { accountStrings } from '@/constants/strings/account';
+
+import { useStores } from './useAppContext';
+import { useAppForeground } from './useAppForeground';
+import { useDialog } from './useDialog';
+import { useIsOnline } from './useSession';
+import { useStrings } from './useStrings';
+
+/** Checks the session at launch, on foreground and on reconnection, and explains a remote deletion. */
+export function useSessionEffects(): void {
+  const { sessionStore } = useStores();
+  const hasDeletionNotice = useStore(sessionStore, (state) => state.hasDeletionNotice);
+  const isOnline = useIsOnline();
+  const strings = useStrings(accountStrings);
+  const { showAlert } = useDialog();
+
+  const showDeletionNotice = useEffectEvent(() => {
+    sessionStore.getState().dismissDeletionNotice();
+    void showAlert({ title: strings.deleted, message: strings.deletedElsewhereMessage });
+  });
+
+  useEffect(() => {
+    void sessionStore.getState().discardUnverifiedSession();
+  }, [sessionStore]);
+
+  useEffect(() => {
+    void sessionStore.getState().checkSession();
+  }, [sessionStore, isOnline]);
+
+  useAppForeground(() => void sessionStore.getState().checkSession());
+
+  useEffect(() => {
+    if (hasDeletionNotice) {
+      showDeletionNotice();
+    }
+  }, [hasDeletionNotice]);
+}
