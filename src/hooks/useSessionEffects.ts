@@ -1,3 +1,4 @@
+import { useRouter } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 
@@ -15,10 +16,13 @@ export function useSessionEffects(): void {
   const hasDeletionNotice = useStore(sessionStore, (state) => state.hasDeletionNotice);
   const isOnline = useIsOnline();
   const strings = useStrings(accountStrings);
+  const router = useRouter();
   const { showAlert } = useDialog();
 
   const showDeletionNotice = useEffectEvent(() => {
     sessionStore.getState().dismissDeletionNotice();
+    // An open editor or detail screen belongs to the notebook that no longer exists.
+    router.dismissTo('/');
     void showAlert({ title: strings.deleted, message: strings.deletedElsewhereMessage });
   });
 

@@ -8,8 +8,7 @@ const CODE_LIFETIME_MINUTES = EMAIL_CODE_LIFETIME_MS / MINUTE_MS;
 export const signInStrings = defineCatalog({
   en: {
     title: 'Keep your ideas everywhere',
-    introduction:
-      'Sign in or create an account to sync your devices. Everything you have written comes with you.',
+    introduction: 'Sign in or create an account. Everything you have written comes with you.',
     expiredTitle: 'Sign in again',
     expiredIntroduction:
       'Your session has ended. Your notes are still here, and sync will carry on.',
@@ -39,7 +38,7 @@ export const signInStrings = defineCatalog({
     confirmTitle: 'Confirm your address',
     resetTitle: 'Choose a new password',
     codeSent: (email: string) =>
-      `We sent a code to ${email}. It works for ${CODE_LIFETIME_MINUTES} minutes.`,
+      `We sent a code to ${email}.\nIt works for ${CODE_LIFETIME_MINUTES} minutes.`,
     code: `${EMAIL_CODE_LENGTH}-digit code`,
     checkingCode: 'Signing you in…',
     resendIn: (countdown: string) => `Send a new code in ${countdown}`,
@@ -55,8 +54,7 @@ export const signInStrings = defineCatalog({
   },
   de: {
     title: 'Deine Ideen, überall',
-    introduction:
-      'Melde dich an oder erstelle ein Konto, um deine Geräte zu synchronisieren. Alles Notierte kommt mit.',
+    introduction: 'Melde dich an oder erstelle ein Konto. Alles Notierte kommt mit.',
     expiredTitle: 'Erneut anmelden',
     expiredIntroduction:
       'Deine Sitzung ist abgelaufen. Deine Notizen sind noch da und werden danach wieder synchronisiert.',
@@ -86,7 +84,7 @@ export const signInStrings = defineCatalog({
     confirmTitle: 'Bestätige deine Adresse',
     resetTitle: 'Wähle ein neues Passwort',
     codeSent: (email: string) =>
-      `Wir haben einen Code an ${email} gesendet. Er gilt ${CODE_LIFETIME_MINUTES} Minuten.`,
+      `Wir haben einen Code an ${email} gesendet.\nEr gilt ${CODE_LIFETIME_MINUTES} Minuten.`,
     code: `${EMAIL_CODE_LENGTH}-stelliger Code`,
     checkingCode: 'Du wirst angemeldet …',
     resendIn: (countdown: string) => `Neuer Code in ${countdown}`,
