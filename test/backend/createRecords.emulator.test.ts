@@ -75,29 +75,11 @@ it('leaves documents that the rules let the client update', async () => {
   await expect(owner.pushRecord('ideas', editRecord(items[0]!.record))).resolves.toBeUndefined();
 });
 
-it('reports an existing record and leaves it unchanged', async () => {
-  const idea = await owner.seedRecord('ideas');
-  const edited: Item = { collection: 'ideas', record: editRecord(idea, { title: 'Sell bike' }) };
-
-  const results = await createRecords([edited, ...buildItems(1, 'ideas')]);
-
-  expect(results).toEqual([{ status: 'exists' }, { status: 'created', sequence: 2 }]);
-  expect(await readDocument(`ideas/${idea.id}`)).toEqual({ ...idea, sequence: 1 });
-});
-
 it('reports an existing record as existing even at the limit', async () => {
   const items = buildItems(FREE_LIMITS.activeIdeaCount, 'ideas');
   await createRecords(items);
 
   expect(await createRecords(items)).toEqual(items.map(() => ({ status: 'exists' })));
-});
-
-it('creates a record once if the request repeats it', async () => {
-  const items = buildItems(1, 'ideas');
-
-  const results = await createRecords([...items, ...items]);
-
-  expect(results).toEqual([{ status: 'created', sequence: 1 }, { status: 'exists' }]);
 });
 
 it.each([
@@ -123,13 +105,35 @@ it('writes nothing if every record is invalid', async () => {
   expect(await readDocument(owner.usagePath)).toBeUndefined();
 });
 
-it("does not overwrite another account's record", async () => {
-  const otherIdea = await new RecordOwner().seedRecord('ideas');
+describe.each(['free', 'premium'] as const)('an id that is in use, on the %s plan', (plan) => {
+  beforeEach(() => setEntitlement(account.uid, { plan }));
 
-  const results = await createRecords(buildItems(1, 'ideas', { id: otherIdea.id }));
+  it('reports an existing record and leaves it unchanged', async () => {
+    const idea = await owner.seedRecord('ideas');
+    const edited: Item = { collection: 'ideas', record: editRecord(idea, { title: 'Sell bike' }) };
 
-  expect(results).toEqual([{ status: 'refused', reason: 'wrong-owner' }]);
-  expect(await readDocument(`ideas/${otherIdea.id}`)).toMatchObject(otherIdea);
+    const results = await createRecords([edited, ...buildItems(1, 'ideas')]);
+
+    expect(results).toEqual([{ status: 'exists' }, { status: 'created', sequence: 2 }]);
+    expect(await readDocument(`ideas/${idea.id}`)).toEqual({ ...idea, sequence: 1 });
+  });
+
+  it("does not overwrite another account's record", async () => {
+    const otherIdea = await new RecordOwner().seedRecord('ideas');
+
+    const results = await createRecords(buildItems(1, 'ideas', { id: otherIdea.id }));
+
+    expect(results).toEqual([{ status: 'refused', reason: 'wrong-owner' }]);
+    expect(await readDocument(`ideas/${otherIdea.id}`)).toMatchObject(otherIdea);
+  });
+
+  it('creates a record once if the request repeats it', async () => {
+    const items = buildItems(1, 'ideas');
+
+    const results = await createRecords([...items, ...items]);
+
+    expect(results).toEqual([{ status: 'created', sequence: 1 }, { status: 'exists' }]);
+  });
 });
 
 describe.each(COUNTED_RECORDS)('the limit on $counter', ({ counter, collection, fields }) => {

@@ -1,11 +1,12 @@
 import { mapValues } from 'es-toolkit/object';
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import { GrpcStatus, type Firestore, type Transaction } from 'firebase-admin/firestore';
 
 import {
   CREATE_RECORDS_LIMITS,
   GUEST_MERGE_LIMIT_FACTOR,
   type CallableRequestOf,
   type CallableResponseOf,
+  type CreateRecordResult,
 } from '@domain/callables';
 import { hasPremium, type Entitlement } from '@domain/entitlement';
 import type { CollectionName } from '@domain/records';
@@ -60,6 +61,10 @@ async function readOwnerIds(
   );
 }
 
+function isAlreadyExistsError(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && error.code === GrpcStatus.ALREADY_EXISTS;
+}
+
 export async function createRecords(
   { firestore }: Backend,
   caller: Caller,
@@ -76,16 +81,31 @@ export async function createRecords(
   const items = records.map(({ collection, record }) => validateRecord(uid, collection, record));
   const paths = items.filter((item) => item.status === 'valid').map((item) => item.path);
 
-  return firestore.runTransaction(async (transaction) => {
-    const { usage, entitlement } = await readAccount(firestore, transaction, uid);
-    const ownerIds = await readOwnerIds(firestore, transaction, paths);
-    const plan = planCreation(items, ownerIds, usage, getLimits(entitlement, isGuestMerge));
-    for (const [path, record] of plan.recordsByPath) {
-      transaction.create(firestore.doc(path), record);
+  function commitRecords({ isRetry }: { isRetry: boolean }): Promise<CreateRecordResult[]> {
+    return firestore.runTransaction(async (transaction) => {
+      const { usage, entitlement } = await readAccount(firestore, transaction, uid);
+      const limits = getLimits(entitlement, isGuestMerge);
+      // The lookup adds half to the duration of a call, and `create` already fails the commit for
+      // an existing record. With limits it is needed, or such a record could be refused instead.
+      const needsLookup = isRetry || limits !== null;
+      const ownerIds = await readOwnerIds(firestore, transaction, needsLookup ? paths : []);
+      const plan = planCreation(items, ownerIds, usage, limits);
+      for (const [path, record] of plan.recordsByPath) {
+        transaction.create(firestore.doc(path), record);
+      }
+      if (plan.recordsByPath.size > 0) {
+        transaction.set(getAccountReference(firestore, 'usage', uid), plan.usage);
+      }
+      return plan.results;
+    });
+  }
+
+  try {
+    return { results: await commitRecords({ isRetry: false }) };
+  } catch (error) {
+    if (!isAlreadyExistsError(error)) {
+      throw error;
     }
-    if (plan.recordsByPath.size > 0) {
-      transaction.set(getAccountReference(firestore, 'usage', uid), plan.usage);
-    }
-    return { results: plan.results };
-  });
+    return { results: await commitRecords({ isRetry: true }) };
+  }
 }
