@@ -18,18 +18,18 @@ const STRINGS: Record<EmailLanguage, CodeEmailStrings> = {
   en: {
     formatSubject: (code) => `${code} is your ${APP_NAME} code`,
     heading: 'Here’s your code',
-    instruction: 'Enter it in the app to confirm that this e-mail address is yours.',
+    instruction: 'Enter it in the app to confirm that this address is yours.',
     validity: `It works once, for the next ${LIFETIME_MINUTES} minutes.`,
     warning: 'Keep it to yourself: anyone who has this code can open your notes.',
-    footer: 'Didn’t ask for a code? You can safely ignore this e-mail.',
+    footer: 'Didn’t ask for a code? You can safely ignore this message.',
   },
   de: {
     formatSubject: (code) => `${code} ist dein Code für ${APP_NAME}`,
     heading: 'Hier ist dein Code',
-    instruction: 'Gib ihn in der App ein, um deine E-Mail-Adresse zu bestätigen.',
-    validity: `Er gilt einmalig und läuft in ${LIFETIME_MINUTES} Minuten ab.`,
+    instruction: 'Gib ihn in der App ein, um diese Adresse zu bestätigen.',
+    validity: `Er gilt einmal, für ${LIFETIME_MINUTES} Minuten.`,
     warning: 'Gib ihn nicht weiter: Wer diesen Code hat, kann deine Notizen öffnen.',
-    footer: 'Du hast keinen Code angefordert? Dann kannst du diese E-Mail ignorieren.',
+    footer: 'Du hast keinen Code angefordert? Dann kannst du diese Nachricht ignorieren.',
   },
 };
 
