@@ -1,6 +1,7 @@
 import type { Services } from '@/services/services';
 
 import { createDialogStore, type DialogStore } from './dialogStore';
+import { createIdeaFilterStore, type IdeaFilterStore } from './ideaFilterStore';
 import { createNotebookStore, type NotebookStore } from './notebookStore';
 import { createSessionStore, type SessionStore } from './sessionStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
@@ -11,6 +12,7 @@ export interface Stores {
   notebookStore: NotebookStore;
   settingsStore: SettingsStore;
   dialogStore: DialogStore;
+  ideaFilterStore: IdeaFilterStore;
   toastStore: ToastStore;
   syncStore: SyncStore;
   sessionStore: SessionStore;
@@ -30,5 +32,6 @@ export function createStores(services: Services): Stores {
     sessionStore: createSessionStore(services, notebookStore, syncStore),
     settingsStore: createSettingsStore(services),
     dialogStore: createDialogStore(),
+    ideaFilterStore: createIdeaFilterStore(),
   };
 }

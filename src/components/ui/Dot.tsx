@@ -5,11 +5,17 @@ import { RADIUS, SIZES } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import type { CategoryColor } from '@domain/records';
 
-export function Dot({ color }: { color: CategoryColor }): ReactNode {
+interface DotProps {
+  color: CategoryColor;
+  size?: 'small' | 'large';
+}
+
+export function Dot({ color, size = 'small' }: DotProps): ReactNode {
   const { categoryColors } = useTheme();
-  return <View style={[styles.dot, { backgroundColor: categoryColors[color] }]} />;
+  return <View style={[styles[size], { backgroundColor: categoryColors[color] }]} />;
 }
 
 const styles = StyleSheet.create({
-  dot: { width: SIZES.dot, height: SIZES.dot, borderRadius: RADIUS.full },
+  small: { width: SIZES.dot, height: SIZES.dot, borderRadius: RADIUS.full },
+  large: { width: SIZES.largeDot, height: SIZES.largeDot, borderRadius: RADIUS.full },
 });

@@ -1,0 +1,85 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ideaStrings } from '@/constants/strings/ideas';
+import { useStores } from '@/hooks/useAppContext';
+import { useNotebook } from '@/hooks/useNotebook';
+import { useStrings } from '@/hooks/useStrings';
+import { isSearching, type IdeaFilters } from '@/store/ideaList';
+
+interface IdeaListEmptyStateProps {
+  filters: IdeaFilters;
+  hiddenMatchCount: number;
+  onShowHiddenMatches(): void;
+  onAddIdea(): void;
+}
+
+export function IdeaListEmptyState({
+  filters,
+  hiddenMatchCount,
+  onShowHiddenMatches,
+  onAddIdea,
+}: IdeaListEmptyStateProps): ReactNode {
+  const strings = useStrings(ideaStrings);
+  const { updateFilters } = useStores().ideaFilterStore.getState();
+  const hasCompletedIdeas = useNotebook(({ indexes }) => indexes.ideas.get('completed').length > 0);
+
+  if (isSearching(filters)) {
+    const hasHiddenMatches = hiddenMatchCount > 0;
+    return (
+      <EmptyState
+        icon="magnify"
+        color="neutral"
+        title={strings.noResultsTitle}
+        message={
+          hasHiddenMatches ? strings.hiddenMatches(hiddenMatchCount) : strings.noResultsMessage
+        }
+      >
+        {hasHiddenMatches && (
+          <Button variant="tinted" label={strings.showAll} onPress={onShowHiddenMatches} />
+        )}
+      </EmptyState>
+    );
+  }
+
+  if (filters.categoryId !== null || filters.urgency !== null) {
+    return (
+      <EmptyState
+        icon="filter-outline"
+        color="neutral"
+        title={strings.noFilterResultsTitle}
+        message={strings.noFilterResultsMessage}
+      >
+        <Button
+          variant="tinted"
+          label={strings.clearFilters}
+          onPress={() => updateFilters({ categoryId: null, urgency: null })}
+        />
+      </EmptyState>
+    );
+  }
+
+  if (hasCompletedIdeas) {
+    return (
+      <EmptyState
+        icon="check-all"
+        color="success"
+        title={strings.allDoneTitle}
+        message={strings.allDoneMessage}
+      >
+        <Button icon="plus" label={strings.addFirstIdea} onPress={onAddIdea} />
+      </EmptyState>
+    );
+  }
+
+  return (
+    <EmptyState
+      icon="lightbulb-on-outline"
+      title={strings.emptyTitle}
+      message={strings.emptyMessage}
+    >
+      <Button icon="plus" label={strings.addFirstIdea} onPress={onAddIdea} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { LinkedText } from '@/components/ui/LinkedText';
+import { MetaText } from '@/components/ui/MetaText';
+import { Text } from '@/components/ui/Text';
+import { commonStrings } from '@/constants/strings/common';
+import { ideaStrings } from '@/constants/strings/ideas';
+import { SPACING } from '@/constants/theme';
+import { URGENCY_STYLES } from '@/constants/urgency';
+import type { IdeaRow } from '@/db/rows';
+import { useCategory } from '@/hooks/useCategories';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useIdeaActions } from '@/hooks/useIdeaActions';
+import { useStrings } from '@/hooks/useStrings';
+
+/** The fields of an idea, above its history. */
+export function IdeaSummary({ row }: { row: IdeaRow }): ReactNode {
+  const idea = row.record;
+  const strings = useStrings(ideaStrings);
+  const { uncategorised, urgencies } = useStrings(commonStrings);
+  const { formatDayAndTime } = useFormatter();
+  const { toggleCompleted } = useIdeaActions();
+  const category = useCategory(idea.categoryId);
+  const isCompleted = idea.status === 'completed';
+
+  return (
+    <View style={styles.summary}>
+      <View style={styles.chips}>
+        <Chip {...URGENCY_STYLES[idea.urgency]} label={urgencies[idea.urgency]} />
+        <View style={styles.category}>
+          <Chip label={category?.name ?? uncategorised} dotColor={category?.color} />
+        </View>
+        <Chip
+          icon={isCompleted ? 'restore' : 'check'}
+          label={isCompleted ? strings.reopen : strings.complete}
+          onPress={() => toggleCompleted(idea)}
+        />
+      </View>
+      <Text selectable role="heading" variant="heading">
+        {idea.title}
+      </Text>
+      {idea.note !== '' && <LinkedText selectable color="textSecondary" text={idea.note} />}
+      {idea.completedAt !== null && (
+        <MetaText
+          icon="check-circle"
+          color="success"
+          text={strings.completedAt(formatDayAndTime(idea.completedAt))}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: SPACING.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginBottom: SPACING.xs },
+  category: { flexDirection: 'row', flexGrow: 1, maxWidth: '100%' },
+});

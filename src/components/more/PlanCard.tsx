@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { SettingsGroup } from '@/components/ui/SettingsGroup';
+import { SettingsRow } from '@/components/ui/SettingsRow';
+import { Text } from '@/components/ui/Text';
+import { moreStrings } from '@/constants/strings/more';
+import { SPACING } from '@/constants/theme';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useNotebook } from '@/hooks/useNotebook';
+import { usePremiumGate } from '@/hooks/usePremiumGate';
+import { useStrings } from '@/hooks/useStrings';
+import { FREE_LIMITS, USAGE_COUNTERS, type UsageCounter } from '@domain/usage';
+
+function UsageMeter({ counter }: { counter: UsageCounter }): ReactNode {
+  const label = useStrings(moreStrings).usage[counter];
+  const { formatNumber } = useFormatter();
+  const count = useNotebook((notebook) => notebook.getUsage()[counter]);
+  const limit = FREE_LIMITS[counter];
+
+  return (
+    <View style={styles.meter}>
+      <Text variant="caption" color="textSecondary" numberOfLines={1}>
+        {label}
+      </Text>
+      <Text variant="secondary" color="textSecondary" style={styles.count}>
+        <Text variant="secondaryMedium">{formatNumber(count)}</Text> / {limit}
+      </Text>
+      <ProgressBar
+        label={label}
+        progress={count / limit}
+        color={count >= limit ? 'warning' : 'primary'}
+      />
+    </View>
+  );
+}
+
+/** The current plan and, on the free plan, the usage of each limit. */
+export function PlanCard(): ReactNode {
+  const strings = useStrings(moreStrings);
+  const { isPremium, openPaywall } = usePremiumGate();
+
+  return (
+    <SettingsGroup>
+      <SettingsRow
+        icon="star-four-points"
+        color="premium"
+        label={strings.premium}
+        value={isPremium ? strings.premiumPlan : strings.freePlan}
+        onPress={() => openPaywall('upgrade')}
+      />
+      {!isPremium && (
+        <View style={styles.meters}>
+          {USAGE_COUNTERS.map((counter) => (
+            <UsageMeter key={counter} counter={counter} />
+          ))}
+        </View>
+      )}
+    </SettingsGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  meters: {
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.sm,
+  },
+  meter: { flex: 1, gap: SPACING.xxs },
+  count: { flexGrow: 1, marginBottom: SPACING.xxs },
+});

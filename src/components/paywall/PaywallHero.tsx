@@ -1,0 +1,47 @@
+import { compact } from 'es-toolkit/array';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Hero } from '@/components/ui/Hero';
+import type { PaywallReason } from '@/constants/paywall';
+import { paywallStrings } from '@/constants/strings/paywall';
+import { SPACING } from '@/constants/theme';
+import { useIsPremium, useNotebook } from '@/hooks/useNotebook';
+import { useStrings } from '@/hooks/useStrings';
+import { FREE_LIMITS, type UsageCounter } from '@domain/usage';
+
+function isUsageCounter(reason: PaywallReason): reason is UsageCounter {
+  return reason in FREE_LIMITS;
+}
+
+interface PaywallHeroProps {
+  reason: PaywallReason;
+  draftTitle: string | undefined;
+}
+
+/** Names the reason for the Paywall, with the real count if it is a free limit. */
+export function PaywallHero({ reason, draftTitle }: PaywallHeroProps): ReactNode {
+  const strings = useStrings(paywallStrings);
+  const isPremium = useIsPremium();
+  const explanation = useNotebook((notebook) =>
+    isUsageCounter(reason)
+      ? strings.limitMessages[reason](notebook.getUsage()[reason], FREE_LIMITS[reason])
+      : strings.featureMessages[reason],
+  );
+  const message = compact([explanation, draftTitle && strings.draftKept(draftTitle)]).join(' ');
+
+  return (
+    <View style={styles.hero}>
+      <Hero
+        icon="star-four-points"
+        color="premium"
+        title={isPremium ? strings.premiumTitle : strings.titles[reason]}
+        message={isPremium ? strings.premiumMessage : message}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { marginBottom: SPACING.sm },
+});

@@ -1,0 +1,15 @@
+import { selectCategory } from '@/db/selectors';
+import type { Category } from '@domain/records';
+
+import { useNotebook } from './useNotebook';
+
+/** Returns the live categories, oldest first. */
+export function useCategories(): Category[] {
+  const rows = useNotebook((notebook) => notebook.indexes.categories.get('live'));
+  return rows.map((row) => row.record);
+}
+
+/** Follows merges, and returns null for a deleted category. */
+export function useCategory(categoryId: string | null): Category | null {
+  return useNotebook((notebook) => selectCategory(notebook, categoryId));
+}
