@@ -1,7 +1,9 @@
 import type { Services } from '@/services/services';
 
 import { createDialogStore, type DialogStore } from './dialogStore';
+import { createExportStore, type ExportStore } from './export/exportStore';
 import { createIdeaFilterStore, type IdeaFilterStore } from './ideaFilterStore';
+import { createImportStore, type ImportStore } from './import/importStore';
 import { createNotebookStore, type NotebookStore } from './notebookStore';
 import { createSessionStore, type SessionStore } from './sessionStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
@@ -16,6 +18,8 @@ export interface Stores {
   toastStore: ToastStore;
   syncStore: SyncStore;
   sessionStore: SessionStore;
+  exportStore: ExportStore;
+  importStore: ImportStore;
 }
 
 /** Creates the state of one app instance. Tests create several to simulate several devices. */
@@ -25,11 +29,14 @@ export function createStores(services: Services): Stores {
   const syncStore = createSyncStore(services, notebookStore, (id) =>
     selectUndoRecordIds(toastStore.getState()).includes(id),
   );
+  const { downloadAttachment } = syncStore.getState();
   return {
     notebookStore,
     toastStore,
     syncStore,
     sessionStore: createSessionStore(services, notebookStore, syncStore),
+    exportStore: createExportStore({ ...services, downloadAttachment }, notebookStore),
+    importStore: createImportStore(services, notebookStore),
     settingsStore: createSettingsStore(services),
     dialogStore: createDialogStore(),
     ideaFilterStore: createIdeaFilterStore(),

@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { TransferRows } from '@/components/transfer/TransferRows';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SettingsGroup } from '@/components/ui/SettingsGroup';
@@ -39,6 +40,7 @@ export function MoreScreen(): ReactNode {
             value={formatNumber(categoryCount)}
             onPress={() => router.navigate('/categories')}
           />
+          <TransferRows />
         </SettingsGroup>
         <SettingsGroup title={strings.app}>
           <SettingsRow

@@ -1,0 +1,58 @@
+import { defineCatalog, selectPlural } from './catalog';
+
+export const exportStrings = defineCatalog({
+  en: {
+    title: 'Export',
+    heading: 'Take your notes with you',
+    introduction: 'One ZIP file with everything you wrote, for spreadsheets and for other apps.',
+    exportAll: 'Export everything',
+    backupSection: 'With photos, documents and audio',
+    backup: 'Full backup',
+    backupDescription: 'Import it to restore everything',
+    singleFileSection: 'One file only',
+    documents: {
+      'ideas.csv': 'Ideas',
+      'entries.csv': 'Events and thoughts',
+      'categories.csv': 'Categories',
+      'brain-dump-notes.json': 'All records',
+    },
+    preparing: 'Preparing your export',
+    preparingBackup: 'Packing your backup',
+    failed: 'Couldn’t export. Free up some storage and try again.',
+    describeMissingFiles: (count: number) =>
+      selectPlural(
+        count,
+        '1 file isn’t on this device, so the backup has only its name.',
+        `${count} files aren’t on this device, so the backup has only their names.`,
+      ),
+    emptyTitle: 'Nothing to export yet',
+    emptyMessage: 'Once you’ve added an idea, an event or a thought, you can export it here.',
+  },
+  de: {
+    title: 'Exportieren',
+    heading: 'Nimm deine Notizen mit',
+    introduction: 'Eine ZIP-Datei mit allen deinen Texten, für Tabellen und für andere Apps.',
+    exportAll: 'Alles exportieren',
+    backupSection: 'Mit Fotos, Dokumenten und Audio',
+    backup: 'Komplettes Backup',
+    backupDescription: 'Stellt beim Import alles wieder her',
+    singleFileSection: 'Nur eine Datei',
+    documents: {
+      'ideas.csv': 'Ideen',
+      'entries.csv': 'Ereignisse und Gedanken',
+      'categories.csv': 'Kategorien',
+      'brain-dump-notes.json': 'Alle Daten',
+    },
+    preparing: 'Export wird vorbereitet',
+    preparingBackup: 'Backup wird gepackt',
+    failed: 'Export fehlgeschlagen. Gib Speicherplatz frei und versuche es erneut.',
+    describeMissingFiles: (count) =>
+      selectPlural(
+        count,
+        '1 Datei ist nicht auf diesem Gerät. Das Backup enthält nur ihren Namen.',
+        `${count} Dateien sind nicht auf diesem Gerät. Das Backup enthält nur ihre Namen.`,
+      ),
+    emptyTitle: 'Noch nichts zu exportieren',
+    emptyMessage: 'Sobald du Ideen, Ereignisse oder Gedanken hast, kannst du sie hier exportieren.',
+  },
+});

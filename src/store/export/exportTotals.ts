@@ -1,0 +1,20 @@
+import { sumBy } from 'es-toolkit/math';
+
+import type { NotebookContents } from '@/db/notebookContents';
+
+import type { RecordCounts } from '../import/importPlan';
+
+export function selectLiveCounts(notebook: NotebookContents): RecordCounts {
+  const { activeIdeaCount, eventCount, thoughtCount, attachmentCount } = notebook.getUsage();
+  return {
+    idea: activeIdeaCount + notebook.indexes.ideas.get('completed').length,
+    event: eventCount,
+    thought: thoughtCount,
+    file: attachmentCount,
+    category: notebook.indexes.categories.get('live').length,
+  };
+}
+
+export function selectAttachmentBytes({ indexes }: NotebookContents): number {
+  return sumBy(indexes.attachments.get('live'), ({ record }) => record.sizeBytes);
+}
