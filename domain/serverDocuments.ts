@@ -1,7 +1,4 @@
-import { z } from 'zod';
-
-import { COLLECTION_NAMES, type CollectionName, type RecordOf } from './records';
-import { RECORD_SCHEMAS } from './schemas';
+import type { CollectionName, RecordOf } from './records';
 import { ZERO_USAGE, type Usage } from './usage';
 
 /** The Firestore collections that hold one document per account, keyed by uid. */
@@ -32,23 +29,3 @@ export const EMPTY_USAGE_DOCUMENT: UsageDocument = {
   lastCollection: null,
   lastRecordId: null,
 };
-
-export const usageDocumentSchema: z.ZodType<UsageDocument> = z.object({
-  sequence: z.int(),
-  lastCollection: z.enum(COLLECTION_NAMES).nullable(),
-  lastRecordId: z.string().nullable(),
-  activeIdeaCount: z.int(),
-  eventCount: z.int(),
-  thoughtCount: z.int(),
-  attachmentCount: z.int(),
-});
-
-/** Returns `data` as a server record of `collection`, or null if it is malformed. */
-export function parseServerRecord<C extends CollectionName>(
-  collection: C,
-  data: Record<string, unknown>,
-): ServerRecord<C> | null {
-  const { sequence, ...fields } = data;
-  const result = RECORD_SCHEMAS[collection].safeParse(fields);
-  return result.success && typeof sequence === 'number' ? { ...result.data, sequence } : null;
-}
