@@ -2,6 +2,8 @@ import { compact } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SyncMarks } from '@/components/sync/SyncMarks';
+import { useSyncMarks, type SyncMark } from '@/components/sync/useSyncMarks';
 import { Icon } from '@/components/ui/Icon';
 import { MetaText } from '@/components/ui/MetaText';
 import { Tag } from '@/components/ui/Tag';
@@ -23,6 +25,7 @@ interface Badges {
   entryCount: number;
   fileCount: number;
   reminderTime: string | undefined;
+  syncMarks: SyncMark[];
   /** The urgency and all badges in words, for screen readers. */
   description: string;
 }
@@ -34,6 +37,7 @@ export function useIdeaBadges({ record, reminder }: IdeaRow): Badges {
   const category = useCategory(record.categoryId);
   const entryCount = useNotebook(({ indexes }) => indexes.entriesByIdea.get(record.id).length);
   const fileCount = useNotebook((notebook) => countIdeaAttachments(notebook, record.id));
+  const syncMarks = useSyncMarks({ collection: 'ideas', id: record.id });
   const categoryName = category?.name ?? uncategorised;
   const reminderTime = reminder && formatUpcomingTime(reminder.startsAt);
 
@@ -43,12 +47,14 @@ export function useIdeaBadges({ record, reminder }: IdeaRow): Badges {
     entryCount,
     fileCount,
     reminderTime,
+    syncMarks,
     description: compact([
       urgencies[record.urgency],
       categoryName,
       entryCount > 0 && strings.entryCount(entryCount),
       fileCount > 0 && strings.fileCount(fileCount),
       reminderTime && strings.reminderAt(reminderTime),
+      ...syncMarks.map((mark) => mark.label),
     ]).join(', '),
   };
 }
@@ -66,6 +72,7 @@ export function IdeaBadges({ badges, urgency }: { badges: Badges; urgency?: Urge
       {entryCount > 0 && <MetaText icon="history" text={formatNumber(entryCount)} />}
       {fileCount > 0 && <MetaText icon="paperclip" text={formatNumber(fileCount)} />}
       {reminderTime && <MetaText icon="bell-outline" text={reminderTime} />}
+      <SyncMarks marks={badges.syncMarks} />
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SyncNotices } from '@/components/sync/SyncNotices';
 import { Chip } from '@/components/ui/Chip';
 import { LinkedText } from '@/components/ui/LinkedText';
 import { MetaText } from '@/components/ui/MetaText';
@@ -49,6 +50,7 @@ export function IdeaSummary({ row }: { row: IdeaRow }): ReactNode {
           text={strings.completedAt(formatDayAndTime(idea.completedAt))}
         />
       )}
+      <SyncNotices collection="ideas" id={idea.id} />
     </View>
   );
 }

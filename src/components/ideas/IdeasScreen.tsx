@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SyncBanner } from '@/components/sync/SyncBanner';
 import { AddButton } from '@/components/ui/AddButton';
 import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -59,6 +60,7 @@ export function IdeasScreen(): ReactNode {
           />
         )}
       </TabHeader>
+      <SyncBanner />
       {hasNotes && (
         <View style={styles.controls}>
           <SearchField

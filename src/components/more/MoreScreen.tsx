@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { TransferRows } from '@/components/transfer/TransferRows';
+import { AccountRow } from '@/components/account/AccountRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SettingsGroup } from '@/components/ui/SettingsGroup';
@@ -31,6 +32,7 @@ export function MoreScreen(): ReactNode {
     <Screen isTab>
       <TabHeader title={tabs.more} />
       <ScrollContent>
+        <AccountRow />
         <PlanCard />
         <SettingsGroup title={strings.yourNotes}>
           <SettingsRow

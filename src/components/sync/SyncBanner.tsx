@@ -1,11 +1,12 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Banner } from '@/components/ui/Banner';
 import { accountStrings } from '@/constants/strings/account';
 import { syncStrings } from '@/constants/strings/sync';
+import { SPACING } from '@/constants/theme';
 import { useStores } from '@/hooks/useAppContext';
 import { useNotebook } from '@/hooks/useNotebook';
 import { useStrings } from '@/hooks/useStrings';
@@ -16,7 +17,7 @@ import { SYNC_SUMMARY_STYLES, useSyncSummary, type SyncSummary } from './useSync
 const BLOCKED_SUMMARIES: SyncSummary[] = ['offline', 'unreachable', 'failed', 'expired'];
 
 /** Shows why an account's notes are not syncing, or a long transfer. Otherwise it takes no space. */
-export function SyncBanner({ style }: Pick<ViewProps, 'style'>): ReactNode {
+export function SyncBanner(): ReactNode {
   const strings = useStrings(syncStrings);
   const { signIn } = useStrings(accountStrings);
   const router = useRouter();
@@ -27,7 +28,7 @@ export function SyncBanner({ style }: Pick<ViewProps, 'style'>): ReactNode {
 
   if (progress) {
     return (
-      <View style={style}>
+      <View style={styles.frame}>
         <SyncProgressPanel progress={progress} />
       </View>
     );
@@ -37,7 +38,7 @@ export function SyncBanner({ style }: Pick<ViewProps, 'style'>): ReactNode {
   }
   const reason = strings.summaries[summary];
   return (
-    <View style={style}>
+    <View style={styles.frame}>
       <Banner
         {...SYNC_SUMMARY_STYLES[summary]}
         message={pendingCount > 0 ? `${reason} · ${strings.pendingCount(pendingCount)}` : reason}
@@ -50,3 +51,7 @@ export function SyncBanner({ style }: Pick<ViewProps, 'style'>): ReactNode {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  frame: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+});
