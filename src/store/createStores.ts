@@ -6,6 +6,7 @@ import { createIdeaFilterStore, type IdeaFilterStore } from './ideaFilterStore';
 import { createImportStore, type ImportStore } from './import/importStore';
 import { createNotebookStore, type NotebookStore } from './notebookStore';
 import { createSessionStore, type SessionStore } from './sessionStore';
+import { createPlaybackStore, type PlaybackStore } from './playbackStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
 import { createSyncStore, type SyncStore } from './syncStore';
 import { createToastStore, selectUndoRecordIds, type ToastStore } from './toastStore';
@@ -16,6 +17,7 @@ export interface Stores {
   dialogStore: DialogStore;
   ideaFilterStore: IdeaFilterStore;
   toastStore: ToastStore;
+  playbackStore: PlaybackStore;
   syncStore: SyncStore;
   sessionStore: SessionStore;
   exportStore: ExportStore;
@@ -39,6 +41,7 @@ export function createStores(services: Services): Stores {
     importStore: createImportStore(services, notebookStore),
     settingsStore: createSettingsStore(services),
     dialogStore: createDialogStore(),
+    playbackStore: createPlaybackStore(services),
     ideaFilterStore: createIdeaFilterStore(),
   };
 }

@@ -168,6 +168,21 @@ describe('saving an edit', () => {
     expect(getEntry(entry.id)).toMatchObject({ text: 'Edited', occurredAt: 7 });
   });
 
+  it('keeps text that was pulled during the edit as a conflict copy', async () => {
+    const { editor, notebook } = await openEditor(target, { entries: [entry] });
+    await editor.setValues({ text: 'Edited' });
+    await notebook.transact((transaction) =>
+      transaction.updateRecord('entries', entry.id, { text: 'Pulled' }),
+    );
+    await editor.setValues({ text: 'Edited again' });
+
+    await editor.save();
+
+    expect(notebook.getRow('entries', entry.id)?.conflictCopies).toMatchObject([
+      { text: 'Pulled' },
+    ]);
+  });
+
   it('succeeds above the free limit', async () => {
     const others = Array.from({ length: FREE_LIMITS.eventCount }, () => buildEntry());
     const { editor, getEntry } = await openEditor(target, { entries: [entry, ...others] });

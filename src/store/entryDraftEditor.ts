@@ -10,6 +10,7 @@ import {
   getEntryDraftKey,
   isEntryDraftChanged,
   saveEntryDraft,
+  selectKeptAttachments,
   type EntryDraft,
   type EntryTarget,
   type EntryValues,
@@ -50,6 +51,13 @@ export class EntryDraftEditor {
     return this.selectDraft(this.notebookStore.getState().notebook);
   }
 
+  /** Returns how many attachments the entry has once the draft is saved. */
+  countAttachments(): number {
+    const draft = this.getDraft();
+    const { notebook } = this.notebookStore.getState();
+    return selectKeptAttachments(notebook, draft).length + draft.files.length;
+  }
+
   setValues(values: Partial<EntryValues>): Promise<void> {
     const { notebook } = this.notebookStore.getState();
     return this.storeDraft(applyDraftValues(notebook, this.getDraft(), values));
@@ -80,6 +88,11 @@ export class EntryDraftEditor {
   removeAttachment(id: string): Promise<void> {
     const draft = this.getDraft();
     return this.storeDraft({ ...draft, removedAttachmentIds: [...draft.removedAttachmentIds, id] });
+  }
+
+  /** Resolves once the files of earlier `addFiles` calls are in the draft. */
+  waitForFiles(): Promise<void> {
+    return this.runExclusively(async () => {});
   }
 
   /**

@@ -12,6 +12,7 @@ import type { NotebookContents } from '@/db/notebookContents';
 import type { AttachmentRow } from '@/db/rows';
 import type { ValueKey } from '@/db/storageKeys';
 import type { Transaction } from '@/db/transaction';
+import { keepPulledText } from '@/sync/conflictCopies';
 import { MAX_LENGTHS } from '@domain/limits';
 import type { Entry, EntryKind } from '@domain/records';
 
@@ -132,6 +133,7 @@ export function saveEntryDraft(transaction: Transaction, draft: EntryDraft): str
     if (entry.deleted) {
       restoreEntries(transaction, [entry.id]);
     }
+    keepPulledText(transaction, 'entries', entry.id, { text: draft.baseText }, savedChanges);
     transaction.updateRecord('entries', entry.id, savedChanges);
   }
   for (const id of draft.removedAttachmentIds) {

@@ -7,11 +7,11 @@ import { createPlaybackStore } from './playbackStore';
 describe('the playback store', () => {
   it('releases the previous file when another is loaded', () => {
     const services = createDeviceStandIns();
-    const { uri } = services.files.addTemporaryFile(createSampleAudio(1_000));
+    const addAudio = () => services.files.addTemporaryFile(createSampleAudio(1_000)).uri;
     const { load } = createPlaybackStore(services).getState();
-    load('first', uri, jest.fn());
+    load(addAudio(), jest.fn());
 
-    load('second', uri, jest.fn());
+    load(addAudio(), jest.fn());
 
     expect(services.audioPlayer.playbacks.map(({ isReleased }) => isReleased)).toEqual([
       true,
@@ -23,10 +23,10 @@ describe('the playback store', () => {
     const store = createPlaybackStore(createDeviceStandIns());
     const onError = jest.fn();
 
-    store.getState().load('missing', 'attachments/missing.m4a', onError);
+    store.getState().load('attachments/missing.m4a', onError);
     await yieldToEventLoop();
 
     expect(onError).toHaveBeenCalledTimes(1);
-    expect(store.getState().fileId).toBeNull();
+    expect(store.getState().localUri).toBeNull();
   });
 });

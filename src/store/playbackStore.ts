@@ -4,10 +4,10 @@ import type { Playback, PlaybackStatus } from '@/services/audio';
 import type { DeviceServices } from '@/services/deviceServices';
 
 interface PlaybackState extends PlaybackStatus {
-  /** The identity of the loaded file, or null. */
-  fileId: string | null;
-  /** Replaces the loaded file with `localUri`, paused at its start. */
-  load(fileId: string, localUri: string, onError: (error: Error) => void): void;
+  /** The loaded file, or null. */
+  localUri: string | null;
+  /** Replaces the loaded file, paused at its start. Does nothing if `localUri` is loaded. */
+  load(localUri: string, onError: (error: Error) => void): void;
   play(): void;
   pause(): void;
   /** A failure reaches the `onError` of `load`. */
@@ -17,7 +17,13 @@ interface PlaybackState extends PlaybackStatus {
 
 export type PlaybackStore = StoreApi<PlaybackState>;
 
-const UNLOADED_STATE = { fileId: null, isPlaying: false, positionMs: 0, durationMs: 0 };
+const IDLE_STATUS: PlaybackStatus = { isPlaying: false, positionMs: 0, durationMs: 0 };
+const UNLOADED_STATE = { ...IDLE_STATUS, localUri: null };
+
+export function selectPlaybackStatus(state: PlaybackState, localUri: string): PlaybackStatus {
+  const { isPlaying, positionMs, durationMs } = state;
+  return state.localUri === localUri ? { isPlaying, positionMs, durationMs } : IDLE_STATUS;
+}
 
 /** Holds the app's one audio player, so starting a file stops the previous one. */
 export function createPlaybackStore({
@@ -29,10 +35,13 @@ export function createPlaybackStore({
   return createStore<PlaybackState>((set, get) => ({
     ...UNLOADED_STATE,
 
-    load(fileId, localUri, onError) {
+    load(localUri, onError) {
+      if (get().localUri === localUri) {
+        return;
+      }
       get().unload();
       const handleError = (error: Error): void => {
-        if (get().fileId === fileId) {
+        if (get().localUri === localUri) {
           get().unload();
           onError(error);
         }
@@ -42,7 +51,7 @@ export function createPlaybackStore({
         onError: handleError,
       });
       loaded = { playback, handleError };
-      set({ fileId });
+      set({ localUri });
     },
 
     play: () => loaded?.playback.play(),

@@ -4,8 +4,8 @@ import type { RecordedAudio, Recording } from '@/services/audio';
 import type { DeviceServices } from '@/services/deviceServices';
 import { encodeWaveform } from '@/utils/waveform';
 
-/** The recorder's 128 kbit/s reach `MAX_FILE_SIZE_BYTES` after about 26 minutes. */
-export const MAX_RECORDING_MINUTES = 25;
+/** The recorder's 64 kbit/s reach `MAX_FILE_SIZE_BYTES` after about 54 minutes. */
+export const MAX_RECORDING_MINUTES = 50;
 export const MAX_RECORDING_DURATION_MS = MAX_RECORDING_MINUTES * 60 * 1000;
 
 const METER_LEVEL_COUNT = 100;

@@ -19,8 +19,8 @@ describe('encodeWaveform', () => {
     expect(encodeWaveform([0, 0.5, 1])).toBe('059');
   });
 
-  it('fits a 25-minute recording into 64 digits', () => {
-    expect(encodeWaveform(new Array(15_000).fill(1))).toBe('9'.repeat(64));
+  it('fits a 50-minute recording into 64 digits', () => {
+    expect(encodeWaveform(new Array(30_000).fill(1))).toBe('9'.repeat(64));
   });
 });
 

@@ -1,14 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Screen } from '@/components/ui/Screen';
-import { TabHeader } from '@/components/ui/TabHeader';
-import { commonStrings } from '@/constants/strings/common';
-import { useStrings } from '@/hooks/useStrings';
+import { TimelineScreen } from '@/components/entries/TimelineScreen';
 
 export default function ThoughtsRoute(): ReactNode {
-  return (
-    <Screen isTab>
-      <TabHeader title={useStrings(commonStrings).tabs.thoughts} />
-    </Screen>
-  );
+  return <TimelineScreen kind="thought" />;
 }

@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { ImageViewer } from '@/components/attachments/ImageViewer';
+
+export default function ImageViewerRoute(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <ImageViewer key={id} initialId={id} />;
+}

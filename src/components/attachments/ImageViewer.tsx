@@ -1,0 +1,109 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Header } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
+import { NotFoundState } from '@/components/ui/NotFoundState';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { attachmentStrings } from '@/constants/strings/attachments';
+import { SIZES, SPACING } from '@/constants/theme';
+import type { Notebook } from '@/db/notebook';
+import type { AttachmentRow } from '@/db/rows';
+import { useServices } from '@/hooks/useAppContext';
+import { useNotebook } from '@/hooks/useNotebook';
+import { usePremiumGate } from '@/hooks/usePremiumGate';
+import { useStrings } from '@/hooks/useStrings';
+
+import { ZoomableImage } from './ZoomableImage';
+
+/** Returns the pictures on this device that belong to the same entry as `attachmentId`. */
+function selectSiblingPictures(notebook: Notebook, attachmentId: string): AttachmentRow[] {
+  const entryId = notebook.getRow('attachments', attachmentId)?.record.entryId;
+  const rows = entryId ? notebook.indexes.attachmentsByEntry.get(entryId) : [];
+  return rows.filter((row) => row.record.type === 'image' && row.localUri !== undefined);
+}
+
+export function ImageViewer({ initialId }: { initialId: string }): ReactNode {
+  const strings = useStrings(attachmentStrings);
+  const { files } = useServices();
+  const { isPremium, openPaywall } = usePremiumGate();
+  const [currentId, setCurrentId] = useState(initialId);
+  const [failedId, setFailedId] = useState<string | null>(null);
+  const rows = useNotebook(useShallow((notebook) => selectSiblingPictures(notebook, initialId)));
+  const index = rows.findIndex(({ record }) => record.id === currentId);
+  const row = rows[index];
+
+  function showPicture(step: 1 | -1): void {
+    setCurrentId(rows[index + step]?.record.id ?? currentId);
+  }
+
+  let content: ReactNode;
+  if (!isPremium) {
+    content = (
+      <EmptyState icon="lock" color="premium" title={strings.noticeTitle}>
+        <Button label={strings.seePremium} onPress={() => openPaywall('attachments')} />
+      </EmptyState>
+    );
+  } else if (!row?.localUri) {
+    content = <NotFoundState />;
+  } else if (failedId === currentId) {
+    content = (
+      <EmptyState
+        icon="image-broken-variant"
+        color="neutral"
+        title={strings.imageFailedTitle}
+        message={strings.imageFailedMessage}
+      />
+    );
+  } else {
+    content = (
+      <ZoomableImage
+        key={currentId}
+        uri={files.resolveUri(row.localUri)}
+        label={row.record.fileName}
+        onSwipe={showPicture}
+        onError={() => setFailedId(currentId)}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <Header leading="close" title={row?.record.fileName} />
+      {content}
+      {isPremium && row && rows.length > 1 && (
+        <View style={styles.pager}>
+          <IconButton
+            icon="chevron-left"
+            label={strings.previousImage}
+            disabled={index === 0}
+            onPress={() => showPicture(-1)}
+          />
+          <Text variant="secondaryMedium" color="textSecondary">
+            {strings.describeImageIndex(index + 1, rows.length)}
+          </Text>
+          <IconButton
+            icon="chevron-right"
+            label={strings.nextImage}
+            disabled={index === rows.length - 1}
+            onPress={() => showPicture(1)}
+          />
+        </View>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  pager: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.lg,
+    minHeight: SIZES.header,
+  },
+});

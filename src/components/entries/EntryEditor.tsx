@@ -1,0 +1,107 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { AttachmentSources } from '@/components/attachments/AttachmentSources';
+import { DraftFileList } from '@/components/attachments/DraftFileList';
+import { RecordingBar } from '@/components/attachments/RecordingBar';
+import { PermissionExplanation } from '@/components/permissions/PermissionExplanation';
+import { Banner } from '@/components/ui/Banner';
+import { Chip } from '@/components/ui/Chip';
+import { Sheet } from '@/components/ui/Sheet';
+import { SheetActions } from '@/components/ui/SheetActions';
+import { TextField } from '@/components/ui/TextField';
+import { ENTRY_SIZES } from '@/constants/entries';
+import { attachmentStrings } from '@/constants/strings/attachments';
+import { entryStrings } from '@/constants/strings/entries';
+import { fileStrings } from '@/constants/strings/files';
+import { selectIdea } from '@/db/selectors';
+import { useEntryEditor } from '@/hooks/useEntryEditor';
+import { useNotebook } from '@/hooks/useNotebook';
+import { useStrings } from '@/hooks/useStrings';
+import type { EntryTarget } from '@/store/entryDrafts';
+import type { VoiceNoteRecorder } from '@/store/voiceNoteRecorder';
+
+import { DateTimeChips } from './DateTimeChips';
+
+/** A component of its own, so that ten level updates a second render only the bar. */
+function LiveRecordingBar({ recorder }: { recorder: VoiceNoteRecorder }): ReactNode {
+  const { durationMs, meterLevels, stop } = useStore(recorder);
+  return (
+    <RecordingBar durationMs={durationMs} levels={meterLevels} onStop={() => void stop('user')} />
+  );
+}
+
+export function EntryEditor({ target }: { target: EntryTarget }): ReactNode {
+  const router = useRouter();
+  const strings = useStrings(entryStrings);
+  const { adding } = useStrings(attachmentStrings);
+  const { describeRefusal } = useStrings(fileStrings);
+  const { values, files, sources, error, isSaving, setValues, save, cancel } =
+    useEntryEditor(target);
+  const { recorder, deniedPermission, isAddingFiles } = sources;
+  const isRecording = useStore(recorder, (state) => state.isRecording);
+  const ideaTitle = useNotebook((notebook) => selectIdea(notebook, values.ideaId)?.title);
+  const kindStrings = strings[target.kind];
+  const title = target.entryId ? kindStrings.edit : kindStrings.newTitle;
+
+  function openIdeaPicker(): void {
+    Keyboard.dismiss();
+    router.navigate({ pathname: '/entry-draft-link', params: { ...target } });
+  }
+
+  if (deniedPermission) {
+    return (
+      <Sheet title={title}>
+        <PermissionExplanation name={deniedPermission.name} onDismiss={deniedPermission.dismiss} />
+      </Sheet>
+    );
+  }
+
+  return (
+    <Sheet
+      title={title}
+      footer={<SheetActions onCancel={cancel} onConfirm={save} isLoading={isSaving} />}
+    >
+      <TextField
+        variant="plain"
+        multiline
+        autoFocus
+        label={strings.textLabel}
+        placeholder={kindStrings.placeholder}
+        value={values.text}
+        error={error && strings.errors[error]}
+        onChangeText={(text) => setValues({ text })}
+        style={styles.textField}
+      />
+      <DateTimeChips value={values.occurredAt} onChange={(occurredAt) => setValues({ occurredAt })}>
+        <Chip
+          icon="lightbulb-outline"
+          label={ideaTitle ?? strings.linkToIdea}
+          accessibilityLabel={ideaTitle && `${strings.changeLink}, ${ideaTitle}`}
+          onPress={openIdeaPicker}
+        />
+      </DateTimeChips>
+      {files.length > 0 && <DraftFileList items={files} color={target.kind} />}
+      {isAddingFiles && <Banner icon="progress-upload" message={adding} />}
+      {sources.refusals.map((refusal, index) => (
+        <Banner
+          key={index}
+          icon="alert-circle-outline"
+          color="danger"
+          message={describeRefusal(refusal)}
+        />
+      ))}
+      {isRecording && <LiveRecordingBar recorder={recorder} />}
+      <AttachmentSources disabled={isRecording || isAddingFiles} onSelect={sources.selectSource} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  textField: {
+    minHeight: ENTRY_SIZES.textFieldMinHeight,
+    maxHeight: ENTRY_SIZES.textFieldMaxHeight,
+  },
+});

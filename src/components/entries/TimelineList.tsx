@@ -1,0 +1,98 @@
+import { FlashList } from '@shopify/flash-list';
+import { useIsFocused } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { ENTRY_KIND_ICONS } from '@/constants/entries';
+import { entryStrings } from '@/constants/strings/entries';
+import { SIZES, SPACING } from '@/constants/theme';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useNotebook } from '@/hooks/useNotebook';
+import { useOpenEntryEditor } from '@/hooks/useOpenEntryEditor';
+import { useStrings } from '@/hooks/useStrings';
+import { getEntryDraftKey, selectEntryDrafts, type EntryDraft } from '@/store/entryDrafts';
+import { findDayBoundaries } from '@/utils/dayGroups';
+import type { EntryKind } from '@domain/records';
+
+import { EntryCard } from './EntryCard';
+import { EntryDraftCard } from './EntryDraftCard';
+
+/** Updates only while the screen has the focus, so typing in the editor renders no timeline. */
+function useEntryDrafts(kind: EntryKind): EntryDraft[] {
+  const isFocused = useIsFocused();
+  const [shownDrafts, setShownDrafts] = useState<EntryDraft[]>([]);
+  const drafts = useNotebook(
+    useShallow((notebook) => (isFocused ? selectEntryDrafts(notebook, kind) : shownDrafts)),
+  );
+  if (drafts !== shownDrafts) {
+    setShownDrafts(drafts);
+  }
+  return drafts;
+}
+
+interface TimelineListProps {
+  kind: EntryKind;
+  selectedId: string | null;
+  onOpen(entryId: string): void;
+}
+
+/** All entries of `kind` under a header for each local day. Requires history. */
+export function TimelineList({ kind, selectedId, onOpen }: TimelineListProps): ReactNode {
+  const strings = useStrings(entryStrings)[kind];
+  const { formatDayHeading } = useFormatter();
+  const openEditor = useOpenEntryEditor();
+  const rows = useNotebook((notebook) => notebook.indexes.entries.get(kind));
+  const drafts = useEntryDrafts(kind);
+
+  if (rows.length === 0 && drafts.length === 0) {
+    return (
+      <EmptyState
+        icon={ENTRY_KIND_ICONS[kind]}
+        color={kind}
+        title={strings.emptyTitle}
+        message={strings.emptyMessage}
+      >
+        <Button icon="plus" label={strings.addFirst} onPress={() => openEditor({ kind })} />
+      </EmptyState>
+    );
+  }
+
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={(row) => row.record.id}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <>
+          {drafts.map((draft) => (
+            <EntryDraftCard key={getEntryDraftKey(draft.target)} draft={draft} />
+          ))}
+        </>
+      }
+      renderItem={({ item, index }) => {
+        const { isFirstOfDay, isLastOfDay } = findDayBoundaries(rows, index);
+        return (
+          <>
+            {isFirstOfDay && <SectionHeader title={formatDayHeading(item.record.occurredAt)} />}
+            <EntryCard
+              row={item}
+              list="timeline"
+              hasConnector={!isLastOfDay}
+              isSelected={item.record.id === selectedId}
+              onOpen={onOpen}
+            />
+          </>
+        );
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.lg, paddingBottom: SIZES.addButtonClearance },
+});

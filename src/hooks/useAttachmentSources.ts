@@ -1,0 +1,130 @@
+import dayjs from 'dayjs';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { attachmentStrings } from '@/constants/strings/attachments';
+import type { SourceFile } from '@/services/files';
+import type { EntryDraftEditor } from '@/store/entryDraftEditor';
+import type { FileRefusal } from '@/store/fileIngestion';
+import {
+  createVoiceNoteRecorder,
+  MAX_RECORDING_MINUTES,
+  type StopReason,
+  type VoiceNote,
+  type VoiceNoteRecorder,
+} from '@/store/voiceNoteRecorder';
+
+import { useServices, useStores } from './useAppContext';
+import { useFirstAttachmentNotice } from './useFirstAttachmentNotice';
+import { usePermission } from './usePermission';
+import { useRunWrite } from './useRunWrite';
+import { useStrings } from './useStrings';
+import { useToast } from './useToast';
+
+export type AttachmentSource = 'camera' | 'photos' | 'file' | 'audio' | 'record';
+
+export interface AttachmentSourceState {
+  recorder: VoiceNoteRecorder;
+  /** True while picked files are compressed and copied. */
+  isAddingFiles: boolean;
+  /** Why files of the last pick were not added. */
+  refusals: FileRefusal[];
+  deniedPermission: { name: 'camera' | 'microphone'; dismiss(): void } | null;
+  selectSource(source: AttachmentSource): void;
+}
+
+/** Adds picked files and recordings to the draft of `editor`. Unmounting keeps a recording. */
+export function useAttachmentSources(editor: EntryDraftEditor): AttachmentSourceState {
+  const services = useServices();
+  const { pickers, logger, clock } = services;
+  const { playbackStore } = useStores();
+  const strings = useStrings(attachmentStrings);
+  const { showToast } = useToast();
+  const runWrite = useRunWrite();
+  const confirmFirstAttachment = useFirstAttachmentNotice();
+  const camera = usePermission('camera');
+  const microphone = usePermission('microphone');
+  const [recorder] = useState(() => createVoiceNoteRecorder(services));
+  const [isAddingFiles, setIsAddingFiles] = useState(false);
+  const [refusals, setRefusals] = useState<FileRefusal[]>([]);
+
+  async function addPickedFiles(pick: Promise<SourceFile[]>): Promise<void> {
+    const sources = await pick.catch((error: unknown) => {
+      logger.logError('Picking files failed', error);
+      showToast(strings.pickFailed);
+      return [];
+    });
+    if (sources.length > 0) {
+      setIsAddingFiles(true);
+      await runWrite(async () => setRefusals(await editor.addFiles(sources)));
+      setIsAddingFiles(false);
+    }
+  }
+
+  async function addVoiceNote(voiceNote: VoiceNote, reason: StopReason): Promise<void> {
+    const { uri, mime, durationMs, waveform } = voiceNote;
+    const fileName = `${strings.voiceNoteName} ${dayjs(clock.now()).format('YYYY-MM-DD HH.mm')}`;
+    await runWrite(async () =>
+      setRefusals(await editor.addFiles([{ uri, mime, fileName }], { durationMs, waveform })),
+    );
+    if (reason === 'interruption') {
+      showToast(strings.recordingInterrupted);
+    } else if (reason === 'durationLimit') {
+      showToast(strings.describeRecordingLimit(MAX_RECORDING_MINUTES));
+    }
+  }
+
+  function startRecording(): Promise<void> {
+    playbackStore.getState().unload();
+    return recorder.getState().start({
+      onRecorded: addVoiceNote,
+      onError(error) {
+        logger.logError('Recording failed', error);
+        showToast(strings.recordingFailed);
+      },
+    });
+  }
+
+  async function openSource(source: AttachmentSource): Promise<void> {
+    switch (source) {
+      case 'camera':
+        return (await camera.request()) ? addPickedFiles(pickers.takePhoto()) : undefined;
+      case 'photos':
+        return addPickedFiles(pickers.pickImages());
+      case 'file':
+        return addPickedFiles(pickers.pickDocuments());
+      case 'audio':
+        return addPickedFiles(pickers.pickAudioFiles());
+      case 'record':
+        return (await microphone.request()) ? startRecording() : undefined;
+    }
+  }
+
+  async function selectSource(source: AttachmentSource): Promise<void> {
+    Keyboard.dismiss();
+    setRefusals([]);
+    if (await confirmFirstAttachment()) {
+      await openSource(source);
+    }
+  }
+
+  const addPendingImages = useEffectEvent(() => addPickedFiles(pickers.takePendingImages()));
+
+  useEffect(() => {
+    void addPendingImages();
+    return () => void recorder.getState().stop('interruption');
+  }, [recorder]);
+
+  const permissions = [
+    { name: 'camera' as const, ...camera },
+    { name: 'microphone' as const, ...microphone },
+  ];
+
+  return {
+    recorder,
+    isAddingFiles,
+    refusals,
+    deniedPermission: permissions.find(({ isDenied }) => isDenied) ?? null,
+    selectSource: (source) => void selectSource(source),
+  };
+}

@@ -1,0 +1,61 @@
+import { useRouter } from 'expo-router';
+import { useRef } from 'react';
+
+import { entryStrings } from '@/constants/strings/entries';
+import { deleteEntry, restoreEntries } from '@/db/entryRepository';
+import { createIdeaFromThought } from '@/store/thoughtConversion';
+import type { Entry } from '@domain/records';
+
+import { useServices, useStores } from './useAppContext';
+import { useRunWrite } from './useRunWrite';
+import { useStrings } from './useStrings';
+import { useToast } from './useToast';
+
+interface EntryActions {
+  /** Resolves to whether the entry was deleted. */
+  deleteWithUndo(): Promise<boolean>;
+  turnIntoIdea(): Promise<void>;
+}
+
+export function useEntryActions({ id, kind }: Entry): EntryActions {
+  const { haptics } = useServices();
+  const { writeWithHistory } = useStores().notebookStore.getState();
+  const router = useRouter();
+  const strings = useStrings(entryStrings);
+  const { showToast, showUndoToast } = useToast();
+  const runWrite = useRunWrite();
+  const isCreatingIdea = useRef(false);
+
+  return {
+    async deleteWithUndo() {
+      const isDeleted = await runWrite(() =>
+        writeWithHistory((transaction) => deleteEntry(transaction, id)),
+      );
+      if (isDeleted) {
+        haptics.playImpact();
+        showUndoToast({
+          message: strings[kind].deleted,
+          recordIds: [id],
+          undo: (transaction) => restoreEntries(transaction, [id]),
+        });
+      }
+      return isDeleted;
+    },
+
+    async turnIntoIdea() {
+      if (isCreatingIdea.current) {
+        return;
+      }
+      isCreatingIdea.current = true;
+      await runWrite(async () => {
+        const idea = await writeWithHistory((transaction) =>
+          createIdeaFromThought(transaction, id, strings.thought.name),
+        );
+        haptics.playImpact();
+        showToast(strings.ideaCreated);
+        router.navigate(`/idea/${idea.id}`);
+      });
+      isCreatingIdea.current = false;
+    },
+  };
+}

@@ -1,0 +1,153 @@
+import { useFormik } from 'formik';
+import { useRef, useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+
+import type { DraftFile } from '@/components/attachments/DraftFileList';
+import { commonStrings } from '@/constants/strings/common';
+import { EntryDraftEditor } from '@/store/entryDraftEditor';
+import {
+  isEntryDraftChanged,
+  selectDraftValues,
+  selectKeptAttachments,
+  validateEntry,
+  type EntryFormError,
+  type EntryTarget,
+  type EntryValues,
+} from '@/store/entryDrafts';
+
+import { useServices, useStores } from './useAppContext';
+import { useAttachmentSources, type AttachmentSourceState } from './useAttachmentSources';
+import { useConfirmDiscard } from './useConfirmDiscard';
+import { useGoBack } from './useGoBack';
+import { useNotebook } from './useNotebook';
+import { useRunWrite } from './useRunWrite';
+import { useStrings } from './useStrings';
+import { useToast } from './useToast';
+
+interface EditorContent {
+  values: EntryValues;
+  files: DraftFile[];
+}
+
+interface EntryEditorState extends EditorContent {
+  sources: AttachmentSourceState;
+  error: EntryFormError | undefined;
+  isSaving: boolean;
+  setValues(values: Partial<EntryValues>): void;
+  save(): void;
+  cancel(): void;
+}
+
+function useEditorContent(
+  editor: EntryDraftEditor,
+  onError: (error: unknown) => void,
+): EditorContent {
+  const draft = useNotebook((notebook) => editor.selectDraft(notebook));
+  const values = useNotebook(useShallow((notebook) => selectDraftValues(notebook, draft)));
+  const attachments = useNotebook(useShallow((notebook) => selectKeptAttachments(notebook, draft)));
+  const files = [
+    ...attachments.map(({ record, localUri }) => ({
+      key: record.id,
+      file: record,
+      localUri,
+      remove: () => void editor.removeAttachment(record.id).catch(onError),
+    })),
+    ...draft.files.map((file) => ({
+      key: file.localUri,
+      file,
+      localUri: file.localUri,
+      remove: () => void editor.removeFile(file).catch(onError),
+    })),
+  ];
+  return { values, files };
+}
+
+/** `target` must stay the same while the caller is mounted. Editing requires history. */
+export function useEntryEditor(target: EntryTarget): EntryEditorState {
+  const services = useServices();
+  const { notebookStore, syncStore } = useStores();
+  const strings = useStrings(commonStrings);
+  const { showToast } = useToast();
+  const runWrite = useRunWrite();
+  const confirmDiscard = useConfirmDiscard();
+  const goBack = useGoBack();
+  const [editor] = useState(() => new EntryDraftEditor(target, notebookStore, services));
+  const sources = useAttachmentSources(editor);
+  const isSubmitted = useRef(false);
+  // Saving and discarding remove the draft, and the sheet must not empty while it slides away.
+  const [closingContent, setClosingContent] = useState<EditorContent | null>(null);
+
+  function reportDraftFailure(error: unknown): void {
+    services.logger.logError('Storing a draft failed', error);
+    showToast(strings.draftSaveFailed);
+  }
+
+  const draftContent = useEditorContent(editor, reportDraftFailure);
+  const content = closingContent ?? draftContent;
+
+  const form = useFormik({
+    initialValues: content.values,
+    enableReinitialize: true,
+    validate({ text }) {
+      const error = validateEntry(text, editor.countAttachments());
+      return error ? { text: error } : {};
+    },
+    async onSubmit(): Promise<boolean> {
+      const { removedAttachmentIds } = editor.getDraft();
+      setClosingContent(content);
+      if (!(await runWrite(() => editor.save()))) {
+        setClosingContent(null);
+        return false;
+      }
+      services.haptics.playImpact();
+      goBack();
+      // A removed attachment is not listed in Recently deleted, so its file can go at once.
+      for (const id of removedAttachmentIds) {
+        await runWrite(() =>
+          syncStore.getState().eraseRecords([{ collection: 'attachments', id }]),
+        );
+      }
+      return true;
+    },
+  });
+
+  async function finishAttaching(): Promise<void> {
+    await sources.recorder.getState().stop('user');
+    await editor.waitForFiles();
+  }
+
+  async function save(): Promise<void> {
+    if (!isSubmitted.current) {
+      isSubmitted.current = true;
+      await finishAttaching();
+      isSubmitted.current = (await form.submitForm()) === true;
+    }
+  }
+
+  async function cancel(): Promise<void> {
+    await finishAttaching();
+    if (!isEntryDraftChanged(editor.getDraft()) || (await confirmDiscard())) {
+      setClosingContent(content);
+      goBack();
+      await editor.discard().catch(reportDraftFailure);
+    }
+  }
+
+  const error = validateEntry(content.values.text, content.files.length);
+  // An empty entry is an error only once Save has been refused.
+  const showsError = error === 'tooLong' || !form.isValid;
+
+  return {
+    ...content,
+    sources,
+    error: showsError ? error : undefined,
+    isSaving: form.isSubmitting,
+    setValues(values) {
+      if (!closingContent) {
+        editor.setValues(values).catch(reportDraftFailure);
+      }
+    },
+    save: () => void save(),
+    cancel: () => void cancel(),
+  };
+}

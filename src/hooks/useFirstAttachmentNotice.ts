@@ -1,0 +1,39 @@
+import { attachmentStrings } from '@/constants/strings/attachments';
+import type { ValueKey } from '@/db/storageKeys';
+import { FREE_LIMITS } from '@domain/usage';
+
+import { useStores } from './useAppContext';
+import { useDialog } from './useDialog';
+import { useIsPremium } from './useNotebook';
+import { useRunWrite } from './useRunWrite';
+import { useStrings } from './useStrings';
+
+const NOTICE_ACCEPTED_KEY: ValueKey<true> = 'attachmentNoticeAccepted';
+
+/**
+ * Returns a function that resolves to whether attaching may continue. Until a free user has
+ * accepted it once, it explains that opening attachments needs Premium.
+ */
+export function useFirstAttachmentNotice(): () => Promise<boolean> {
+  const { notebookStore } = useStores();
+  const strings = useStrings(attachmentStrings);
+  const isPremium = useIsPremium();
+  const { confirm } = useDialog();
+  const runWrite = useRunWrite();
+
+  return async () => {
+    const { notebook, write } = notebookStore.getState();
+    if (isPremium || notebook.getValue(NOTICE_ACCEPTED_KEY)) {
+      return true;
+    }
+    const isAccepted = await confirm({
+      title: strings.noticeTitle,
+      message: strings.noticeMessage(FREE_LIMITS.attachmentCount),
+      confirmLabel: strings.noticeConfirm,
+    });
+    if (isAccepted) {
+      await runWrite(() => write((transaction) => transaction.setValue(NOTICE_ACCEPTED_KEY, true)));
+    }
+    return isAccepted;
+  };
+}
