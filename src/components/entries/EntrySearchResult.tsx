@@ -22,7 +22,6 @@ interface EntrySearchResultProps {
   row: EntryRow;
   query: string;
   hasConnector: boolean;
-  isSelected?: boolean;
   onOpen(entryId: string): void;
 }
 

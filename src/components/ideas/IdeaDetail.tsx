@@ -1,9 +1,9 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { IdeaHistory } from '@/components/entries/IdeaHistory';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
-import { ScrollContent } from '@/components/ui/ScrollContent';
 import { ideaStrings } from '@/constants/strings/ideas';
 import { useIdeaActions } from '@/hooks/useIdeaActions';
 import { useNotebook } from '@/hooks/useNotebook';
@@ -53,9 +53,9 @@ export function IdeaDetail({ ideaId, leading, onClose }: IdeaDetailProps): React
         />
         <IconButton icon="trash-can-outline" label={strings.deleteIdea} onPress={deleteAndClose} />
       </Header>
-      <ScrollContent>
+      <IdeaHistory ideaId={ideaId}>
         <IdeaSummary row={row} />
-      </ScrollContent>
+      </IdeaHistory>
     </>
   );
 }

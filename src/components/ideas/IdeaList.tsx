@@ -1,9 +1,10 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useScrollToTop } from 'expo-router';
+import { useRouter, useScrollToTop } from 'expo-router';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDebounce } from 'use-debounce';
 
+import { EntrySearchResult } from '@/components/entries/EntrySearchResult';
 import { Banner } from '@/components/ui/Banner';
 import { ideaStrings } from '@/constants/strings/ideas';
 import { SIZES, SPACING } from '@/constants/theme';
@@ -55,6 +56,7 @@ export function IdeaList({
   onOpenIdea,
   onAddIdea,
 }: IdeaListProps): ReactNode {
+  const router = useRouter();
   const strings = useStrings(ideaStrings);
   const { filters: typedFilters, updateFilters } = useIdeaFilters();
   const [query] = useDebounce(typedFilters.query, SEARCH_DEBOUNCE_MS, { leading: true });
@@ -72,7 +74,11 @@ export function IdeaList({
     updateFilters({ categoryId: null, urgency: null, showCompleted: true });
   }
 
-  function renderItem({ item }: { item: IdeaListItem }): ReactElement | null {
+  function openEntry(id: string): void {
+    router.navigate(`/entry/${id}`);
+  }
+
+  function renderItem({ item, index }: { item: IdeaListItem; index: number }): ReactElement {
     if (isSectionHeader(item)) {
       return <IdeaSectionHeader header={item} />;
     }
@@ -80,7 +86,10 @@ export function IdeaList({
       const isSelected = item.record.id === selectedId;
       return <IdeaListRow row={item} query={query} isSelected={isSelected} onOpen={onOpenIdea} />;
     }
-    return null;
+    const hasConnector = index < items.length - 1;
+    return (
+      <EntrySearchResult row={item} query={query} hasConnector={hasConnector} onOpen={openEntry} />
+    );
   }
 
   if (items.length === 0) {

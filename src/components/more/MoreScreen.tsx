@@ -11,6 +11,7 @@ import { TabHeader } from '@/components/ui/TabHeader';
 import { categoryStrings } from '@/constants/strings/categories';
 import { commonStrings } from '@/constants/strings/common';
 import { moreStrings } from '@/constants/strings/more';
+import { trashStrings } from '@/constants/strings/trash';
 import { useCategories } from '@/hooks/useCategories';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useSettings } from '@/hooks/useSettings';
@@ -23,6 +24,7 @@ export function MoreScreen(): ReactNode {
   const strings = useStrings(moreStrings);
   const { tabs } = useStrings(commonStrings);
   const categoriesLabel = useStrings(categoryStrings).title;
+  const trashLabel = useStrings(trashStrings).title;
   const { formatNumber } = useFormatter();
   const categoryCount = useCategories().length;
   const appearance = useSettings((settings) => settings.appearance);
@@ -43,6 +45,12 @@ export function MoreScreen(): ReactNode {
             onPress={() => router.navigate('/categories')}
           />
           <TransferRows />
+          <SettingsRow
+            icon="trash-can-outline"
+            color="danger"
+            label={trashLabel}
+            onPress={() => router.navigate('/recently-deleted')}
+          />
         </SettingsGroup>
         <SettingsGroup title={strings.app}>
           <SettingsRow
