@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import type { Notebook } from '@/db/notebook';
 import { useServices, useStores } from '@/hooks/useAppContext';
+import { removeLocalData } from '@/sync/deviceOnlyData';
 
 import { loadLargeNotebook, loadSampleNotebook } from '../../sampleData/loadNotebooks';
 import { DevButton, DevSection } from '../controls';
@@ -11,14 +12,15 @@ export const sortOrder = 10;
 
 export default function DataSection(): ReactElement {
   const services = useServices();
-  const { notebookStore } = useStores();
+  const { notebookStore, syncStore } = useStores();
 
   function getNotebook(): Notebook {
     return notebookStore.getState().notebook;
   }
 
   async function clearData(): Promise<void> {
-    await getNotebook().destroy();
+    await syncStore.getState().stop();
+    await removeLocalData(getNotebook(), services.files);
     await reloadAppAsync();
   }
 
