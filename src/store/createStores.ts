@@ -9,7 +9,7 @@ import { createSessionStore, type SessionStore } from './sessionStore';
 import { createPlaybackStore, type PlaybackStore } from './playbackStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
 import { createSyncStore, type SyncStore } from './syncStore';
-import { createToastStore, selectUndoRecordIds, type ToastStore } from './toastStore';
+import { createToastStore, type ToastStore } from './toastStore';
 
 export interface Stores {
   notebookStore: NotebookStore;
@@ -28,9 +28,7 @@ export interface Stores {
 export function createStores(services: Services): Stores {
   const notebookStore = createNotebookStore(services);
   const toastStore = createToastStore();
-  const syncStore = createSyncStore(services, notebookStore, (id) =>
-    selectUndoRecordIds(toastStore.getState()).includes(id),
-  );
+  const syncStore = createSyncStore(services, { notebookStore, toastStore });
   const { downloadAttachment } = syncStore.getState();
   return {
     notebookStore,

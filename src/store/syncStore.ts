@@ -12,6 +12,7 @@ import { synchronize } from '@/sync/synchronize';
 import type { SyncEngineServices, SyncProgress, SyncRun } from '@/sync/syncRun';
 
 import type { NotebookStore } from './notebookStore';
+import { selectUndoRecordIds, type ToastStore } from './toastStore';
 
 /**
  * - "stopped": a guest, or an account without a session.
@@ -59,8 +60,7 @@ class SyncStoppedError extends Error {}
 
 export function createSyncStore(
   services: SyncEngineServices & { network: NetworkStatus },
-  notebookStore: NotebookStore,
-  isHeldBack: (id: string) => boolean,
+  { notebookStore, toastStore }: { notebookStore: NotebookStore; toastStore: ToastStore },
 ): SyncStore {
   const mutex = new Mutex();
   const refusalListeners = new Set<() => void>();
@@ -93,7 +93,7 @@ export function createSyncStore(
         services,
         notebook: binding.notebook,
         ownerId: binding.ownerId,
-        isHeldBack,
+        isHeldBack: (id) => selectUndoRecordIds(toastStore.getState()).includes(id),
         throwIfStopped() {
           if (!isActive(binding)) {
             throw new SyncStoppedError();

@@ -4,7 +4,10 @@ import { getNotebookDatabaseName } from '@/db/storageKeys';
 import type { Transaction } from '@/db/transaction';
 import { writeFile } from '@/services/files';
 import { RemoteError } from '@/services/remoteDatabase';
-import { createStores } from '@/store/createStores';
+import type { Services } from '@/services/services';
+import { createNotebookStore } from '@/store/notebookStore';
+import { createSyncStore } from '@/store/syncStore';
+import { createToastStore } from '@/store/toastStore';
 import { MemoryFileSystem } from '@dev/device/memoryFileSystem';
 import { FakeMediaStore } from '@dev/sync/fakeMediaStore';
 import { MemoryRemote, type WriteTransport } from '@dev/sync/memoryRemote';
@@ -23,6 +26,12 @@ export const loseReply: WriteTransport = (commit) => {
   commit();
   throw new RemoteError('unreachable');
 };
+
+/** Leaves out the session store, so that a test decides when sync starts and stops. */
+function createStores(services: Services) {
+  const stores = { notebookStore: createNotebookStore(services), toastStore: createToastStore() };
+  return { ...stores, syncStore: createSyncStore(services, stores) };
+}
 
 /** One app installation with real stores. It syncs only when a test calls `sync`. */
 export class TestDevice {
