@@ -1,0 +1,59 @@
+import { defineCatalog, selectPlural } from './catalog';
+
+export const shareInStrings = defineCatalog({
+  en: {
+    title: 'Save to your notes',
+    copying: (count: number) => selectPlural(count, 'Copying the file…', `Copying ${count} files…`),
+    newEvent: 'New event',
+    newThought: 'New thought',
+    orAddTo: (count: number) => selectPlural(count, 'Or add it to', 'Or add them to'),
+    search: 'Search events and thoughts',
+    noMatches: 'No event or thought matches.',
+    historyFailed: 'Couldn’t load your events and thoughts.',
+    kinds: { event: 'Event', thought: 'Thought' },
+    removeFile: (fileName: string) => `Remove ${fileName}`,
+    showAll: (count: number) => `Show all ${count} files`,
+    nothingToSave: 'Nothing to save',
+    saved: (count: number) => selectPlural(count, 'File saved', `${count} files saved`),
+    discardTitle: (count: number) =>
+      selectPlural(count, 'Discard the shared file?', `Discard the ${count} shared files?`),
+    discardMessage: 'Nothing changes in the app you shared from.',
+    keep: 'Keep',
+    waiting: (count: number) =>
+      selectPlural(
+        count,
+        'A shared file is not saved yet',
+        `${count} shared files are not saved yet`,
+      ),
+    review: 'Save now',
+    failed: 'Couldn’t receive what you shared. Please share it again.',
+  },
+  de: {
+    title: 'In deinen Notizen speichern',
+    copying: (count) =>
+      selectPlural(count, 'Datei wird kopiert …', `${count} Dateien werden kopiert …`),
+    newEvent: 'Neues Ereignis',
+    newThought: 'Neuer Gedanke',
+    orAddTo: () => 'Oder anhängen an',
+    search: 'Ereignisse und Gedanken suchen',
+    noMatches: 'Kein Ereignis und kein Gedanke passt dazu.',
+    historyFailed: 'Deine Ereignisse und Gedanken konnten nicht geladen werden.',
+    kinds: { event: 'Ereignis', thought: 'Gedanke' },
+    removeFile: (fileName) => `${fileName} entfernen`,
+    showAll: (count) => `Alle ${count} Dateien zeigen`,
+    nothingToSave: 'Nichts zu speichern',
+    saved: (count) => selectPlural(count, 'Datei gespeichert', `${count} Dateien gespeichert`),
+    discardTitle: (count) =>
+      selectPlural(count, 'Geteilte Datei verwerfen?', `${count} geteilte Dateien verwerfen?`),
+    discardMessage: 'In der App, aus der du geteilt hast, ändert sich nichts.',
+    keep: 'Behalten',
+    waiting: (count) =>
+      selectPlural(
+        count,
+        'Eine geteilte Datei ist noch nicht gespeichert',
+        `${count} geteilte Dateien sind noch nicht gespeichert`,
+      ),
+    review: 'Speichern',
+    failed: 'Das Geteilte ist nicht angekommen. Bitte teile es noch einmal.',
+  },
+});
