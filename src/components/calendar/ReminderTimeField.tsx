@@ -53,7 +53,7 @@ interface ReminderTimeFieldProps {
 export function ReminderTimeField({ value, onChange }: ReminderTimeFieldProps): ReactNode {
   const { DateTimePicker } = useServices();
   const { colors } = useTheme();
-  const { formatDay, formatTime } = useFormatter();
+  const { formatDayHeading, formatTime } = useFormatter();
   const strings = useStrings(calendarStrings);
   const [pickerMode, setPickerMode] = useState<PickerMode | null>(null);
 
@@ -67,7 +67,7 @@ export function ReminderTimeField({ value, onChange }: ReminderTimeFieldProps): 
         <ValueTile
           icon="calendar-outline"
           label={strings.date}
-          value={formatDay(value)}
+          value={formatDayHeading(value)}
           isExpanded={pickerMode === 'date'}
           onPress={() => togglePicker('date')}
         />
