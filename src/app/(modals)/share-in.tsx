@@ -1,0 +1,1 @@
+export { ShareInSheet as default } from '@/components/shareIn/ShareInSheet';

@@ -1,0 +1,51 @@
+import { useRouter } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+import { Keyboard } from 'react-native';
+
+import { shareInStrings } from '@/constants/strings/shareIn';
+import type { IncomingShare } from '@/services/shareIn';
+import { selectSharedFiles } from '@/store/shareInStore';
+
+import { useServices, useStores } from './useAppContext';
+import { useStrings } from './useStrings';
+import { useToast } from './useToast';
+
+/** Opens each incoming share above the current screen, which keeps its state and its draft. */
+export function useIncomingShares(): void {
+  const { shareIn, logger } = useServices();
+  const { notebookStore, shareInStore } = useStores();
+  const router = useRouter();
+  const { showToast } = useToast();
+  const strings = useStrings(shareInStrings);
+
+  const reportError = useEffectEvent((error: Error) => {
+    logger.logError('Receiving a share failed', error);
+    showToast(strings.failed);
+  });
+
+  const openShare = useEffectEvent(({ files, text }: IncomingShare) => {
+    if (files.length > 0) {
+      void shareInStore.getState().receiveFiles(files);
+      Keyboard.dismiss();
+      router.navigate('/share-in');
+    } else if (text?.trim()) {
+      router.push({ pathname: '/idea-editor', params: { text } });
+    } else {
+      showToast(strings.failed);
+    }
+  });
+
+  const resumeWaitingShare = useEffectEvent(() => {
+    if (selectSharedFiles(notebookStore.getState().notebook).length > 0) {
+      router.navigate('/share-in');
+    }
+  });
+
+  useEffect(() => {
+    resumeWaitingShare();
+    return shareIn.subscribe({
+      onShare: (share) => openShare(share),
+      onError: (error) => reportError(error),
+    });
+  }, [shareIn]);
+}
