@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { HistoryGate } from '@/components/entries/HistoryGate';
 import { SearchField } from '@/components/ui/SearchField';
@@ -26,7 +27,7 @@ interface EntryChoiceSheetProps {
 export function EntryChoiceSheet({ actions, children }: EntryChoiceSheetProps): ReactNode {
   const strings = useStrings(shareInStrings);
   const [query, setQuery] = useState('');
-  const [isSearchFocused, setIsSearchFocused] = useState(false);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const deferredQuery = useDeferredValue(query);
   const rows = useNotebook((notebook) => searchEntries(notebook, deferredQuery));
   const [selectedId, setSelectedId] = useState<string | null>(null);
@@ -36,14 +37,12 @@ export function EntryChoiceSheet({ actions, children }: EntryChoiceSheetProps): 
   const header = (
     <View style={styles.header}>
       {/* With the keyboard open, the files would leave no room for the results. */}
-      {!isSearchFocused && children}
+      {!isKeyboardVisible && children}
       <SectionHeader title={strings.orAddTo(actions.files.length)} />
       <SearchField
         label={strings.search}
         value={query}
         onChangeText={setQuery}
-        onFocus={() => setIsSearchFocused(true)}
-        onBlur={() => setIsSearchFocused(false)}
       />
     </View>
   );
