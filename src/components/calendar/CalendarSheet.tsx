@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { NotFoundState } from '@/components/ui/NotFoundState';
-import { Sheet } from '@/components/ui/Sheet';
+import { NotFoundSheet } from '@/components/ui/NotFoundSheet';
 import { calendarStrings } from '@/constants/strings/calendar';
 import { useNotebook } from '@/hooks/useNotebook';
 import { useStrings } from '@/hooks/useStrings';
@@ -13,11 +12,7 @@ export function CalendarSheet({ ideaId }: { ideaId: string }): ReactNode {
   const strings = useStrings(calendarStrings);
 
   if (!row || row.record.deleted) {
-    return (
-      <Sheet title={strings.addToCalendar}>
-        <NotFoundState />
-      </Sheet>
-    );
+    return <NotFoundSheet title={strings.addToCalendar} />;
   }
   return <ReminderSheet row={row} />;
 }
