@@ -1,3 +1,4 @@
+import { useIncomingShares } from './useIncomingShares';
 import { useNotebookPreparation } from './useNotebookPreparation';
 import { useSessionEffects } from './useSessionEffects';
 import { useSyncTriggers } from './useSyncTriggers';
@@ -7,4 +8,5 @@ export function useAppEffects(): void {
   useNotebookPreparation();
   useSessionEffects();
   useSyncTriggers();
+  useIncomingShares();
 }

@@ -9,6 +9,7 @@ import type { Idea } from '@domain/records';
 
 import { useServices, useStores } from './useAppContext';
 import { useDialog } from './useDialog';
+import { useReminderRemoval } from './useReminderRemoval';
 import { useRunWrite } from './useRunWrite';
 import { useStrings } from './useStrings';
 import { useToast } from './useToast';
@@ -29,6 +30,7 @@ export function useIdeaActions(): IdeaActions {
   const runWrite = useRunWrite();
   const { showDialog } = useDialog();
   const { showUndoToast } = useToast();
+  const { offerReminderRemoval } = useReminderRemoval();
 
   async function toggleCompleted({ id, status, completedAt }: Idea): Promise<void> {
     const nextStatus = status === 'active' ? 'completed' : 'active';
@@ -39,6 +41,9 @@ export function useIdeaActions(): IdeaActions {
         recordIds: [id],
         undo: (transaction) => transaction.updateRecord('ideas', id, { status, completedAt }),
       });
+      if (nextStatus === 'completed') {
+        void offerReminderRemoval(id);
+      }
     }
   }
 
@@ -74,6 +79,7 @@ export function useIdeaActions(): IdeaActions {
         recordIds,
         undo: (transaction) => restoreIdeaWithEntries(transaction, id),
       });
+      void offerReminderRemoval(id);
     });
   }
 

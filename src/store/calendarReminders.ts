@@ -8,7 +8,7 @@ import type { DeviceCalendar, EventReference } from '@/services/calendar';
 const EVENT_DURATION_MINUTES = 30;
 const DEFAULT_START_HOUR = 9;
 
-export const ALERT_OFFSETS_MINUTES = [0, 10, 60, 24 * 60, null] as const;
+export const ALERT_OFFSETS_MINUTES = [0, 10, 60, 1440, null] as const;
 
 export type ReminderSchedule = Omit<CalendarReminder, 'calendarEventId'>;
 

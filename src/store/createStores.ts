@@ -8,6 +8,7 @@ import { createNotebookStore, type NotebookStore } from './notebookStore';
 import { createSessionStore, type SessionStore } from './sessionStore';
 import { createPlaybackStore, type PlaybackStore } from './playbackStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
+import { createShareInStore, type ShareInStore } from './shareInStore';
 import { createSyncStore, type SyncStore } from './syncStore';
 import { createToastStore, type ToastStore } from './toastStore';
 
@@ -22,6 +23,7 @@ export interface Stores {
   sessionStore: SessionStore;
   exportStore: ExportStore;
   importStore: ImportStore;
+  shareInStore: ShareInStore;
 }
 
 /** Creates the state of one app instance. Tests create several to simulate several devices. */
@@ -37,6 +39,7 @@ export function createStores(services: Services): Stores {
     sessionStore: createSessionStore(services, notebookStore, syncStore),
     exportStore: createExportStore({ ...services, downloadAttachment }, notebookStore),
     importStore: createImportStore(services, notebookStore),
+    shareInStore: createShareInStore(services, notebookStore),
     settingsStore: createSettingsStore(services),
     dialogStore: createDialogStore(),
     playbackStore: createPlaybackStore(services),

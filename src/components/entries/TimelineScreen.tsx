@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { WaitingShareBanner } from '@/components/shareIn/WaitingShareBanner';
 import { AddButton } from '@/components/ui/AddButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -23,6 +24,7 @@ export function TimelineScreen({ kind }: { kind: EntryKind }): ReactNode {
   const list = (
     <>
       <TabHeader title={strings[kind].timelineTitle} />
+      <WaitingShareBanner />
       <HistoryGate>
         <TimelineList kind={kind} selectedId={selectedId} onOpen={openDetail} />
       </HistoryGate>

@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { CalendarButton } from '@/components/calendar/CalendarButton';
 import { IdeaHistory } from '@/components/entries/IdeaHistory';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
@@ -46,6 +47,7 @@ export function IdeaDetail({ ideaId, leading, onClose }: IdeaDetailProps): React
   return (
     <>
       <Header leading={leading}>
+        <CalendarButton row={row} />
         <IconButton
           icon="pencil-outline"
           label={strings.editIdea}

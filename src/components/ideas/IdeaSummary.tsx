@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ReminderLink } from '@/components/calendar/ReminderLink';
 import { SyncNotices } from '@/components/sync/SyncNotices';
 import { Chip } from '@/components/ui/Chip';
 import { LinkedText } from '@/components/ui/LinkedText';
@@ -43,6 +44,7 @@ export function IdeaSummary({ row }: { row: IdeaRow }): ReactNode {
         {idea.title}
       </Text>
       {idea.note !== '' && <LinkedText selectable color="textSecondary" text={idea.note} />}
+      <ReminderLink row={row} />
       {idea.completedAt !== null && (
         <MetaText
           icon="check-circle"
