@@ -1,4 +1,5 @@
 import { useRouter } from 'expo-router';
+import { Keyboard } from 'react-native';
 
 import type { PaywallReason, PremiumFeature } from '@/constants/paywall';
 
@@ -16,11 +17,13 @@ interface PremiumGate {
 
 export function useOpenPaywall(): OpenPaywall {
   const router = useRouter();
-  return (reason, draftTitle) =>
+  return (reason, draftTitle) => {
+    Keyboard.dismiss();
     router.navigate({
       pathname: '/paywall',
       params: { reason, ...(draftTitle && { draftTitle }) },
     });
+  };
 }
 
 export function usePremiumGate(): PremiumGate {

@@ -19,25 +19,34 @@ import type { Toast } from '@/store/toastStore';
 
 const TOAST_DURATION_MS = 6000;
 
-/** Returns a frame that is clear of the tab bar, a screen's footer and the + button. */
-function useToastFrame(): { left: number; bottom: number; width: number } {
+/** Keeps its children clear of the tab bar, a footer, the + button, a sheet and the keyboard. */
+function ToastFrame({ children }: { children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
   const windowWidth = useWindowDimensions().width;
   const listPaneWidth = useListPaneWidth();
   const paneWidth = useIsWideLayout() ? listPaneWidth : windowWidth;
   const [group, tab]: string[] = useSegments();
+  const isAboveSheet = group === '(modals)';
   const hasAddButton = group === '(tabs)' && tab !== 'more';
-  return {
-    left: insets.left + SPACING.lg,
-    bottom: insets.bottom + SIZES.tabBar + SPACING.lg + SPACING.xs,
-    width: paneWidth - 2 * SPACING.lg - (hasAddButton ? SIZES.addButton + SPACING.md : 0),
-  };
+  const left = insets.left + SPACING.lg;
+  const width = paneWidth - 2 * SPACING.lg - (hasAddButton ? SIZES.addButton + SPACING.md : 0);
+  const verticalPosition = isAboveSheet
+    ? { top: insets.top + SPACING.sm }
+    : { bottom: insets.bottom + SIZES.tabBar + SPACING.lg + SPACING.xs };
+
+  return (
+    <KeyboardStickyView
+      enabled={!isAboveSheet}
+      style={[styles.frame, verticalPosition, { left, width }]}
+    >
+      {children}
+    </KeyboardStickyView>
+  );
 }
 
 function ToastView({ toast, onHide }: { toast: Toast; onHide(): void }): ReactNode {
   const { colors, shadows } = useTheme();
   const strings = useStrings(commonStrings);
-  const frame = useToastFrame();
 
   useEffect(() => {
     const timeout = setTimeout(onHide, TOAST_DURATION_MS);
@@ -53,7 +62,7 @@ function ToastView({ toast, onHide }: { toast: Toast; onHide(): void }): ReactNo
   }
 
   return (
-    <KeyboardStickyView style={[styles.frame, frame]}>
+    <ToastFrame>
       <Animated.View
         entering={FadeInDown.duration(ANIMATION_DURATION_MS)}
         style={[styles.toast, { backgroundColor: colors.text, boxShadow: shadows.floating }]}
@@ -69,7 +78,7 @@ function ToastView({ toast, onHide }: { toast: Toast; onHide(): void }): ReactNo
           </Touchable>
         )}
       </Animated.View>
-    </KeyboardStickyView>
+    </ToastFrame>
   );
 }
 

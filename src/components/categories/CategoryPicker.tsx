@@ -1,6 +1,5 @@
 import { partition } from 'es-toolkit/array';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
@@ -56,22 +55,15 @@ export function CategoryPicker({ value, error, onChange }: CategoryPickerProps):
   }
 
   if (isCreating) {
-    const buttons = (
-      <View style={styles.buttons}>
-        <IconButton
-          icon="close"
-          color="textSecondary"
-          label={common.close}
-          onPress={() => closeField(selectedId)}
-        />
-        <IconButton
-          icon="check"
-          color="primary"
-          label={strings.addCategory}
-          disabled={!hasName || Boolean(error)}
-          onPress={addCategory}
-        />
-      </View>
+    const button = hasName ? (
+      <IconButton icon="check" color="primary" label={strings.addCategory} onPress={addCategory} />
+    ) : (
+      <IconButton
+        icon="close"
+        color="textSecondary"
+        label={common.close}
+        onPress={() => closeField(selectedId)}
+      />
     );
     return (
       <TextField
@@ -79,7 +71,7 @@ export function CategoryPicker({ value, error, onChange }: CategoryPickerProps):
         placeholder={strings.namePlaceholder}
         value={value.newCategoryName}
         error={error}
-        trailing={buttons}
+        trailing={button}
         onChangeText={(newCategoryName) => onChange({ newCategoryName })}
         onSubmitEditing={addCategory}
         autoFocus
@@ -108,7 +100,3 @@ export function CategoryPicker({ value, error, onChange }: CategoryPickerProps):
     </ChipRow>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row' },
-});

@@ -30,8 +30,8 @@ export function IdeaSummary({ row }: { row: IdeaRow }): ReactNode {
   return (
     <View style={styles.summary}>
       <View style={styles.chips}>
-        <Chip {...URGENCY_STYLES[idea.urgency]} label={urgencies[idea.urgency]} />
-        <View style={styles.category}>
+        <View style={styles.properties}>
+          <Chip {...URGENCY_STYLES[idea.urgency]} label={urgencies[idea.urgency]} />
           <Chip label={category?.name ?? uncategorised} dotColor={category?.color} />
         </View>
         <Chip
@@ -59,6 +59,11 @@ export function IdeaSummary({ row }: { row: IdeaRow }): ReactNode {
 
 const styles = StyleSheet.create({
   summary: { gap: SPACING.sm },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginBottom: SPACING.xs },
-  category: { flexDirection: 'row', flexGrow: 1, maxWidth: '100%' },
+  chips: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: SPACING.sm,
+    marginBottom: SPACING.xs,
+  },
+  properties: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });
