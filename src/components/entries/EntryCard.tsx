@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { AttachmentList } from '@/components/attachments/AttachmentList';
 import { MetaText } from '@/components/ui/MetaText';
@@ -33,7 +33,13 @@ interface EntryCardProps {
   onOpen(entryId: string): void;
 }
 
-export function EntryCard({ row, list, onOpen, ...props }: EntryCardProps): ReactNode {
+/** Memoised, because FlashList renders a cell again whenever its index changes. */
+export const EntryCard = memo(function EntryCard({
+  row,
+  list,
+  onOpen,
+  ...props
+}: EntryCardProps): ReactNode {
   const strings = useStrings(entryStrings);
   const { countMore } = useStrings(attachmentStrings);
   const { formatTime, formatDayAndTime } = useFormatter();
@@ -62,4 +68,4 @@ export function EntryCard({ row, list, onOpen, ...props }: EntryCardProps): Reac
       {list === 'timeline' && <IdeaTag ideaId={ideaId} />}
     </EntryCardFrame>
   );
-}
+});

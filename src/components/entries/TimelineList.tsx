@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-import { useIsFocused } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useIsFocused, useScrollToTop } from 'expo-router';
+import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -10,9 +10,12 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { ENTRY_KIND_ICONS } from '@/constants/entries';
 import { entryStrings } from '@/constants/strings/entries';
 import { SIZES, SPACING } from '@/constants/theme';
+import type { Notebook } from '@/db/notebook';
+import type { EntryRow } from '@/db/rows';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useNotebook } from '@/hooks/useNotebook';
 import { useOpenEntryEditor } from '@/hooks/useOpenEntryEditor';
+import { useRowAnimation } from '@/hooks/useRowAnimation';
 import { useStrings } from '@/hooks/useStrings';
 import { getEntryDraftKey, selectEntryDrafts, type EntryDraft } from '@/store/entryDrafts';
 import { findDayBoundaries } from '@/utils/dayGroups';
@@ -20,6 +23,11 @@ import type { EntryKind } from '@domain/records';
 
 import { EntryCard } from './EntryCard';
 import { EntryDraftCard } from './EntryDraftCard';
+
+const ENTRY_COUNTERS: Record<EntryKind, (notebook: Notebook) => number> = {
+  event: (notebook) => notebook.getUsage().eventCount,
+  thought: (notebook) => notebook.getUsage().thoughtCount,
+};
 
 /** Updates only while the screen has the focus, so typing in the editor renders no timeline. */
 function useEntryDrafts(kind: EntryKind): EntryDraft[] {
@@ -47,6 +55,10 @@ export function TimelineList({ kind, selectedId, onOpen }: TimelineListProps): R
   const openEditor = useOpenEntryEditor();
   const rows = useNotebook((notebook) => notebook.indexes.entries.get(kind));
   const drafts = useEntryDrafts(kind);
+  const listRef = useRef<FlashListRef<EntryRow>>(null);
+
+  useScrollToTop(listRef);
+  useRowAnimation(listRef, ENTRY_COUNTERS[kind]);
 
   if (rows.length === 0 && drafts.length === 0) {
     return (
@@ -63,6 +75,7 @@ export function TimelineList({ kind, selectedId, onOpen }: TimelineListProps): R
 
   return (
     <FlashList
+      ref={listRef}
       data={rows}
       keyExtractor={(row) => row.record.id}
       maintainVisibleContentPosition={{ disabled: true }}
