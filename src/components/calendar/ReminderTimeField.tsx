@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ButtonRow } from '@/components/ui/ButtonRow';
 import type { IconName } from '@/components/ui/Icon';
 import { MetaText } from '@/components/ui/MetaText';
 import { Text } from '@/components/ui/Text';
@@ -63,7 +62,7 @@ export function ReminderTimeField({ value, onChange }: ReminderTimeFieldProps): 
 
   return (
     <View style={styles.field}>
-      <ButtonRow>
+      <View style={styles.tiles}>
         <ValueTile
           icon="calendar-outline"
           label={strings.date}
@@ -78,7 +77,7 @@ export function ReminderTimeField({ value, onChange }: ReminderTimeFieldProps): 
           isExpanded={pickerMode === 'time'}
           onPress={() => togglePicker('time')}
         />
-      </ButtonRow>
+      </View>
       {pickerMode && (
         <DateTimePicker
           mode={pickerMode}
@@ -95,6 +94,7 @@ export function ReminderTimeField({ value, onChange }: ReminderTimeFieldProps): 
 
 const styles = StyleSheet.create({
   field: { gap: SPACING.sm },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   tile: {
     flexGrow: 1,
     gap: SPACING.xxs,
