@@ -23,6 +23,7 @@ export const ENTRY_SIZES = {
   waveformHeight: 28,
   waveformBar: 3,
   waveformGap: 2,
+  linkChipMinWidth: 170,
   textFieldMinHeight: 88,
   textFieldMaxHeight: 220,
 } as const;

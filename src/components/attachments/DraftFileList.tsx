@@ -25,9 +25,11 @@ export interface DraftFile {
 interface DraftFileListProps {
   items: readonly DraftFile[];
   color: AccentColor;
+  /** Hides the players, because starting playback ends a recording on iOS. */
+  isRecording?: boolean;
 }
 
-export function DraftFileList({ items, color }: DraftFileListProps): ReactNode {
+export function DraftFileList({ items, color, isRecording }: DraftFileListProps): ReactNode {
   const strings = useStrings(attachmentStrings);
   const isPremium = useIsPremium();
   const [pictures, others] = partition(
@@ -61,7 +63,7 @@ export function DraftFileList({ items, color }: DraftFileListProps): ReactNode {
             onPress={remove}
           />
         );
-        return isPremium && file.type === 'audio' && localUri ? (
+        return isPremium && !isRecording && file.type === 'audio' && localUri ? (
           <AudioPlayer
             key={key}
             file={file}

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
+import { ENTRY_SIZES } from '@/constants/entries';
 import { entryStrings } from '@/constants/strings/entries';
 import { SPACING } from '@/constants/theme';
 import { useServices } from '@/hooks/useAppContext';
@@ -14,7 +15,7 @@ type PickerMode = 'date' | 'time';
 interface DateTimeChipsProps {
   value: number;
   onChange(value: number): void;
-  /** More chips for the same row. */
+  /** A chip that takes the rest of the row, or the next row if too little is left. */
   children?: ReactNode;
 }
 
@@ -49,7 +50,7 @@ export function DateTimeChips({ value, onChange, children }: DateTimeChipsProps)
             onPress={() => togglePicker(mode)}
           />
         ))}
-        {children}
+        {children && <View style={styles.remainder}>{children}</View>}
       </View>
       {openMode && (
         <DateTimePicker
@@ -68,4 +69,10 @@ export function DateTimeChips({ value, onChange, children }: DateTimeChipsProps)
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  remainder: {
+    flexDirection: 'row',
+    flexGrow: 1,
+    flexBasis: ENTRY_SIZES.linkChipMinWidth,
+    minWidth: 0,
+  },
 });

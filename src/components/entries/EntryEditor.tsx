@@ -83,7 +83,9 @@ export function EntryEditor({ target }: { target: EntryTarget }): ReactNode {
           onPress={openIdeaPicker}
         />
       </DateTimeChips>
-      {files.length > 0 && <DraftFileList items={files} color={target.kind} />}
+      {files.length > 0 && (
+        <DraftFileList items={files} color={target.kind} isRecording={isRecording} />
+      )}
       {isAddingFiles && <Banner icon="progress-upload" message={adding} />}
       {sources.refusals.map((refusal, index) => (
         <Banner

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useIsFocused, useScrollToTop } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { Button } from '@/components/ui/Button';
@@ -60,16 +60,23 @@ export function TimelineList({ kind, selectedId, onOpen }: TimelineListProps): R
   useScrollToTop(listRef);
   useRowAnimation(listRef, ENTRY_COUNTERS[kind]);
 
-  if (rows.length === 0 && drafts.length === 0) {
+  const draftCards = drafts.map((draft) => (
+    <EntryDraftCard key={getEntryDraftKey(draft.target)} draft={draft} />
+  ));
+
+  if (rows.length === 0) {
     return (
-      <EmptyState
-        icon={ENTRY_KIND_ICONS[kind]}
-        color={kind}
-        title={strings.emptyTitle}
-        message={strings.emptyMessage}
-      >
-        <Button icon="plus" label={strings.addFirst} onPress={() => openEditor({ kind })} />
-      </EmptyState>
+      <>
+        <View style={styles.gutter}>{draftCards}</View>
+        <EmptyState
+          icon={ENTRY_KIND_ICONS[kind]}
+          color={kind}
+          title={strings.emptyTitle}
+          message={strings.emptyMessage}
+        >
+          <Button icon="plus" label={strings.addFirst} onPress={() => openEditor({ kind })} />
+        </EmptyState>
+      </>
     );
   }
 
@@ -80,13 +87,7 @@ export function TimelineList({ kind, selectedId, onOpen }: TimelineListProps): R
       keyExtractor={(row) => row.record.id}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
-      ListHeaderComponent={
-        <>
-          {drafts.map((draft) => (
-            <EntryDraftCard key={getEntryDraftKey(draft.target)} draft={draft} />
-          ))}
-        </>
-      }
+      ListHeaderComponent={<>{draftCards}</>}
       renderItem={({ item, index }) => {
         const { isFirstOfDay, isLastOfDay } = findDayBoundaries(rows, index);
         return (
@@ -107,5 +108,6 @@ export function TimelineList({ kind, selectedId, onOpen }: TimelineListProps): R
 }
 
 const styles = StyleSheet.create({
+  gutter: { paddingHorizontal: SPACING.lg },
   content: { paddingHorizontal: SPACING.lg, paddingBottom: SIZES.addButtonClearance },
 });
