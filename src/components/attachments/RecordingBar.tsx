@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -24,6 +25,8 @@ export function RecordingBar({ durationMs, levels, onStop }: RecordingBarProps):
   const strings = useStrings(attachmentStrings);
   const { formatDuration } = useFormatter();
   const { colors } = useTheme();
+  // The automatic screen lock would end the recording.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   function getLatestLevels(barCount: number): number[] {
     return Array.from({ length: barCount }, (_, index) => levels.at(index - barCount) ?? 0);

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { HistoryGate } from '@/components/entries/HistoryGate';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ideaStrings } from '@/constants/strings/ideas';
@@ -27,19 +28,22 @@ export function IdeaListEmptyState({
 
   if (isSearching(filters)) {
     const hasHiddenMatches = hiddenMatchCount > 0;
+    // Entries are not searched until they are loaded, so "no results" could be wrong before then.
     return (
-      <EmptyState
-        icon="magnify"
-        color="neutral"
-        title={strings.noResultsTitle}
-        message={
-          hasHiddenMatches ? strings.hiddenMatches(hiddenMatchCount) : strings.noResultsMessage
-        }
-      >
-        {hasHiddenMatches && (
-          <Button variant="tinted" label={strings.showAll} onPress={onShowHiddenMatches} />
-        )}
-      </EmptyState>
+      <HistoryGate>
+        <EmptyState
+          icon="magnify"
+          color="neutral"
+          title={strings.noResultsTitle}
+          message={
+            hasHiddenMatches ? strings.hiddenMatches(hiddenMatchCount) : strings.noResultsMessage
+          }
+        >
+          {hasHiddenMatches && (
+            <Button variant="tinted" label={strings.showAll} onPress={onShowHiddenMatches} />
+          )}
+        </EmptyState>
+      </HistoryGate>
     );
   }
 
