@@ -12,8 +12,7 @@ import {
   type RecordOf,
 } from '@domain/records';
 
-/** The number of rows per write, small enough not to block the UI. */
-const BATCH_SIZE = 200;
+import { WRITE_BATCH_SIZE } from './rowState';
 
 export interface RecordReference {
   collection: CollectionName;
@@ -83,7 +82,7 @@ export async function eraseRecords(
   references: readonly RecordReference[],
 ): Promise<void> {
   await notebook.loadHistory();
-  for (const batch of chunk(await listWithChildren(notebook, references), BATCH_SIZE)) {
+  for (const batch of chunk(await listWithChildren(notebook, references), WRITE_BATCH_SIZE)) {
     await notebook.transact((transaction) =>
       batch.forEach(({ collection, id }) => eraseRow(transaction, collection, id)),
     );

@@ -9,9 +9,7 @@ import { COLLECTION_NAMES, type CollectionName } from '@domain/records';
 
 import { addDraft, listDraftKeys } from './drafts';
 import { mergeServerRecord } from './merge';
-
-/** The number of rows per write, small enough not to block the UI. */
-const BATCH_SIZE = 200;
+import { WRITE_BATCH_SIZE } from './rowState';
 
 function copyRow<C extends CollectionName>(
   transaction: Transaction,
@@ -47,7 +45,7 @@ export async function copyGuestRows(guest: Notebook, account: Notebook): Promise
   await guest.loadHistory();
   await account.loadHistory();
   for (const collection of COLLECTION_NAMES) {
-    for (const rows of chunk(guest.listRows(collection), BATCH_SIZE)) {
+    for (const rows of chunk(guest.listRows(collection), WRITE_BATCH_SIZE)) {
       await account.transact((transaction) =>
         rows
           .filter(({ record }) => record.ownerId === null)

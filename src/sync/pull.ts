@@ -1,17 +1,19 @@
+import { chunk } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 
 import type { Transaction } from '@/db/transaction';
 import type { RemoteDocument } from '@/services/remoteDatabase';
-import { forEachInTimeSlices, yieldToEventLoop } from '@/utils/scheduling';
+import { TimeSlicer } from '@/utils/scheduling';
 import { COLLECTION_NAMES, type CollectionName, type RecordOf } from '@domain/records';
 
 import { mergeServerRecord } from './merge';
 import { parseRemoteDocument } from './remoteRecords';
+import { WRITE_BATCH_SIZE } from './rowState';
 import type { SyncRun } from './syncRun';
 import { selectSyncState, SYNC_STATE_KEY } from './syncState';
 
-/** Small enough that decoding or storing one page does not block the UI. */
-export const PULL_PAGE_SIZE = 300;
+/** The SDK decodes a page in one step, so a larger one would block the UI. */
+export const PULL_PAGE_SIZE = 500;
 
 function storeRecord<C extends CollectionName>(
   transaction: Transaction,
@@ -28,46 +30,71 @@ function storeRecord<C extends CollectionName>(
 }
 
 /** Returns the number of malformed documents, which it reports and skips. */
-async function storePage(
+async function storeDocuments(
   { notebook, services }: SyncRun,
   collection: CollectionName,
   documents: RemoteDocument[],
 ): Promise<number> {
   const records: RecordOf<CollectionName>[] = [];
-  await forEachInTimeSlices(documents, (document) => {
+  for (const document of documents) {
     try {
       records.push(parseRemoteDocument(collection, document));
     } catch (error) {
       services.logger.logError('Pulling a record failed', error);
     }
-  });
+  }
   await notebook.transact((transaction) =>
     records.forEach((record) => storeRecord(transaction, collection, record)),
   );
   return documents.length - records.length;
 }
 
+/** Passes each page to `handlePage` while the request for the next one is in flight. */
+async function forEachPage(
+  run: SyncRun,
+  collection: CollectionName,
+  startSequence: number,
+  handlePage: (documents: RemoteDocument[]) => Promise<void>,
+): Promise<void> {
+  const { ownerId, services } = run;
+  async function fetchPage(afterSequence: number): Promise<RemoteDocument[]> {
+    run.throwIfStopped();
+    const query = { ownerId, collection, afterSequence, limit: PULL_PAGE_SIZE };
+    return services.remoteDatabase.fetchChanges(query);
+  }
+
+  let page = await fetchPage(startSequence);
+  while (page.length === PULL_PAGE_SIZE) {
+    // Settling defers a failure of the request until the current page is stored.
+    const nextRequest = Promise.allSettled([fetchPage(page.at(-1)!.sequence)]);
+    await handlePage(page);
+    const [result] = await nextRequest;
+    if (result.status === 'rejected') {
+      throw result.reason;
+    }
+    page = result.value;
+  }
+  await handlePage(page);
+}
+
 /** Stores every record written after `startSequence`. Returns the number of skipped documents. */
 async function pullRecords(run: SyncRun, startSequence: number): Promise<number> {
+  const slicer = new TimeSlicer();
   let completedCount = 0;
   let skippedCount = 0;
   for (const collection of COLLECTION_NAMES) {
-    let afterSequence = startSequence;
-    for (;;) {
-      run.throwIfStopped();
+    await forEachPage(run, collection, startSequence, async (page) => {
+      for (const documents of chunk(page, WRITE_BATCH_SIZE)) {
+        if (slicer.isExpired()) {
+          await slicer.startNextSlice();
+        }
+        skippedCount += await storeDocuments(run, collection, documents);
+      }
+      completedCount += page.length;
       if (startSequence === 0) {
         run.onProgress({ direction: 'download', completedCount, totalCount: null });
       }
-      const query = { ownerId: run.ownerId, collection, afterSequence, limit: PULL_PAGE_SIZE };
-      const documents = await run.services.remoteDatabase.fetchChanges(query);
-      skippedCount += await storePage(run, collection, documents);
-      completedCount += documents.length;
-      if (documents.length < PULL_PAGE_SIZE) {
-        break;
-      }
-      afterSequence = documents.at(-1)!.sequence;
-      await yieldToEventLoop();
-    }
+    });
   }
   run.onProgress(null);
   return skippedCount;

@@ -1,6 +1,6 @@
 import type { RefusalReason, Row } from '@/db/rows';
 import type { RowChange } from '@/db/transaction';
-import { forEachInTimeSlices } from '@/utils/scheduling';
+import { forEachInTimeSlices, TimeSlicer } from '@/utils/scheduling';
 import type { CollectionName } from '@domain/records';
 import { getUsageCounter } from '@domain/usage';
 
@@ -32,8 +32,12 @@ async function pushOneByOne(
     return !row.isOnServer && row.refusalReason === counter && refusalReasons.has(counter);
   };
 
+  const slicer = new TimeSlicer();
   let writeCount = 0;
   for (const { collection, row: listedRow } of pendingRows) {
+    if (slicer.isExpired()) {
+      await slicer.startNextSlice();
+    }
     const row = run.notebook.getRow(collection, listedRow.record.id)!;
     if (isReadyToPush(run, row) && !isKnownToExceedLimit(collection, row)) {
       const { didWrite, refusalReason } = await pushRow(run, collection, row.record.id);

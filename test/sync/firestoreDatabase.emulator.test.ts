@@ -23,7 +23,7 @@ async function createAccount(options?: { isPremium: boolean }): Promise<RemoteAc
   return {
     remote: createFirestoreDatabase(await connectToAccount(account)),
     ownerId: account.uid,
-    markDeleted: () => mergeDocument(getBackendAddresses(), markerPath, { isTest: true }),
+    markDeleted: () => mergeDocument(getBackendAddresses(), markerPath, { deletedAt: 0 }),
   };
 }
 
