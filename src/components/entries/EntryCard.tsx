@@ -1,6 +1,8 @@
 import { memo, type ReactNode } from 'react';
 
 import { AttachmentList } from '@/components/attachments/AttachmentList';
+import { SyncMarks } from '@/components/sync/SyncMarks';
+import { useSyncMarks } from '@/components/sync/useSyncMarks';
 import { MetaText } from '@/components/ui/MetaText';
 import { Text } from '@/components/ui/Text';
 import { ENTRY_SIZES } from '@/constants/entries';
@@ -45,6 +47,7 @@ export const EntryCard = memo(function EntryCard({
   const { formatTime, formatDayAndTime } = useFormatter();
   const { id, kind, ideaId, text, occurredAt } = row.record;
   const attachments = useNotebook((notebook) => notebook.indexes.attachmentsByEntry.get(id));
+  const syncMarks = useSyncMarks({ collection: 'entries', id });
   const description = `${strings[kind].name} · ${formatDayAndTime(occurredAt)}`;
   const preview = createTextPreview(text);
   const hiddenCount = attachments.length - MAX_ATTACHMENT_COUNT;
@@ -66,6 +69,7 @@ export const EntryCard = memo(function EntryCard({
       />
       {hiddenCount > 0 && <MetaText icon="paperclip" text={countMore(hiddenCount)} />}
       {list === 'timeline' && <IdeaTag ideaId={ideaId} />}
+      <SyncMarks marks={syncMarks} />
     </EntryCardFrame>
   );
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AttachmentList } from '@/components/attachments/AttachmentList';
+import { SyncNotices } from '@/components/sync/SyncNotices';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
@@ -59,6 +60,7 @@ export function EntryContent({ row, sourceIdeaId }: EntryContentProps): ReactNod
             <LinkedText selectable text={text} />
           </Card>
         )}
+        <SyncNotices collection="entries" id={id} />
         {attachments.length > 0 && (
           <View>
             <SectionHeader title={strings.attachments} count={attachments.length} />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { WaitingShareBanner } from '@/components/shareIn/WaitingShareBanner';
+import { SyncBanner } from '@/components/sync/SyncBanner';
 import { AddButton } from '@/components/ui/AddButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -24,6 +25,7 @@ export function TimelineScreen({ kind }: { kind: EntryKind }): ReactNode {
   const list = (
     <>
       <TabHeader title={strings[kind].timelineTitle} />
+      <SyncBanner />
       <WaitingShareBanner />
       <HistoryGate>
         <TimelineList kind={kind} selectedId={selectedId} onOpen={openDetail} />
