@@ -96,6 +96,7 @@ const config: ExpoConfig = {
     '@react-native-community/datetimepicker',
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     './plugins/withDeviceBackup',
+    './plugins/withShareIntentDelivery',
     // expo-sharing's plugin stays out: its share target would intercept these intents.
     [
       'expo-share-intent',

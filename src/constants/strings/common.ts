@@ -53,7 +53,7 @@ export const commonStrings = defineCatalog({
     edit: 'Bearbeiten',
     notNow: 'Nicht jetzt',
     ok: 'OK',
-    openSettings: 'Einstellungen öffnen',
+    openSettings: 'Einstellungen',
     restore: 'Wiederherstellen',
     retry: 'Erneut versuchen',
     save: 'Speichern',

@@ -57,7 +57,7 @@ export function createExpoShareIn(appState: AppStateService): ShareIn {
 
       const subscriptions = [
         shareModule.addListener('onChange', ({ value }) => {
-          // Otherwise iOS delivers the same share again when the JavaScript runtime restarts.
+          // Otherwise the next `getShareIntent` call delivers the same share again.
           shareModule.clearShareIntent(getShareExtensionKey());
           onShare(parseShare(value));
         }),
@@ -65,7 +65,11 @@ export function createExpoShareIn(appState: AppStateService): ShareIn {
         Linking.addEventListener('url', ({ url }) => requestShare(url)),
       ];
       // Android can create a new activity for a share while the JavaScript runtime keeps running.
-      const unsubscribeFromAppState = appState.subscribe(() => requestShare(null));
+      const unsubscribeFromAppState = appState.subscribe((isInForeground) => {
+        if (isInForeground) {
+          requestShare(null);
+        }
+      });
       requestShare(Linking.getLinkingURL());
 
       return () => {

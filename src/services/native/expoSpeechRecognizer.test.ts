@@ -1,9 +1,12 @@
 import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
+import { Platform } from 'react-native';
 
 import type { FakeNativeEmitter } from '@test/fakes/fakeNativeEmitter';
 
 import { expoSpeechRecognizer } from './expoSpeechRecognizer';
 
+jest.mock('react-native', () => ({ Platform: { OS: 'android' } }));
+jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'de' }] }));
 jest.mock('expo-speech-recognition', () => {
   const { FakeNativeEmitter: Emitter } = jest.requireActual('@test/fakes/fakeNativeEmitter');
   return {
@@ -32,12 +35,22 @@ function startSession() {
 afterEach(() => {
   emitter.emit('end');
   jest.clearAllMocks();
+  Object.assign(Platform, { OS: 'android' });
 });
 
 it.each([
   ['en-GB', true],
   ['de-DE', false],
 ])('reports on-device support for %s as %s, by its installed model', async (locale, isOnDevice) => {
+  expect(await expoSpeechRecognizer.getSupport(locale)).toMatchObject({ isOnDevice });
+});
+
+it.each([
+  ['de-DE', true],
+  ['en-GB', false],
+])('reports on-device support for %s as %s on a German iPhone', async (locale, isOnDevice) => {
+  Object.assign(Platform, { OS: 'ios' });
+
   expect(await expoSpeechRecognizer.getSupport(locale)).toMatchObject({ isOnDevice });
 });
 

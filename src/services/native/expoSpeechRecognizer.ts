@@ -1,8 +1,10 @@
 import { clamp } from 'es-toolkit/math';
+import { getLocales } from 'expo-localization';
 import {
   ExpoSpeechRecognitionModule as speechModule,
   type ExpoSpeechRecognitionErrorCode,
 } from 'expo-speech-recognition';
+import { Platform } from 'react-native';
 
 import type { SpeechFailure, SpeechOutcome, SpeechRecognizer } from '../speech';
 
@@ -28,6 +30,11 @@ const FAILURES_BY_ERROR_CODE: Record<ExpoSpeechRecognitionErrorCode, SpeechFailu
 };
 
 async function isModelInstalled(locale: string): Promise<boolean> {
+  if (Platform.OS === 'ios') {
+    // iOS reports on-device support for the system language only, and sends the audio of a
+    // language without a model to its server even if `requiresOnDeviceRecognition` is set.
+    return locale.split('-')[0] === getLocales()[0].languageCode;
+  }
   try {
     const { installedLocales } = await speechModule.getSupportedLocales({});
     return installedLocales.includes(locale);
