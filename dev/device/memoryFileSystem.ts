@@ -80,6 +80,11 @@ export class MemoryFileSystem implements FileSystem {
     return bytes;
   }
 
+  async readBase64(location: FileLocation): Promise<string> {
+    const bytes = await this.readBytes(location);
+    return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
+  }
+
   async *readChunks(location: FileLocation): AsyncIterable<Uint8Array> {
     const bytes = await this.readBytes(location);
     for (let offset = 0; offset < bytes.length; offset += this.chunkSizeBytes) {

@@ -21,6 +21,10 @@ export const SIZES = {
   iconTileMedium: 40,
   iconTileLarge: 88,
   progressBar: 6,
+  chartHeight: 104,
+  chartBar: 12,
+  /** The narrowest column of the weekly chart. */
+  chartColumn: 41,
   border: 1,
   selectedBorder: 1.5,
   ringBorder: 2,

@@ -36,6 +36,7 @@ export interface FileSystem {
   /** Returns the size in bytes. Rejects if the file is missing. */
   getSize(location: FileLocation): Promise<number>;
   readBytes(location: FileLocation): Promise<Uint8Array>;
+  readBase64(location: FileLocation): Promise<string>;
   readChunks(location: FileLocation): AsyncIterable<Uint8Array>;
   /** Opens the file for random access. Rejects if it is missing. */
   openReader(location: FileLocation): Promise<FileReader>;

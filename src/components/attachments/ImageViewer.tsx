@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
+import { PictureEntryLink } from '@/components/archive/PictureEntryLink';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
@@ -94,6 +95,7 @@ export function ImageViewer({ initialId }: { initialId: string }): ReactNode {
           />
         </View>
       )}
+      {isPremium && row && <PictureEntryLink entryId={row.record.entryId} />}
     </Screen>
   );
 }

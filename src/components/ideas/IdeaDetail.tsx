@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { CalendarButton } from '@/components/calendar/CalendarButton';
 import { IdeaHistory } from '@/components/entries/IdeaHistory';
+import { ShareIdeaButton } from '@/components/shareIdea/ShareIdeaButton';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { ideaStrings } from '@/constants/strings/ideas';
@@ -48,6 +49,7 @@ export function IdeaDetail({ ideaId, leading, onClose }: IdeaDetailProps): React
     <>
       <Header leading={leading}>
         <CalendarButton row={row} />
+        <ShareIdeaButton ideaId={ideaId} />
         <IconButton
           icon="pencil-outline"
           label={strings.editIdea}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { TransferRows } from '@/components/transfer/TransferRows';
 import { AccountRow } from '@/components/account/AccountRow';
+import { PremiumFeatureRows } from '@/components/premium/PremiumFeatureRows';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SettingsGroup } from '@/components/ui/SettingsGroup';
@@ -44,6 +45,7 @@ export function MoreScreen(): ReactNode {
             value={formatNumber(categoryCount)}
             onPress={() => router.navigate('/categories')}
           />
+          <PremiumFeatureRows />
           <TransferRows />
           <SettingsRow
             icon="trash-can-outline"

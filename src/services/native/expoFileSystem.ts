@@ -31,6 +31,7 @@ export function createExpoFileSystem(generateId: () => string): FileSystem {
     resolveUri: (location) => getFile(location).uri,
     exists: async (location) => getFile(location).exists,
     readBytes: async (location) => getFile(location).bytes(),
+    readBase64: async (location) => getFile(location).base64(),
 
     async getSize(location) {
       const file = getFile(location);
