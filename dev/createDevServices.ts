@@ -7,6 +7,7 @@ import { createSystemAppearance } from '@/services/createSystemAppearance';
 import type { DeviceServices } from '@/services/deviceServices';
 import type { Services } from '@/services/services';
 import { FakeBilling } from '@test/fakes/fakeBilling';
+import { createFakeSubscriptionServices } from '@test/fakes/fakeSubscriptionServer';
 import { FakeHaptics, FakeSystemAppearance } from '@test/fakes/interfaceServices';
 
 import { createFakeAccountServices } from './account/createFakeAccountServices';
@@ -28,10 +29,13 @@ export function createDevServices(
   const coreServices = createCoreServices();
   const accountServices = createFakeAccountServices();
   const isPreview = Platform.OS === 'web';
-  const serverServices = {
+  const fakeServerServices = {
     ...accountServices,
     ...createFakeSyncServices(accountServices, deviceServices.files),
-    entitlements: { fetchEntitlement: async (): Promise<null> => null },
+  };
+  const serverServices = {
+    ...fakeServerServices,
+    ...createFakeSubscriptionServices(fakeServerServices, coreServices.clock),
     ...(usesEmulators && createEmulatorServices(coreServices.storage)),
   };
   return {
@@ -42,6 +46,6 @@ export function createDevServices(
     haptics: isPreview ? new FakeHaptics() : createHaptics(),
     locale: createLocaleService(),
     systemAppearance: isPreview ? new FakeSystemAppearance() : createSystemAppearance(),
-    billing: new FakeBilling(),
+    billing: new FakeBilling(coreServices),
   };
 }

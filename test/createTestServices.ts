@@ -9,10 +9,11 @@ import { FakeEntitlements } from './fakes/fakeEntitlements';
 import { FakeHaptics, FakeLocale, FakeSystemAppearance } from './fakes/interfaceServices';
 
 function createFakeServices() {
+  const coreServices = createFakeCoreServices();
   const deviceServices = createDeviceStandIns();
   const accountServices = createFakeAccountServices();
   return {
-    ...createFakeCoreServices(),
+    ...coreServices,
     ...deviceServices,
     ...accountServices,
     ...createFakeSyncServices(accountServices, deviceServices.files),
@@ -20,7 +21,7 @@ function createFakeServices() {
     haptics: new FakeHaptics(),
     locale: new FakeLocale(),
     systemAppearance: new FakeSystemAppearance(),
-    billing: new FakeBilling(),
+    billing: new FakeBilling(coreServices),
   } satisfies Services;
 }
 

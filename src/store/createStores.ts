@@ -9,6 +9,7 @@ import { createSessionStore, type SessionStore } from './sessionStore';
 import { createPlaybackStore, type PlaybackStore } from './playbackStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
 import { createShareInStore, type ShareInStore } from './shareInStore';
+import { createSubscriptionStore, type SubscriptionStore } from './subscriptionStore';
 import { createSyncStore, type SyncStore } from './syncStore';
 import { createToastStore, type ToastStore } from './toastStore';
 
@@ -21,6 +22,7 @@ export interface Stores {
   playbackStore: PlaybackStore;
   syncStore: SyncStore;
   sessionStore: SessionStore;
+  subscriptionStore: SubscriptionStore;
   exportStore: ExportStore;
   importStore: ImportStore;
   shareInStore: ShareInStore;
@@ -37,6 +39,7 @@ export function createStores(services: Services): Stores {
     toastStore,
     syncStore,
     sessionStore: createSessionStore(services, notebookStore, syncStore),
+    subscriptionStore: createSubscriptionStore(services, notebookStore, syncStore),
     exportStore: createExportStore({ ...services, downloadAttachment }, notebookStore),
     importStore: createImportStore(services, notebookStore),
     shareInStore: createShareInStore(services, notebookStore),

@@ -46,6 +46,16 @@ function pickChanges<Values extends object>(initial: Values, values: Values): Pa
   return pickBy(values, (value, field) => value !== initial[field as keyof Values]);
 }
 
+export function findLatestNewIdeaDraft(
+  notebook: NotebookContents,
+): (IdeaDraft & Pick<IdeaEditorSession, 'draftKey'>) | undefined {
+  const drafts = notebook
+    .listValueKeys()
+    .filter((key) => key.startsWith(NEW_IDEA_KEY_PREFIX))
+    .map((draftKey) => ({ draftKey, ...notebook.getValue<IdeaDraft>(draftKey)! }));
+  return maxBy(drafts, (draft) => draft.updatedAt);
+}
+
 /**
  * Resumes the latest unsaved new idea, or starts one in `categoryId`. `text` always starts a
  * draft of its own, and an earlier draft returns once that one is saved or discarded.
@@ -54,11 +64,7 @@ export function startNewIdea(
   notebook: NotebookContents,
   { categoryId, text, draftId }: { categoryId?: string; text?: string; draftId: string },
 ): IdeaEditorSession {
-  const drafts = notebook
-    .listValueKeys()
-    .filter((key) => key.startsWith(NEW_IDEA_KEY_PREFIX))
-    .map((draftKey) => ({ draftKey, ...notebook.getValue<IdeaDraft>(draftKey)! }));
-  const latestDraft = maxBy(drafts, (draft) => draft.updatedAt);
+  const latestDraft = findLatestNewIdeaDraft(notebook);
   if (latestDraft && !text) {
     return { ...latestDraft, ideaId: null };
   }

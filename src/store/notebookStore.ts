@@ -97,11 +97,15 @@ export function createNotebookStore(
 
       async refreshEntitlement() {
         const { notebook } = get();
+        const previous = notebook.getValue(ENTITLEMENT_KEY);
         const entitlement = await services.entitlements.fetchEntitlement(notebook.ownerId);
         if (!isEqual(entitlement, notebook.getValue(ENTITLEMENT_KEY) ?? null)) {
-          await notebook.transact((transaction) =>
-            transaction.setValue(ENTITLEMENT_KEY, entitlement),
-          );
+          await notebook.transact((transaction) => {
+            // A purchase that was verified during the request is newer than its response.
+            if (notebook.getValue(ENTITLEMENT_KEY) === previous) {
+              transaction.setValue(ENTITLEMENT_KEY, entitlement);
+            }
+          });
         }
       },
     };

@@ -1,3 +1,4 @@
+import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,6 +12,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useNotebook } from '@/hooks/useNotebook';
 import { usePremiumGate } from '@/hooks/usePremiumGate';
 import { useStrings } from '@/hooks/useStrings';
+import { useSubscriptionStatus } from '@/hooks/useSubscription';
 import { FREE_LIMITS, USAGE_COUNTERS, type UsageCounter } from '@domain/usage';
 
 function UsageMeter({ counter }: { counter: UsageCounter }): ReactNode {
@@ -38,8 +40,10 @@ function UsageMeter({ counter }: { counter: UsageCounter }): ReactNode {
 
 /** The current plan and, on the free plan, the usage of each limit. */
 export function PlanCard(): ReactNode {
+  const router = useRouter();
   const strings = useStrings(moreStrings);
   const { isPremium, openPaywall } = usePremiumGate();
+  const hasSubscribed = useSubscriptionStatus() !== 'free';
 
   return (
     <SettingsGroup>
@@ -48,7 +52,7 @@ export function PlanCard(): ReactNode {
         color="premium"
         label={strings.premium}
         value={isPremium ? strings.premiumPlan : strings.freePlan}
-        onPress={() => openPaywall('upgrade')}
+        onPress={() => (hasSubscribed ? router.navigate('/premium') : openPaywall('upgrade'))}
       />
       {!isPremium && (
         <View style={styles.meters}>

@@ -6,7 +6,7 @@ import { Hero } from '@/components/ui/Hero';
 import type { PaywallReason } from '@/constants/paywall';
 import { paywallStrings } from '@/constants/strings/paywall';
 import { SPACING } from '@/constants/theme';
-import { useIsPremium, useNotebook } from '@/hooks/useNotebook';
+import { useNotebook } from '@/hooks/useNotebook';
 import { useStrings } from '@/hooks/useStrings';
 import { FREE_LIMITS, type UsageCounter } from '@domain/usage';
 
@@ -22,7 +22,6 @@ interface PaywallHeroProps {
 /** Names the reason for the Paywall, with the real count if it is a free limit. */
 export function PaywallHero({ reason, draftTitle }: PaywallHeroProps): ReactNode {
   const strings = useStrings(paywallStrings);
-  const isPremium = useIsPremium();
   const explanation = useNotebook((notebook) =>
     isUsageCounter(reason)
       ? strings.limitMessages[reason](notebook.getUsage()[reason], FREE_LIMITS[reason])
@@ -35,8 +34,8 @@ export function PaywallHero({ reason, draftTitle }: PaywallHeroProps): ReactNode
       <Hero
         icon="star-four-points"
         color="premium"
-        title={isPremium ? strings.premiumTitle : strings.titles[reason]}
-        message={isPremium ? strings.premiumMessage : message}
+        title={strings.titles[reason]}
+        message={message}
       />
     </View>
   );

@@ -63,8 +63,6 @@ export const paywallStrings = defineCatalog({
     terms: (price: string): string => `${price}. Cancel any time in the store.`,
     unavailable: 'Subscriptions aren’t available in this version of the app.',
     plansFailed: 'Couldn’t load the plans. Check your connection.',
-    premiumTitle: 'You have Premium',
-    premiumMessage: 'Everything is unlocked, with no limits.',
   },
   de: {
     titles: {
@@ -114,7 +112,5 @@ export const paywallStrings = defineCatalog({
     terms: (price: string): string => `${price}. Jederzeit im Store kündbar.`,
     unavailable: 'In dieser Version der App sind keine Abos verfügbar.',
     plansFailed: 'Die Abos wurden nicht geladen. Prüfe deine Verbindung.',
-    premiumTitle: 'Du hast Premium',
-    premiumMessage: 'Alles ist freigeschaltet, ohne Limits.',
   },
 });

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BenefitList } from '@/components/paywall/BenefitList';
+import { OutcomeBanner } from '@/components/paywall/OutcomeBanner';
+import { RestoreButton } from '@/components/paywall/RestoreButton';
+import { Button } from '@/components/ui/Button';
+import { Header } from '@/components/ui/Header';
+import { Hero } from '@/components/ui/Hero';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenFooter } from '@/components/ui/ScreenFooter';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { subscriptionStrings } from '@/constants/strings/subscription';
+import { SPACING } from '@/constants/theme';
+import { useServices } from '@/hooks/useAppContext';
+import { usePremiumGate } from '@/hooks/usePremiumGate';
+import { usePurchaseFlow } from '@/hooks/usePurchaseFlow';
+import { useStrings } from '@/hooks/useStrings';
+import { useEntitlement, useSubscriptionStatus } from '@/hooks/useSubscription';
+
+import { SubscriptionDetails } from './SubscriptionDetails';
+
+const HERO_STYLES = {
+  free: { icon: 'star-four-points-outline', color: 'neutral' },
+  active: { icon: 'star-four-points', color: 'premium' },
+  gracePeriod: { icon: 'clock-outline', color: 'warning' },
+  ended: { icon: 'star-four-points-outline', color: 'neutral' },
+} as const;
+
+export function PremiumScreen(): ReactNode {
+  const { billing } = useServices();
+  const strings = useStrings(subscriptionStrings);
+  const { isPremium, openPaywall } = usePremiumGate();
+  const entitlement = useEntitlement();
+  const status = useSubscriptionStatus();
+  const flow = usePurchaseFlow(billing);
+
+  return (
+    <Screen>
+      <Header title={strings.title} />
+      <ScrollContent style={styles.content}>
+        <Hero
+          {...HERO_STYLES[status]}
+          title={strings.statusTitles[status]}
+          message={strings.statusMessages[status]}
+        />
+        {entitlement && status !== 'free' && (
+          <SubscriptionDetails entitlement={entitlement} status={status} />
+        )}
+        <View>
+          <SectionHeader title={strings.included} />
+          <BenefitList />
+        </View>
+      </ScrollContent>
+      {status !== 'active' || flow.outcome ? (
+        <ScreenFooter>
+          {flow.outcome && <OutcomeBanner outcome={flow.outcome} />}
+          {!isPremium && <Button label={strings.seePlans} onPress={() => openPaywall('upgrade')} />}
+          {billing && status !== 'active' && <RestoreButton flow={flow} />}
+        </ScreenFooter>
+      ) : null}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.lg },
+});
