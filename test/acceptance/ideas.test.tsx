@@ -1,0 +1,88 @@
+import { screen, within } from '@testing-library/react-native';
+
+import { LIGHT_THEME } from '@/constants/theme';
+import { buildCategory, buildIdea } from '@test/builders';
+import { renderApp } from '@test/renderApp';
+import {
+  buildActiveIdeas,
+  dismissSheet,
+  enterQuery,
+  enterText,
+  press,
+  saveAndClose,
+  waitForTextRemoval,
+} from '@test/screens/ideaSteps';
+
+test('acceptance check 1: a guest adds an urgent idea in a new category', async () => {
+  await renderApp();
+
+  await press('Add an idea');
+  await enterText('Title', 'Fix bike');
+  await press('Urgent', 'radio');
+  await press('New category');
+  await enterText('Category name', 'Home');
+  await press('Add category');
+  await screen.findByRole('checkbox', { name: 'Home', checked: true });
+  await saveAndClose();
+
+  const row = await screen.findByRole('button', { name: 'Fix bike' });
+  expect(within(row).getByText('Home')).toBeOnTheScreen();
+  expect(screen.getByText('Urgent')).toHaveStyle({ color: LIGHT_THEME.colors.warning });
+});
+
+test('acceptance check 2: a sixth idea opens the Paywall and saves once a slot is free', async () => {
+  const app = await renderApp({ records: { ideas: buildActiveIdeas(5) } });
+
+  await press('New idea');
+  await enterText('Title', 'Renew passport');
+  await press('Save');
+  expect(await screen.findByText(/5 active ideas.*“Renew passport” is kept/)).toBeOnTheScreen();
+
+  await press('Close');
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Renew passport');
+  await dismissSheet();
+  await press('Complete Idea 1', 'checkbox');
+  await waitForTextRemoval('Idea 1');
+  await press('New idea');
+  await saveAndClose();
+
+  expect(await screen.findByRole('button', { name: 'Renew passport' })).toBeOnTheScreen();
+  expect(app.getNotebook().getUsage().activeIdeaCount).toBe(5);
+});
+
+test('acceptance check 5: urgency and category filters combine and clear', async () => {
+  const home = buildCategory({ name: 'Home' });
+  const ideas = [
+    buildIdea({ title: 'Paint the shed', urgency: 'not_urgent', categoryId: home.id }),
+    buildIdea({ title: 'Fix bike', urgency: 'urgent', categoryId: home.id }),
+    buildIdea({ title: 'Learn Italian', urgency: 'not_urgent' }),
+  ];
+  await renderApp({ records: { categories: [home], ideas } });
+
+  await press('Urgency');
+  await press('Not urgent', 'checkbox');
+  await press('Home', 'checkbox');
+  expect(screen.getByText('Paint the shed')).toBeOnTheScreen();
+  expect(screen.queryByText('Fix bike')).toBeNull();
+  expect(screen.queryByText('Learn Italian')).toBeNull();
+
+  await press('All', 'checkbox');
+  for (const { title } of ideas) {
+    expect(await screen.findByText(title)).toBeOnTheScreen();
+  }
+});
+
+test('acceptance check 6: search finds ideas by title and by note', async () => {
+  const ideas = [
+    buildIdea({ title: 'Fix bike' }),
+    buildIdea({ title: 'Clear the cellar', note: 'Sell the old BIKE' }),
+    buildIdea({ title: 'Learn Italian' }),
+  ];
+  await renderApp({ records: { ideas } });
+
+  await enterQuery('bike');
+
+  await waitForTextRemoval('Learn Italian');
+  expect(screen.getByRole('button', { name: 'Fix bike' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Clear the cellar' })).toBeOnTheScreen();
+});
