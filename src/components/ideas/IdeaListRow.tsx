@@ -68,7 +68,7 @@ export const IdeaListRow = memo(function IdeaListRow({
               { name: 'delete', label: common.delete },
             ]}
             onAccessibilityAction={({ nativeEvent }) =>
-              nativeEvent.actionName === 'delete' ? deleteIdea(idea) : toggleCompleted(idea)
+              void (nativeEvent.actionName === 'delete' ? deleteIdea(idea) : toggleCompleted(idea))
             }
             onPress={() => onOpen(idea.id)}
             style={styles.body}

@@ -14,10 +14,12 @@ import { commonStrings } from '@/constants/strings/common';
 import { ideaStrings } from '@/constants/strings/ideas';
 import { SPACING } from '@/constants/theme';
 import type { Notebook } from '@/db/notebook';
+import { useStores } from '@/hooks/useAppContext';
 import { useDetailSelection } from '@/hooks/useDetailSelection';
 import { useIdeaFilters } from '@/hooks/useIdeaFilters';
 import { useNotebook } from '@/hooks/useNotebook';
 import { useStrings } from '@/hooks/useStrings';
+import { prepareSearch } from '@/store/search';
 
 import { IdeaDetail } from './IdeaDetail';
 import { IdeaFilterChips } from './IdeaFilterChips';
@@ -36,6 +38,7 @@ function selectHasNotes(notebook: Notebook): boolean {
 
 export function IdeasScreen(): ReactNode {
   const router = useRouter();
+  const { notebookStore } = useStores();
   const strings = useStrings(ideaStrings);
   const { tabs } = useStrings(commonStrings);
   const { filters, updateFilters } = useIdeaFilters();
@@ -67,6 +70,7 @@ export function IdeasScreen(): ReactNode {
             label={strings.search}
             value={filters.query}
             onChangeText={(query) => updateFilters({ query })}
+            onFocus={() => void prepareSearch(notebookStore.getState().notebook)}
           />
           <IdeaFilterChips />
         </View>

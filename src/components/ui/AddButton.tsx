@@ -27,7 +27,7 @@ export function AddButton({
   return (
     <Touchable
       label={label}
-      onPress={() => onPress()}
+      onPress={onPress}
       onLongPress={onLongPress}
       accessibilityActions={onLongPress && [{ name: 'longpress', label: longPressLabel }]}
       onAccessibilityAction={onLongPress}

@@ -25,7 +25,7 @@ export function Banner({ icon, message, color = 'primary', action }: BannerProps
         {message}
       </Text>
       {action && (
-        <Touchable label={action.label} onPress={() => action.onPress()} style={styles.action}>
+        <Touchable label={action.label} onPress={action.onPress} style={styles.action}>
           <Text variant="section" color={color} align="right" style={styles.actionLabel}>
             {action.label}
           </Text>

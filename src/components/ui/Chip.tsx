@@ -62,7 +62,7 @@ export function Chip({
       role={isSelected === undefined ? 'button' : 'checkbox'}
       aria-checked={isSelected}
       hitSlop={CHIP_HIT_SLOP}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={style}
     >
       {content}

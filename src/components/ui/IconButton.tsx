@@ -25,7 +25,7 @@ export function IconButton({
   ...props
 }: IconButtonProps): ReactNode {
   return (
-    <Touchable {...props} onPress={() => onPress()} style={[styles.button, style]}>
+    <Touchable {...props} onPress={onPress} style={[styles.button, style]}>
       <Icon name={icon} color={color} size={size} />
       {isLocked && (
         <View style={styles.lock}>

@@ -34,7 +34,7 @@ export function RadioCard({
       label={label}
       accessibilityHint={description}
       aria-checked={isSelected}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.card, colorStyle]}
     >
       <Icon

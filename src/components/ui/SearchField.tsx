@@ -14,6 +14,7 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChangeText(text: string): void;
+  onFocus?(): void;
   autoFocus?: boolean;
 }
 

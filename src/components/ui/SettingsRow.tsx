@@ -61,7 +61,7 @@ export function SettingsRow({
     <Touchable
       label={label}
       accessibilityHint={compact([value, description, isLocked && strings.needsPremium]).join(', ')}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.row}
     >
       {content}

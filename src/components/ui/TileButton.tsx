@@ -37,7 +37,7 @@ export function TileButton({
       {...props}
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.tile, colorStyle]}
     >
       <Icon name={icon} size="md" color={iconColor} />
