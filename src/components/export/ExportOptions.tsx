@@ -45,7 +45,8 @@ export function ExportOptions({ counts, isLocked, onExport }: ExportOptionsProps
           message={strings.introduction}
         />
       </View>
-      <CountTiles counts={counts} />
+      {/* Only the backup has the files, so its row shows their size instead. */}
+      <CountTiles counts={{ ...counts, file: 0 }} />
       <SettingsGroup title={strings.backupSection}>
         <SettingsRow
           icon="package-variant-closed"

@@ -4,7 +4,7 @@ export const importStrings = defineCatalog({
   en: {
     title: 'Import',
     heading: 'Bring your notes along',
-    introduction: 'You’ll see what’s in the file before anything is added.',
+    introduction: 'You see a preview before anything is added.',
     sourceSection: 'Works with',
     formats: {
       brainDumpNotes: { name: 'Brain Dump Notes', hint: 'An export or backup: ZIP, JSON or CSV' },

@@ -15,7 +15,7 @@ function hashText(text: string): string {
  * `importKey`, so a change to this function makes earlier imports repeat their records.
  */
 export function createContentKey(prefix: string, values: readonly (string | number)[]): string {
-  return `${prefix}:${hashText(values.join('\0'))}`;
+  return `${prefix}:${hashText(values.join('\0').normalize('NFKC'))}`;
 }
 
 /** Returns a key generator for one file, in which equal records are distinct and get numbered. */

@@ -14,7 +14,8 @@ import { readJson } from './jsonReader';
 import type { RecordCollector } from './recordCollector';
 
 export const CSV_EXTENSIONS = ['csv', 'tsv'];
-export const LIST_EXTENSIONS = ['txt', 'text', 'md', 'markdown'];
+const MARKDOWN_EXTENSIONS = ['md', 'markdown'];
+export const LIST_EXTENSIONS = ['txt', 'text', ...MARKDOWN_EXTENSIONS];
 
 const JSON_START = /^\s*(?:\[\s*)?\{\s*"/;
 
@@ -89,7 +90,10 @@ export function* readTextFile(
   if (JSON_START.test(head)) {
     return yield* readJsonFile(file, collector, findSibling);
   }
-  const header = findCsvHeader(head, isKnownHeader);
+  // A spreadsheet can save a table as .txt. In Markdown, a table is only a part of the text.
+  const header = MARKDOWN_EXTENSIONS.includes(extension)
+    ? null
+    : findCsvHeader(head, isKnownHeader);
   if (header) {
     return yield* readCsvFile(file, header, collector);
   }

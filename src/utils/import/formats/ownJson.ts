@@ -33,9 +33,10 @@ export function isOwnExport(value: unknown): value is OwnExport {
   return isPlainObject(value) && value.format === EXPORT_FORMAT_NAME;
 }
 
-function checkVersion({ version }: OwnExport): void {
-  if (typeof version !== 'number') {
-    throw new ImportError('damagedJson', 'The field "version" must be a number');
+function checkVersion(document: OwnExport): void {
+  const version = z.coerce.number().min(1).safeParse(document.version).data;
+  if (version === undefined) {
+    throw new ImportError('damagedJson', 'The field "version" must be a number of at least 1');
   }
   if (version > EXPORT_FORMAT_VERSION) {
     const message = `version is ${version}, and the latest supported is ${EXPORT_FORMAT_VERSION}`;

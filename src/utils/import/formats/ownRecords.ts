@@ -11,6 +11,7 @@ import {
 
 import { createContentKey, createKeyGenerator } from '../contentKeys';
 import type { ImportedIdentity, ImportedTimestamps } from '../importedRecords';
+import { normaliseKeyword } from '../keywords';
 import type { RecordCollector } from '../recordCollector';
 import { parseTimestamp } from '../timestamps';
 
@@ -38,7 +39,7 @@ const metadataSchema = z.object({
 
 export const categorySchema = metadataSchema.extend({ name: z.string(), color: optionalText });
 export const ideaSchema = metadataSchema.extend({
-  title: z.string(),
+  title: optionalText,
   note: optionalText,
   categoryId: optionalText,
   urgency: optionalText,
@@ -79,7 +80,7 @@ export class OwnRecordReader {
   }
 
   addIdea(idea: z.output<typeof ideaSchema>, categoryName: string): void {
-    const { title } = idea;
+    const title = idea.title ?? '';
     const note = idea.note ?? '';
     this.collector.addIdea({
       ...this.readIdentity(idea, [title, note]),
@@ -135,7 +136,7 @@ export class OwnRecordReader {
     choices: readonly Choice[],
   ): Choice | null {
     return this.readValue(label, field, text, (value) => {
-      const word = value.toLowerCase().replace(/[\s-]+/g, '_');
+      const word = normaliseKeyword(value);
       return choices.find((choice) => choice === (SYNONYMS.get(word) ?? word)) ?? null;
     });
   }

@@ -5,6 +5,7 @@ import { DEFAULT_URGENCY, type Urgency } from '@domain/records';
 import { createKeyGenerator } from '../contentKeys';
 import type { CsvRow } from '../csvReader';
 import { getBaseName, removeExtension } from '../inputFile';
+import { normaliseKeyword } from '../keywords';
 import { createLabel, joinParagraphs, type RecordCollector } from '../recordCollector';
 import { parseTimestamp } from '../timestamps';
 
@@ -12,6 +13,8 @@ import { parseTimestamp } from '../timestamps';
 const URGENCIES_BY_PRIORITY = new Map<number, Urgency>([
   [1, 'very_urgent'],
   [2, 'urgent'],
+  [3, 'when_time'],
+  [4, 'when_time'],
 ]);
 
 /** The project id in a backup, or the number that a browser adds to a repeated download. */
@@ -60,7 +63,7 @@ export class TodoistReader {
   }
 
   addRow(row: CsvRow): void {
-    const type = row.getCell('type').trim().toLowerCase();
+    const type = normaliseKeyword(row.getCell('type'));
     const content = row.getCell('content').trim();
     if (type === 'task') {
       this.addTask(content.replace(UNCOMPLETABLE_TASK_MARKER, ''), row);
@@ -71,11 +74,13 @@ export class TodoistReader {
       this.openTasks.length = 0;
     } else if (type !== 'meta' && content !== '') {
       this.collector.skip('invalidRecord', content);
+      // The comments below may belong to this row, so they must not join an earlier task.
+      this.openTasks.length = 0;
     }
   }
 
   private addTask(title: string, row: CsvRow): void {
-    const indent = Number(row.getCell('indent')) || 1;
+    const indent = Number(normaliseKeyword(row.getCell('indent'))) || 1;
     while ((this.openTasks.at(-1)?.indent ?? -Infinity) >= indent) {
       this.openTasks.pop();
     }
@@ -87,9 +92,18 @@ export class TodoistReader {
       title,
       note: joinParagraphs([description, title && this.formatDetails(row, parentTitle)]),
       labels: [this.projectName],
-      urgency: URGENCIES_BY_PRIORITY.get(Number(row.getCell('priority'))) ?? DEFAULT_URGENCY,
+      urgency: this.readUrgency(title, row.getCell('priority')),
     });
     this.openTasks.push({ key, title: createLabel(title), indent });
+  }
+
+  private readUrgency(title: string, cell: string): Urgency {
+    const priority = normaliseKeyword(cell);
+    const urgency = URGENCIES_BY_PRIORITY.get(Number(priority));
+    if (urgency === undefined && priority !== '') {
+      this.collector.reportReplacedValue(title, 'PRIORITY', cell);
+    }
+    return urgency ?? DEFAULT_URGENCY;
   }
 
   private formatDetails(row: CsvRow, parentTitle: string): string {

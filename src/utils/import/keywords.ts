@@ -1,0 +1,9 @@
+/** Returns a typed keyword in its canonical spelling: "Very urgent." becomes "very_urgent". */
+export function normaliseKeyword(text: string): string {
+  return text
+    .normalize('NFKC')
+    .trim()
+    .toLowerCase()
+    .replace(/\.$/, '')
+    .replace(/[\s-]+/g, '_');
+}
