@@ -6,6 +6,7 @@ import {
   createFakeBackend,
   EMAIL,
   launchDevice,
+  launchSignedInDevice,
   listIdeaTitles,
   OTHER_EMAIL,
   PASSWORD,
@@ -13,13 +14,6 @@ import {
 } from '@test/account/devices';
 
 const UNREACHABLE = new ServerError({ reason: 'unreachable' });
-
-async function launchSignedInDevice(backend = createFakeBackend()): Promise<Device> {
-  const device = await launchDevice(backend.createServices());
-  await device.getSession().signInWithPassword(EMAIL, PASSWORD);
-  await device.syncNow();
-  return device;
-}
 
 function countStoredKeys({ services }: Device, uid: string | null): number {
   return services.storage.getContents(getNotebookDatabaseName(uid)).size;

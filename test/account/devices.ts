@@ -55,6 +55,13 @@ export async function launchDevice<DeviceServices extends Services>(services: De
   return wrapDevice({ services, stores });
 }
 
+export async function launchSignedInDevice(backend = createFakeBackend()): Promise<Device> {
+  const device = await launchDevice(backend.createServices());
+  await device.getSession().signInWithPassword(EMAIL, PASSWORD);
+  await device.syncNow();
+  return device;
+}
+
 export function addIdea(device: Pick<Device, 'getNotebook'>, title: string, note = '') {
   return device
     .getNotebook()
