@@ -3,6 +3,7 @@ import { useRef } from 'react';
 
 import { entryStrings } from '@/constants/strings/entries';
 import { deleteEntry, restoreEntries } from '@/db/entryRepository';
+import { selectLiveRecord } from '@/db/selectors';
 import { createIdeaFromThought } from '@/store/thoughtConversion';
 import type { Entry } from '@domain/records';
 
@@ -29,7 +30,12 @@ export function useEntryActions({ id, kind }: Entry): EntryActions {
   return {
     async deleteWithUndo() {
       const isDeleted = await runWrite(() =>
-        writeWithHistory((transaction) => deleteEntry(transaction, id)),
+        writeWithHistory((transaction) => {
+          // A second tap would give the entry a later deletedAt than its attachments.
+          if (selectLiveRecord(transaction, 'entries', id)) {
+            deleteEntry(transaction, id);
+          }
+        }),
       );
       if (isDeleted) {
         haptics.playImpact();

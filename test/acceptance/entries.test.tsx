@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildIdea } from '@test/builders';
-import { addEntry, openTab, pressButton } from '@test/entryActions';
+import { addEntry, openTab, pressButton } from '@test/screens/entrySteps';
 import { renderApp } from '@test/renderApp';
 
 test('acceptance check 3: an event and a thought join the history and their timelines', async () => {

@@ -1,7 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { LIGHT_THEME } from '@/constants/theme';
-import { buildCategory, buildIdea } from '@test/builders';
+import { buildCategory, buildEntry, buildIdea } from '@test/builders';
 import { renderApp } from '@test/renderApp';
 import {
   buildActiveIdeas,
@@ -72,17 +72,25 @@ test('acceptance check 5: urgency and category filters combine and clear', async
   }
 });
 
-test('acceptance check 6: search finds ideas by title and by note', async () => {
+test('acceptance check 6: search finds ideas by title and note, and entries by text', async () => {
   const ideas = [
     buildIdea({ title: 'Fix bike' }),
     buildIdea({ title: 'Clear the cellar', note: 'Sell the old BIKE' }),
     buildIdea({ title: 'Learn Italian' }),
   ];
-  await renderApp({ records: { ideas } });
+  const entries = [
+    buildEntry({ kind: 'event', text: 'Bike shop quoted 60' }),
+    buildEntry({ kind: 'thought', text: 'Get a cargo bike' }),
+    buildEntry({ kind: 'event', text: 'Went for a run' }),
+  ];
+  await renderApp({ records: { ideas, entries } });
 
   await enterQuery('bike');
 
   await waitForTextRemoval('Learn Italian');
   expect(screen.getByRole('button', { name: 'Fix bike' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Clear the cellar' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Bike shop quoted 60' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Get a cargo bike' })).toBeOnTheScreen();
+  expect(screen.queryByText('Went for a run')).not.toBeOnTheScreen();
 });

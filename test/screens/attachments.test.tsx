@@ -8,7 +8,7 @@ import type { FileContents } from '@dev/device/memoryFileSystem';
 import { createSampleAudio, createSamplePdf, createSamplePicture } from '@dev/device/sampleFiles';
 import { buildAttachment, buildEntry } from '@test/builders';
 import { createTestServices } from '@test/createTestServices';
-import { pressButton, saveEntry } from '@test/entryActions';
+import { pressButton, saveEntry } from '@test/screens/entrySteps';
 import { renderApp, resizeWindow } from '@test/renderApp';
 import { seedNotebook } from '@test/seedNotebook';
 

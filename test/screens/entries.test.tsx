@@ -12,7 +12,7 @@ import {
   pressButton,
   saveEntry,
   waitForEditorToClose,
-} from '@test/entryActions';
+} from '@test/screens/entrySteps';
 import { renderApp } from '@test/renderApp';
 
 type App = Awaited<ReturnType<typeof renderApp>>;
