@@ -5,10 +5,7 @@ import { fetchEmailCode } from '@dev/backend/mailInbox';
 
 import { createTestAccount } from '../backend/accounts';
 import { expect, Preview, test } from './fixtures';
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
+import { pressButton } from './pageActions';
 
 function openTab(page: Page, name: string) {
   return page.getByRole('tab', { name }).click();

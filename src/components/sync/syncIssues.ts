@@ -1,27 +1,23 @@
 import type { NotebookContents } from '@/db/notebookContents';
-import type { RefusalReason, Row } from '@/db/rows';
+import type { ConflictCopy, RefusalReason } from '@/db/rows';
 
-export interface RecordReference {
+export interface NoteReference {
   collection: 'ideas' | 'entries';
   id: string;
 }
 
-/** Returns the record's row and, for an entry, the rows of its attachments. */
-export function selectRowsWithFiles(
-  notebook: NotebookContents,
-  { collection, id }: RecordReference,
-): Row[] {
-  const row = notebook.getRow(collection, id);
-  return row ? [row, ...notebook.indexes.attachmentsByEntry.get(id)] : [];
-}
-
+/** An entry also reports the refusal of one of its attachments. */
 export function selectRefusalReason(
   notebook: NotebookContents,
-  reference: RecordReference,
+  { collection, id }: NoteReference,
 ): RefusalReason | undefined {
-  return selectRowsWithFiles(notebook, reference).find((row) => row.refusalReason)?.refusalReason;
+  const rows = [notebook.getRow(collection, id), ...notebook.indexes.attachmentsByEntry.get(id)];
+  return rows.find((row) => row?.refusalReason)?.refusalReason;
 }
 
-export function selectHasConflict(notebook: NotebookContents, reference: RecordReference): boolean {
-  return selectRowsWithFiles(notebook, reference).some((row) => row.conflictCopies);
+export function selectConflictCopies(
+  notebook: NotebookContents,
+  { collection, id }: NoteReference,
+): ConflictCopy[] | undefined {
+  return notebook.getRow(collection, id)?.conflictCopies;
 }

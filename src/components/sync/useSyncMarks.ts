@@ -5,7 +5,7 @@ import { syncStrings } from '@/constants/strings/sync';
 import { useNotebook } from '@/hooks/useNotebook';
 import { useStrings } from '@/hooks/useStrings';
 
-import { selectHasConflict, selectRefusalReason, type RecordReference } from './syncIssues';
+import { selectConflictCopies, selectRefusalReason, type NoteReference } from './syncIssues';
 
 export interface SyncMark {
   icon: IconName;
@@ -13,16 +13,16 @@ export interface SyncMark {
 }
 
 /** Returns what a list row says about a record that was refused or has a conflict copy. */
-export function useSyncMarks(reference: RecordReference): SyncMark[] {
+export function useSyncMarks(reference: NoteReference): SyncMark[] {
   const strings = useStrings(syncStrings);
   const refusalReason = useNotebook((notebook) => selectRefusalReason(notebook, reference));
-  const hasConflict = useNotebook((notebook) => selectHasConflict(notebook, reference));
+  const copies = useNotebook((notebook) => selectConflictCopies(notebook, reference));
 
-  return compact<SyncMark | false | undefined>([
+  return compact<SyncMark | undefined>([
     refusalReason && {
       icon: 'cloud-alert-outline',
       label: strings.refusalMarks[refusalReason === 'denied' ? 'denied' : 'limit'],
     },
-    hasConflict && { icon: 'devices', label: strings.conflictMark },
+    copies && { icon: 'devices', label: strings.conflictMark },
   ]);
 }

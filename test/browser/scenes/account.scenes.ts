@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { accountStrings } from '@/constants/strings/account';
 import { commonStrings } from '@/constants/strings/common';
 import { serverErrorStrings } from '@/constants/strings/serverErrors';
@@ -7,15 +5,8 @@ import { signInStrings } from '@/constants/strings/signIn';
 import type { FakeAccountServices } from '@dev/account/createFakeAccountServices';
 
 import { defineScene } from '../defineScene';
+import { fillField, pressButton } from '../pageActions';
 import { addIdeas, setOnline, signIn } from './accountActions';
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-function fillField(page: Page, label: string, text: string) {
-  return page.getByLabel(label, { exact: true }).last().fill(text);
-}
 
 defineScene('sign-in-code-error', { url: '/sign-in' }, async ({ page, preview, capture }) => {
   const strings = preview.getStrings(signInStrings);
