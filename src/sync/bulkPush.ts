@@ -1,3 +1,5 @@
+import { chunk, zip } from 'es-toolkit/array';
+
 import { isRowPending, type RefusalReason, type Row } from '@/db/rows';
 import { selectIsPremium } from '@/db/selectors';
 import type { RowChange, Transaction } from '@/db/transaction';
@@ -5,7 +7,7 @@ import { forEachInTimeSlices, yieldToEventLoop } from '@/utils/scheduling';
 import { CREATE_RECORDS_LIMITS, type CreateRecordResult } from '@domain/callables';
 
 import { isReadyToPush } from './pendingRows';
-import { acknowledgePush, addSentValues } from './rowState';
+import { acknowledgePush, addSentValues, WRITE_BATCH_SIZE } from './rowState';
 import type { SyncRun } from './syncRun';
 
 /** Fewer new rows are pushed one by one, which avoids the callable's cold start. */
@@ -85,9 +87,12 @@ async function pushBatch(
   );
   const records = sentRows.map(({ collection, row }) => ({ collection, record: row.record }));
   const results = await run.services.remoteDatabase.createRecords({ records, isGuestMerge });
-  await run.notebook.transact((transaction) =>
-    sentRows.forEach((sentRow, index) => applyResult(run, transaction, sentRow, results[index]!)),
-  );
+  for (const outcomes of chunk(zip(sentRows, results), WRITE_BATCH_SIZE)) {
+    await yieldToEventLoop();
+    await run.notebook.transact((transaction) =>
+      outcomes.forEach(([sentRow, result]) => applyResult(run, transaction, sentRow, result)),
+    );
+  }
   return results;
 }
 
