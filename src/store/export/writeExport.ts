@@ -6,7 +6,7 @@ import type { FileSystem } from '@/services/files';
 import type { OutgoingFile } from '@/services/shareOut';
 import { detectFileFormat } from '@/utils/attachmentTypes';
 import { ZipWriter, type WriteChunk } from '@/utils/export/zipWriter';
-import { createByteSource, readRange, removeExtension } from '@/utils/import/inputFile';
+import { removeExtension, splitIntoChunks } from '@/utils/import/inputFile';
 import type { Task } from '@/utils/task';
 import { splitAtLength } from '@/utils/textLimits';
 import type { Attachment } from '@domain/records';
@@ -24,7 +24,7 @@ export interface BackupFile {
 
 const TEXT_CHUNK_LENGTH = 8 * 1024;
 /** Packing this many bytes of a file takes about as long as writing one record. */
-const BYTES_PER_WORK_UNIT = 4 * 1024;
+const BYTES_PER_WORK_UNIT = 1024;
 const MAX_PATH_STEM_LENGTH = 50;
 const UNSAFE_PATH_CHARACTERS = /[\\/:*?"<>|\p{Cc}\p{Cs}]/gu;
 
@@ -87,7 +87,7 @@ export async function writeExport(
 
   async function writeAttachment(localUri: string, write: WriteChunk): Promise<void> {
     for await (const bytes of files.readChunks(localUri)) {
-      for (const chunk of readRange(createByteSource(bytes), 0, bytes.length)) {
+      for (const chunk of splitIntoChunks(bytes)) {
         completedWork += chunk.length / BYTES_PER_WORK_UNIT;
         await writeChunk(write, chunk);
       }
@@ -99,11 +99,11 @@ export async function writeExport(
   }
   const zip = new ZipWriter(writeOutput, snapshot.exportedAt);
   for (const document of allDocuments) {
-    await zip.addFile(document.name, 'text', (write) => writeDocument(document, write));
+    await zip.addFile(document.name, (write) => writeDocument(document, write));
   }
   for (const { attachment, localUri } of backupFiles) {
     const path = archivePathsById.get(attachment.id)!;
-    await zip.addFile(path, 'attachment', (write) => writeAttachment(localUri, write));
+    await zip.addFile(path, (write) => writeAttachment(localUri, write));
   }
   await zip.finish();
 }

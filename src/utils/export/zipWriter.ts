@@ -2,13 +2,12 @@ import { Zip, ZipDeflate } from 'fflate';
 
 export type WriteChunk = (chunk: Uint8Array) => Promise<void>;
 
-/** The fastest level: without a JIT, higher ones take much longer for a few per cent. */
-const TEXT_LEVEL = 1;
 /**
- * Attachments are already compressed. They are still wrapped in deflate blocks, because several
- * unpackers reject a stored entry whose size follows its data.
+ * Without a JIT, even level 1 packs only about 1 MB a second, so nothing is compressed. The data
+ * is still wrapped in deflate blocks, because streaming unpackers cannot find the end of a stored
+ * entry whose size follows its data.
  */
-const ATTACHMENT_LEVEL = 0;
+const COMPRESSION_LEVEL = 0;
 
 /** Writes a ZIP archive as a stream, one file after the other. */
 export class ZipWriter {
@@ -26,12 +25,8 @@ export class ZipWriter {
   ) {}
 
   /** `writeContent` passes the file's bytes, in order, to the function that it receives. */
-  async addFile(
-    path: string,
-    kind: 'text' | 'attachment',
-    writeContent: (write: WriteChunk) => Promise<void>,
-  ): Promise<void> {
-    const file = new ZipDeflate(path, { level: kind === 'text' ? TEXT_LEVEL : ATTACHMENT_LEVEL });
+  async addFile(path: string, writeContent: (write: WriteChunk) => Promise<void>): Promise<void> {
+    const file = new ZipDeflate(path, { level: COMPRESSION_LEVEL });
     file.mtime = this.modifiedAt;
     this.zip.add(file);
     await writeContent((chunk) => {

@@ -44,6 +44,10 @@ export function* readRange(
   }
 }
 
+export function splitIntoChunks(bytes: Uint8Array): Generator<Uint8Array> {
+  return readRange(createByteSource(bytes), 0, bytes.length);
+}
+
 export function getBaseName(path: string): string {
   return path.slice(path.lastIndexOf('/') + 1);
 }

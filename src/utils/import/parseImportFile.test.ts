@@ -5,7 +5,13 @@ import { strToU8 } from 'fflate';
 
 import { noteLabels } from '@/constants/strings/noteLabels';
 import { MAX_LENGTHS } from '@domain/limits';
-import { buildKeepNote, buildTakeout, buildZip, encodeJson } from '@test/transfer/importFiles';
+import {
+  buildKeepNote,
+  buildTakeout,
+  buildTextList,
+  buildZip,
+  encodeJson,
+} from '@test/transfer/importFiles';
 
 import { runToCompletion } from '../steps';
 import { ImportError } from './importError';
@@ -161,6 +167,12 @@ describe('an archive', () => {
 
   it('is recognised by its content when its name has no extension', () => {
     expect(parseImportFile('download', buildTakeout([buildKeepNote()])).format).toBe('googleKeep');
+  });
+
+  it('unpacks a compressed file that spans many chunks', () => {
+    const bytes = buildZip({ 'list.txt': buildTextList(20_000) });
+
+    expect(parseImportFile('list.zip', bytes).ideas.at(-1)?.title).toBe('Idea 20000');
   });
 
   it('is read in the ZIP64 layout', () => {

@@ -1,9 +1,16 @@
-import { Inflate, strFromU8, ZipPassThrough } from 'fflate';
+import { Inflate, inflateSync, strFromU8, ZipPassThrough } from 'fflate';
 
 import type { Steps } from '../steps';
 import { ImportError } from './importError';
 import { checkLimit } from './importLimits';
-import { createByteSource, readRange, type ByteSource, type InputFile } from './inputFile';
+import {
+  CHUNK_SIZE_BYTES,
+  createByteSource,
+  readRange,
+  splitIntoChunks,
+  type ByteSource,
+  type InputFile,
+} from './inputFile';
 
 // Entries are located through the central directory (PKWARE APPNOTE, section 4.3). fflate's own
 // streaming Unzip scans the data for header signatures instead, so it misreads an archive that
@@ -29,8 +36,7 @@ const ZIP64_PLACEHOLDER = 0xffffffff;
 const MAX_COMMENT_SIZE = 0xffff;
 const STORED = 0;
 const DEFLATED = 8;
-/** Deflate expands up to 1,032 times, so a small input bounds the duration of one step. */
-const INFLATE_INPUT_SIZE = 1024;
+const MIN_INFLATE_INPUT_SIZE = 64;
 
 function createDamageError(cause: string): ImportError {
   return new ImportError('damagedArchive', `The ZIP archive is damaged: ${cause}`);
@@ -126,19 +132,35 @@ export function* listZipEntries(source: ByteSource): Steps<ZipEntry[]> {
   return entries;
 }
 
-function* inflateChunks(chunks: Iterable<Uint8Array>, path: string): Generator<Uint8Array> {
+function runInflate<Result>(path: string, inflate: () => Result): Result {
+  try {
+    return inflate();
+  } catch {
+    throw createDamageError(`"${path}" holds invalid deflate data`);
+  }
+}
+
+function* inflateEntry(source: ByteSource, entry: ZipEntry, offset: number): Generator<Uint8Array> {
+  const { path, sizeBytes, compressedSizeBytes } = entry;
+  // A stream allocates 160 KB, which dominates an archive of thousands of short notes.
+  if (Math.max(sizeBytes, compressedSizeBytes) < CHUNK_SIZE_BYTES) {
+    const input = source.read(offset, compressedSizeBytes);
+    // The extra byte reveals data beyond the declared size.
+    const output = runInflate(path, () =>
+      inflateSync(input, { out: new Uint8Array(sizeBytes + 1) }),
+    );
+    yield* splitIntoChunks(output);
+    return;
+  }
+  // Each input expands to about one chunk, which bounds the duration of a step.
+  const ratio = Math.min(1, compressedSizeBytes / sizeBytes);
+  const inputSize = Math.max(MIN_INFLATE_INPUT_SIZE, Math.floor(CHUNK_SIZE_BYTES * ratio));
   const outputs: Uint8Array[] = [];
   const inflater = new Inflate((output) => outputs.push(output));
-  for (const chunk of chunks) {
-    for (const input of readRange(createByteSource(chunk), 0, chunk.length, INFLATE_INPUT_SIZE)) {
-      try {
-        inflater.push(input);
-      } catch {
-        throw createDamageError(`"${path}" holds invalid deflate data`);
-      }
-      for (const output of outputs.splice(0)) {
-        yield* readRange(createByteSource(output), 0, output.length);
-      }
+  for (const input of readRange(source, offset, compressedSizeBytes, inputSize)) {
+    runInflate(path, () => inflater.push(input));
+    for (const output of outputs.splice(0)) {
+      yield* splitIntoChunks(output);
     }
   }
 }
@@ -157,8 +179,9 @@ function readUnverifiedChunks(source: ByteSource, entry: ZipEntry): Iterable<Uin
   if (dataOffset + compressedSizeBytes > source.sizeBytes) {
     throw createDamageError(`"${path}" extends past the end of the file`);
   }
-  const chunks = readRange(source, dataOffset, compressedSizeBytes);
-  return compressionMethod === STORED ? chunks : inflateChunks(chunks, path);
+  return compressionMethod === STORED
+    ? readRange(source, dataOffset, compressedSizeBytes)
+    : inflateEntry(source, entry, dataOffset);
 }
 
 /** Stops at the entry's declared size, so the limits on declared sizes bound the real ones. */
