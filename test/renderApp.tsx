@@ -67,8 +67,11 @@ export async function renderApp<AppServices extends Services = TestServices>({
   const app = { services, stores };
   const queryClient = createQueryClient();
   // A finite gcTime starts timers that keep Jest from exiting.
-  queryClient.setQueryDefaults([], { gcTime: Infinity });
-  queryClient.setMutationDefaults([], { gcTime: Infinity });
+  const { queries, mutations } = queryClient.getDefaultOptions();
+  queryClient.setDefaultOptions({
+    queries: { ...queries, gcTime: Infinity },
+    mutations: { ...mutations, gcTime: Infinity },
+  });
 
   function Wrapper({ children }: PropsWithChildren) {
     // renderRouter turns on fake timers, which would drop the timers of the first render.
