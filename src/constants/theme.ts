@@ -22,7 +22,7 @@ export const SIZES = {
   iconTileLarge: 88,
   progressBar: 6,
   chartHeight: 104,
-  chartBar: 12,
+  chartBar: 13,
   /** The narrowest column of the weekly chart. */
   chartColumn: 41,
   border: 1,
@@ -61,6 +61,7 @@ export const TYPOGRAPHY = {
   secondaryMedium: { fontSize: 14, lineHeight: 20, fontWeight: '500' },
   section: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
   caption: { fontSize: 12, lineHeight: 16, fontWeight: '400' },
+  chartValue: { fontSize: 10, lineHeight: 14, fontWeight: '500' },
   captionMedium: { fontSize: 12, lineHeight: 16, fontWeight: '500' },
 } as const;
 

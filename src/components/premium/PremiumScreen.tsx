@@ -53,13 +53,13 @@ export function PremiumScreen(): ReactNode {
           <BenefitList />
         </View>
       </ScrollContent>
-      {status !== 'active' || flow.outcome ? (
+      {(status !== 'active' || flow.outcome) && (
         <ScreenFooter>
           {flow.outcome && <OutcomeBanner outcome={flow.outcome} />}
           {!isPremium && <Button label={strings.seePlans} onPress={() => openPaywall('upgrade')} />}
           {billing && status !== 'active' && <RestoreButton flow={flow} />}
         </ScreenFooter>
-      ) : null}
+      )}
     </Screen>
   );
 }

@@ -23,7 +23,7 @@ function Bar({ count, maxCount, color }: BarProps): ReactNode {
 
   return (
     <View style={styles.barColumn}>
-      <Text variant="caption" color="textSecondary">
+      <Text variant="chartValue" color="textSecondary">
         {count > 0 ? count : ' '}
       </Text>
       <View style={[styles.bar, { height, backgroundColor: colors[count > 0 ? color : 'fill'] }]} />
@@ -65,7 +65,7 @@ export function WeekColumn({ week, maxCount, label }: WeekColumnProps): ReactNod
 const styles = StyleSheet.create({
   column: { flex: 1, gap: SPACING.xs },
   bars: {
-    minHeight: SIZES.chartHeight + TYPOGRAPHY.caption.lineHeight + SPACING.xxs,
+    minHeight: SIZES.chartHeight + TYPOGRAPHY.chartValue.lineHeight + SPACING.xxs,
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'flex-end',
@@ -74,8 +74,7 @@ const styles = StyleSheet.create({
   },
   barColumn: { alignItems: 'center', gap: SPACING.xxs },
   bar: {
-    alignSelf: 'stretch',
-    minWidth: SIZES.chartBar,
+    width: SIZES.chartBar,
     borderTopLeftRadius: SPACING.xs,
     borderTopRightRadius: SPACING.xs,
   },

@@ -7,7 +7,7 @@ export const subscriptionStrings = defineCatalog({
     subscribe: 'Subscribe',
     confirmPurchase: 'Confirm my purchase',
     restore: 'Restore purchases',
-    signInFirst: 'You sign in first.',
+    signInFirst: 'You’ll sign in first.',
     keepAsThought: 'Keep it as a thought instead',
     keptAsThought: 'Kept as a thought',
     offline: 'You’re offline. Connect to subscribe or to restore a purchase.',

@@ -1,0 +1,49 @@
+import type { Billing, PlanId } from '@/services/billing';
+import type { Services } from '@/services/services';
+import { createStores } from '@/store/createStores';
+import { selectSubscriptionStatus } from '@/store/subscriptionStatus';
+
+import { createFakeBackend, EMAIL, PASSWORD } from '../account/devices';
+import { createFakeSubscriptionServices } from '../fakes/fakeSubscriptionServer';
+
+/** Returns a guest's fake services whose server verifies the receipts of `FakeBilling`. */
+export function createSubscriptionServices() {
+  const services = createFakeBackend().createServices();
+  return { ...services, ...createFakeSubscriptionServices(services, services.clock) };
+}
+
+export async function createSignedInServices() {
+  const services = createSubscriptionServices();
+  await services.auth.signInWithPassword(EMAIL, PASSWORD);
+  return services;
+}
+
+/** Starts an app instance without screens. Pass another one's `services` to simulate a restart. */
+export async function launchSubscriber<AppServices extends Services & { billing: Billing }>(
+  services: AppServices,
+) {
+  const { billing, clock } = services;
+  const stores = createStores(services);
+  await stores.notebookStore.getState().openLastNotebook();
+  await stores.sessionStore.getState().checkSession();
+  await stores.syncStore.getState().syncNow();
+  const subscription = stores.subscriptionStore.getState();
+  const { notebook } = stores.notebookStore.getState();
+
+  return {
+    services,
+    stores,
+    notebook,
+    getStatus: () => selectSubscriptionStatus(notebook, clock.now()),
+    restore: () => subscription.restore(billing),
+    resumePurchase: () => subscription.resumePurchase(billing),
+    checkRenewal: () => subscription.checkRenewal(billing),
+    async purchase(planId: PlanId = 'monthly') {
+      const plans = await billing.getPlans();
+      return subscription.purchase(
+        billing,
+        plans.find(({ id }) => id === planId)!,
+      );
+    },
+  };
+}
