@@ -5,7 +5,6 @@ import { Keyboard } from 'react-native';
 import { attachmentStrings } from '@/constants/strings/attachments';
 import type { SourceFile } from '@/services/files';
 import type { EntryDraftEditor } from '@/store/entryDraftEditor';
-import type { FileRefusal } from '@/store/fileIngestion';
 import {
   createVoiceNoteRecorder,
   MAX_RECORDING_MINUTES,
@@ -13,6 +12,7 @@ import {
   type VoiceNote,
   type VoiceNoteRecorder,
 } from '@/store/voiceNoteRecorder';
+import type { FileRefusal } from '@domain/fileRefusal';
 
 import { useServices, useStores } from './useAppContext';
 import { useFirstAttachmentNotice } from './useFirstAttachmentNotice';

@@ -3,6 +3,7 @@ import { Mutex } from 'es-toolkit/promise';
 import type { StoredFile } from '@/db/entryRepository';
 import type { NotebookContents } from '@/db/notebookContents';
 import type { SourceFile } from '@/services/files';
+import type { FileRefusal } from '@domain/fileRefusal';
 
 import {
   applyDraftValues,
@@ -15,12 +16,7 @@ import {
   type EntryTarget,
   type EntryValues,
 } from './entryDrafts';
-import {
-  deleteStoredFiles,
-  ingestFiles,
-  type FileRefusal,
-  type IngestionServices,
-} from './fileIngestion';
+import { deleteStoredFiles, ingestFiles, type IngestionServices } from './fileIngestion';
 import type { NotebookStore } from './notebookStore';
 
 type AudioDetails = Partial<Pick<StoredFile, 'durationMs' | 'waveform' | 'transcript'>>;

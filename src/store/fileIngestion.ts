@@ -9,6 +9,7 @@ import {
   type FileFormat,
 } from '@/utils/attachmentTypes';
 import { createDisplayName } from '@/utils/fileNames';
+import type { FileRefusal } from '@domain/fileRefusal';
 import { MAX_FILE_SIZE_BYTES } from '@domain/limits';
 
 const MAX_IMAGE_SIDE_PIXELS = 2048;
@@ -18,11 +19,6 @@ type DeletionServices = Pick<CoreServices, 'logger'> & Pick<DeviceServices, 'fil
 export type IngestionServices = DeletionServices &
   Pick<CoreServices, 'clock'> &
   Pick<DeviceServices, 'imageCompressor'>;
-
-/** Why a file did not become an attachment. `fileName` is null if the file had no name. */
-export type FileRefusal =
-  | { reason: 'unsupportedType' | 'empty' | 'unreadable'; fileName: string | null }
-  | { reason: 'tooLarge'; fileName: string | null; sizeBytes: number };
 
 export interface IngestionResult {
   files: StoredFile[];

@@ -7,15 +7,11 @@ import type { ValueKey } from '@/db/storageKeys';
 import type { Transaction } from '@/db/transaction';
 import type { CoreServices } from '@/services/coreServices';
 import type { SourceFile } from '@/services/files';
+import type { FileRefusal } from '@domain/fileRefusal';
 import type { EntryKind } from '@domain/records';
 
 import { createEntryDraft, getEntryDraftKey, type EntryTarget } from './entryDrafts';
-import {
-  deleteStoredFiles,
-  ingestFiles,
-  type FileRefusal,
-  type IngestionServices,
-} from './fileIngestion';
+import { deleteStoredFiles, ingestFiles, type IngestionServices } from './fileIngestion';
 import type { NotebookStore } from './notebookStore';
 
 /** The shared files that have no entry yet. As a draft, they survive an app kill. */

@@ -12,7 +12,7 @@ import { shareInStrings } from '@/constants/strings/shareIn';
 import { SPACING } from '@/constants/theme';
 import type { ShareInActions } from '@/hooks/useShareInActions';
 import { useStrings } from '@/hooks/useStrings';
-import type { FileRefusal } from '@/store/fileIngestion';
+import type { FileRefusal } from '@domain/fileRefusal';
 import { ENTRY_KINDS } from '@domain/records';
 
 const COLLAPSED_FILE_COUNT = 3;

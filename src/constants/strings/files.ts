@@ -1,4 +1,4 @@
-import type { FileRefusal } from '@/store/fileIngestion';
+import type { FileRefusal } from '@domain/fileRefusal';
 import { MAX_FILE_SIZE_BYTES } from '@domain/limits';
 
 import { defineCatalog } from './catalog';

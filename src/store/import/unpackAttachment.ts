@@ -6,13 +6,9 @@ import { ImportError } from '@/utils/import/importError';
 import type { ByteSource, InputFile } from '@/utils/import/inputFile';
 import { openZipEntry } from '@/utils/import/zipReader';
 import type { Task } from '@/utils/task';
+import type { FileRefusal } from '@domain/fileRefusal';
 
-import {
-  deleteStoredFiles,
-  ingestFiles,
-  type FileRefusal,
-  type IngestionServices,
-} from '../fileIngestion';
+import { deleteStoredFiles, ingestFiles, type IngestionServices } from '../fileIngestion';
 import type { PackedAttachment } from './importPlan';
 
 const SKIP_REASONS: Record<FileRefusal['reason'], SkipReason> = {
