@@ -87,6 +87,7 @@ export function IdeaHistory({ ideaId, children }: IdeaHistoryProps): ReactNode {
               icon={ENTRY_KIND_ICONS[kind]}
               label={strings[kind].add}
               onPress={() => openEditor({ kind, ideaId })}
+              style={styles.addButton}
             />
           ))}
         </ButtonRow>
@@ -101,4 +102,5 @@ const styles = StyleSheet.create({
   header: { gap: SPACING.sm },
   emptyCard: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   emptyMessage: { flex: 1 },
+  addButton: { paddingHorizontal: SPACING.xs },
 });

@@ -71,7 +71,7 @@ export const attachmentStrings = defineCatalog({
     describePosition: (position, duration) => `${position} von ${duration}`,
     countMore: (count) => `+${count} weitere`,
     statuses: {
-      uploadFailed: 'Hochladen fehlgeschlagen',
+      uploadFailed: 'Nicht hochgeladen',
       uploading: 'Wird hochgeladen',
       downloading: 'Wird geladen',
       notDownloaded: 'Noch nicht geladen',
