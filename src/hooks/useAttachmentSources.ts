@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 
 import { attachmentStrings } from '@/constants/strings/attachments';
 import type { SourceFile } from '@/services/files';
+import type { DictatedAudio } from '@/store/dictationStore';
 import type { EntryDraftEditor } from '@/store/entryDraftEditor';
 import {
   createVoiceNoteRecorder,
@@ -31,6 +32,8 @@ export interface AttachmentSourceState {
   refusals: FileRefusal[];
   deniedPermission: { name: 'camera' | 'microphone'; dismiss(): void } | null;
   selectSource(source: AttachmentSource): void;
+  /** Adds the audio of a dictation as a voice note with its transcript. Never rejects. */
+  addDictatedAudio(audio: DictatedAudio): Promise<void>;
 }
 
 /** Adds picked files and recordings to the draft of `editor`. Unmounting keeps a recording. */
@@ -61,12 +64,17 @@ export function useAttachmentSources(editor: EntryDraftEditor): AttachmentSource
     }
   }
 
-  async function addVoiceNote(voiceNote: VoiceNote, reason: StopReason): Promise<void> {
+  async function storeVoiceNote(voiceNote: VoiceNote, transcript: string | null): Promise<void> {
     const { uri, mime, durationMs, waveform } = voiceNote;
+    const details = { durationMs, waveform, transcript };
     const fileName = `${strings.voiceNoteName} ${dayjs(clock.now()).format('YYYY-MM-DD HH.mm')}`;
     await runWrite(async () =>
-      setRefusals(await editor.addFiles([{ uri, mime, fileName }], { durationMs, waveform })),
+      setRefusals(await editor.addFiles([{ uri, mime, fileName }], details)),
     );
+  }
+
+  async function addVoiceNote(voiceNote: VoiceNote, reason: StopReason): Promise<void> {
+    await storeVoiceNote(voiceNote, null);
     if (reason === 'interruption') {
       showToast(strings.recordingInterrupted);
     } else if (reason === 'durationLimit') {
@@ -126,5 +134,6 @@ export function useAttachmentSources(editor: EntryDraftEditor): AttachmentSource
     refusals,
     deniedPermission: permissions.find(({ isDenied }) => isDenied) ?? null,
     selectSource: (source) => void selectSource(source),
+    addDictatedAudio: (audio) => storeVoiceNote({ ...audio, mime: 'audio/wav' }, audio.transcript),
   };
 }

@@ -14,10 +14,12 @@ import {
   type EntryTarget,
   type EntryValues,
 } from '@/store/entryDrafts';
+import { appendText } from '@/utils/dictatedText';
 
 import { useServices, useStores } from './useAppContext';
 import { useAttachmentSources, type AttachmentSourceState } from './useAttachmentSources';
 import { useConfirmDiscard } from './useConfirmDiscard';
+import { useDictation, type Dictation } from './useDictation';
 import { useGoBack } from './useGoBack';
 import { useNotebook } from './useNotebook';
 import { useRunWrite } from './useRunWrite';
@@ -31,6 +33,7 @@ interface EditorContent {
 
 interface EntryEditorState extends EditorContent {
   sources: AttachmentSourceState;
+  dictation: Dictation;
   error: EntryFormError | undefined;
   isSaving: boolean;
   setValues(values: Partial<EntryValues>): void;
@@ -82,6 +85,13 @@ export function useEntryEditor(target: EntryTarget): EntryEditorState {
     showToast(strings.draftSaveFailed);
   }
 
+  const dictation = useDictation({
+    onSegment(segment) {
+      const { text } = selectDraftValues(notebookStore.getState().notebook, editor.getDraft());
+      editor.setValues({ text: appendText(text, segment) }).catch(reportDraftFailure);
+    },
+    onAudio: sources.addDictatedAudio,
+  });
   const draftContent = useEditorContent(editor, reportDraftFailure);
   const content = closingContent ?? draftContent;
 
@@ -112,6 +122,7 @@ export function useEntryEditor(target: EntryTarget): EntryEditorState {
   });
 
   async function finishAttaching(): Promise<void> {
+    await dictation.stop();
     await sources.recorder.getState().stop('user');
     await editor.waitForFiles();
   }
@@ -140,6 +151,7 @@ export function useEntryEditor(target: EntryTarget): EntryEditorState {
   return {
     ...content,
     sources,
+    dictation,
     error: showsError ? error : undefined,
     isSaving: form.isSubmitting,
     setValues(values) {

@@ -8,6 +8,8 @@ interface UndoToastOptions {
   recordIds: readonly string[];
   /** Reverses the action. It runs with the history loaded and without the free limits. */
   undo(transaction: Transaction): void;
+  /** Called once the changes of `undo` are stored. */
+  onUndone?(): void;
 }
 
 interface ToastActions {
@@ -19,12 +21,13 @@ export function useToast(): ToastActions {
   const { notebookStore, toastStore } = useStores();
   const runWrite = useRunWrite();
 
-  function showUndoToast({ message, recordIds, undo }: UndoToastOptions): void {
+  function showUndoToast({ message, recordIds, undo, onUndone }: UndoToastOptions): void {
     const { notebook } = notebookStore.getState();
     const run = (): void =>
       void runWrite(async () => {
         await notebook.loadHistory();
         await notebook.transact(undo);
+        onUndone?.();
       });
     toastStore.getState().showToast({ message, undo: { recordIds, run } });
   }

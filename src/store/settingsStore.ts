@@ -10,10 +10,12 @@ import { APPEARANCES } from '@/services/systemAppearance';
 
 export const LANGUAGE_PREFERENCES = ['system', ...LANGUAGES] as const;
 
-/** Each setting is stored under its own name. A missing or unknown value means "system". */
+/** Each setting is stored under its own name. A missing or unknown value means its default. */
 const settingsSchema = z.object({
   appearance: z.enum(APPEARANCES).catch('system'),
   language: z.enum(LANGUAGE_PREFERENCES).catch('system'),
+  /** Whether dictation may send audio to the system's speech service. */
+  speechServiceConsent: z.enum(['unset', 'granted']).catch('unset'),
 });
 
 type Settings = z.infer<typeof settingsSchema>;
@@ -48,6 +50,7 @@ export function createSettingsStore(
   return createStore<SettingsState>((set, get) => ({
     appearance: 'system',
     language: 'system',
+    speechServiceConsent: 'unset',
     isLoaded: false,
     deviceLocale: services.locale.getDeviceLocale(),
 

@@ -25,5 +25,9 @@ export default function IdeaEditorRoute(): ReactNode {
       : startIdeaEdit(notebook, id);
   });
 
-  return session ? <IdeaEditor session={session} /> : <NotFoundSheet title={strings.editIdea} />;
+  return session ? (
+    <IdeaEditor session={session} sharedText={text} />
+  ) : (
+    <NotFoundSheet title={strings.editIdea} />
+  );
 }

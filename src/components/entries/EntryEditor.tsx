@@ -6,12 +6,14 @@ import { useStore } from 'zustand';
 import { AttachmentSources } from '@/components/attachments/AttachmentSources';
 import { DraftFileList } from '@/components/attachments/DraftFileList';
 import { RecordingBar } from '@/components/attachments/RecordingBar';
+import { DictateButton } from '@/components/dictation/DictateButton';
+import { DictationField } from '@/components/dictation/DictationField';
+import { DictationStatus } from '@/components/dictation/DictationStatus';
 import { PermissionExplanation } from '@/components/permissions/PermissionExplanation';
 import { Banner } from '@/components/ui/Banner';
 import { Chip } from '@/components/ui/Chip';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetActions } from '@/components/ui/SheetActions';
-import { TextField } from '@/components/ui/TextField';
 import { ENTRY_SIZES } from '@/constants/entries';
 import { attachmentStrings } from '@/constants/strings/attachments';
 import { entryStrings } from '@/constants/strings/entries';
@@ -38,10 +40,12 @@ export function EntryEditor({ target }: { target: EntryTarget }): ReactNode {
   const strings = useStrings(entryStrings);
   const { adding } = useStrings(attachmentStrings);
   const { describeRefusal } = useStrings(fileStrings);
-  const { values, files, sources, error, isSaving, setValues, save, cancel } =
+  const { values, files, sources, dictation, error, isSaving, setValues, save, cancel } =
     useEntryEditor(target);
-  const { recorder, deniedPermission, isAddingFiles } = sources;
+  const { recorder, isAddingFiles } = sources;
+  const deniedPermission = sources.deniedPermission ?? dictation.deniedPermission;
   const isRecording = useStore(recorder, (state) => state.isRecording);
+  const isMicrophoneInUse = isRecording || dictation.isActive;
   const ideaTitle = useNotebook((notebook) => selectIdea(notebook, values.ideaId)?.title);
   const kindStrings = strings[target.kind];
   const title = target.entryId ? kindStrings.edit : kindStrings.newTitle;
@@ -62,9 +66,11 @@ export function EntryEditor({ target }: { target: EntryTarget }): ReactNode {
   return (
     <Sheet
       title={title}
+      headerAction={<DictateButton dictation={dictation} disabled={isRecording} />}
       footer={<SheetActions onCancel={cancel} onConfirm={save} isLoading={isSaving} />}
     >
-      <TextField
+      <DictationField
+        dictation={dictation}
         variant="plain"
         multiline
         autoFocus
@@ -84,7 +90,7 @@ export function EntryEditor({ target }: { target: EntryTarget }): ReactNode {
         />
       </DateTimeChips>
       {files.length > 0 && (
-        <DraftFileList items={files} color={target.kind} isRecording={isRecording} />
+        <DraftFileList items={files} color={target.kind} isRecording={isMicrophoneInUse} />
       )}
       {isAddingFiles && <Banner icon="progress-upload" message={adding} />}
       {sources.refusals.map((refusal, index) => (
@@ -96,7 +102,11 @@ export function EntryEditor({ target }: { target: EntryTarget }): ReactNode {
         />
       ))}
       {isRecording && <LiveRecordingBar recorder={recorder} />}
-      <AttachmentSources disabled={isRecording || isAddingFiles} onSelect={sources.selectSource} />
+      <DictationStatus dictation={dictation} />
+      <AttachmentSources
+        disabled={isMicrophoneInUse || isAddingFiles}
+        onSelect={sources.selectSource}
+      />
     </Sheet>
   );
 }

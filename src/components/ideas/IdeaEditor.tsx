@@ -2,11 +2,19 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CategoryPicker } from '@/components/categories/CategoryPicker';
+import { DictateButton } from '@/components/dictation/DictateButton';
+import { DictationField } from '@/components/dictation/DictationField';
+import { DictationStatus } from '@/components/dictation/DictationStatus';
+import { PermissionExplanation } from '@/components/permissions/PermissionExplanation';
+import { Banner } from '@/components/ui/Banner';
+import { Chip } from '@/components/ui/Chip';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetActions } from '@/components/ui/SheetActions';
-import { TextField } from '@/components/ui/TextField';
+import { brainDumpStrings } from '@/constants/strings/brainDump';
 import { ideaStrings } from '@/constants/strings/ideas';
-import { TYPOGRAPHY } from '@/constants/theme';
+import { SPACING, TYPOGRAPHY } from '@/constants/theme';
+import { useBrainDumpOffer } from '@/hooks/useBrainDumpOffer';
+import { useIdeaDictation } from '@/hooks/useIdeaDictation';
 import { useIdeaForm } from '@/hooks/useIdeaForm';
 import { useStrings } from '@/hooks/useStrings';
 import type { IdeaEditorSession } from '@/store/ideaDrafts';
@@ -18,9 +26,22 @@ import { UrgencyPicker } from './UrgencyPicker';
 /** A longer note scrolls inside its field, so the controls below it stay in reach. */
 const MAX_NOTE_LINE_COUNT = 7;
 
-export function IdeaEditor({ session }: { session: IdeaEditorSession }): ReactNode {
+interface IdeaEditorProps {
+  session: IdeaEditorSession;
+  /** The text from another app with which `session` started. */
+  sharedText?: string;
+}
+
+export function IdeaEditor({ session, sharedText }: IdeaEditorProps): ReactNode {
   const strings = useStrings(ideaStrings);
-  const { values, errors, hasSubmitted, updateValues, submit, cancel } = useIdeaForm(session);
+  const dumpStrings = useStrings(brainDumpStrings);
+  const form = useIdeaForm(session);
+  const { values, errors, hasSubmitted, updateValues } = form;
+  const { dictation, submit, cancel } = useIdeaDictation(session, form);
+  const { ideaCount, recordPaste, openBrainDump } = useBrainDumpOffer(session, values, sharedText);
+  const sheetTitle = session.ideaId === null ? strings.newIdea : strings.editIdea;
+  const offersBrainDump = session.ideaId === null && !dictation.isActive;
+  const hasTitle = values.title.trim() !== '';
   const isTitleTooLong = values.title.length > MAX_LENGTHS.title;
 
   function changeTitle(title: string): void {
@@ -28,6 +49,7 @@ export function IdeaEditor({ session }: { session: IdeaEditorSession }): ReactNo
     if (title === `${values.title}\n`) {
       submit();
     } else if (/[\r\n]/.test(title)) {
+      recordPaste({ title, note: values.note });
       updateValues(moveTitleOverflowToNote({ title, note: values.note }));
     } else {
       updateValues({ title });
@@ -41,13 +63,42 @@ export function IdeaEditor({ session }: { session: IdeaEditorSession }): ReactNo
     }
   }
 
+  if (dictation.deniedPermission) {
+    return (
+      <Sheet title={sheetTitle}>
+        <PermissionExplanation name="speech" onDismiss={dictation.deniedPermission.dismiss} />
+      </Sheet>
+    );
+  }
+
+  const headerActions = (
+    <View style={styles.headerActions}>
+      {offersBrainDump && (
+        <Chip icon="format-list-bulleted" label={dumpStrings.title} onPress={openBrainDump} />
+      )}
+      <DictateButton dictation={dictation} />
+    </View>
+  );
+  const footer = (
+    <>
+      <DictationStatus dictation={dictation} />
+      <SheetActions onCancel={cancel} onConfirm={submit} />
+    </>
+  );
+
   return (
-    <Sheet
-      title={session.ideaId === null ? strings.newIdea : strings.editIdea}
-      footer={<SheetActions onCancel={cancel} onConfirm={submit} />}
-    >
+    <Sheet title={sheetTitle} headerAction={headerActions} footer={footer}>
+      {offersBrainDump && ideaCount > 1 && (
+        <Banner
+          icon="format-list-bulleted"
+          message={dumpStrings.offerMessage}
+          action={{ label: dumpStrings.offerAction(ideaCount), onPress: openBrainDump }}
+        />
+      )}
       <View>
-        <TextField
+        <DictationField
+          dictation={dictation}
+          isTarget={!hasTitle}
           variant="title"
           label={strings.title}
           placeholder={strings.titlePlaceholder}
@@ -63,7 +114,9 @@ export function IdeaEditor({ session }: { session: IdeaEditorSession }): ReactNo
           submitBehavior="submit"
           enterKeyHint="done"
         />
-        <TextField
+        <DictationField
+          dictation={dictation}
+          isTarget={hasTitle}
           variant="plain"
           label={strings.note}
           placeholder={strings.notePlaceholder}
@@ -81,5 +134,6 @@ export function IdeaEditor({ session }: { session: IdeaEditorSession }): ReactNo
 }
 
 const styles = StyleSheet.create({
+  headerActions: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: SPACING.xs },
   note: { maxHeight: MAX_NOTE_LINE_COUNT * TYPOGRAPHY.body.lineHeight },
 });

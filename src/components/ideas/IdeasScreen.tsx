@@ -10,6 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { SplitView } from '@/components/ui/SplitView';
 import { TabHeader } from '@/components/ui/TabHeader';
+import { brainDumpStrings } from '@/constants/strings/brainDump';
 import { commonStrings } from '@/constants/strings/common';
 import { ideaStrings } from '@/constants/strings/ideas';
 import { SPACING } from '@/constants/theme';
@@ -40,6 +41,7 @@ export function IdeasScreen(): ReactNode {
   const router = useRouter();
   const { notebookStore } = useStores();
   const strings = useStrings(ideaStrings);
+  const dumpStrings = useStrings(brainDumpStrings);
   const { tabs } = useStrings(commonStrings);
   const { filters, updateFilters } = useIdeaFilters();
   const { selectedId, openDetail, clearSelection } = useDetailSelection(getIdeaPath);
@@ -81,7 +83,12 @@ export function IdeasScreen(): ReactNode {
         onOpenIdea={openDetail}
         onAddIdea={openEditor}
       />
-      <AddButton label={strings.newIdea} onPress={openEditor} />
+      <AddButton
+        label={strings.newIdea}
+        onPress={openEditor}
+        longPressLabel={dumpStrings.title}
+        onLongPress={() => router.navigate('/brain-dump')}
+      />
     </>
   );
 

@@ -1,0 +1,1 @@
+export { BrainDumpSheet as default } from '@/components/brainDump/BrainDumpSheet';
