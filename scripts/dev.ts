@@ -1,4 +1,4 @@
-// Usage: npm run dev [-- EXPO_START_OPTIONS]. With --localhost, nothing listens on the LAN.
+// Usage: npm run dev [-- EXPO_START_OPTIONS]. With --lan, the emulators listen on the LAN too.
 import { execa } from 'execa';
 
 import {
@@ -15,8 +15,9 @@ async function startOptionalBackend(): Promise<RunningBackend | null> {
     console.warn('The Firebase CLI is not on PATH. The app runs as a guest, without sign-in.');
     return null;
   }
-  // A phone reaches the emulators at the same LAN address as Metro.
-  const host = expoArguments.includes('--localhost') ? '127.0.0.1' : '0.0.0.0';
+  // A phone reaches the emulators at Metro's LAN address. They have no access control, so that
+  // takes an explicit flag.
+  const host = expoArguments.includes('--lan') ? '0.0.0.0' : '127.0.0.1';
   try {
     return await startBackend({ mode: 'dev', host });
   } catch (error) {

@@ -11,7 +11,7 @@ export interface RowChange {
   row: Row;
 }
 
-export class RecordNotFoundError extends Error {
+class RecordNotFoundError extends Error {
   constructor(collection: CollectionName, id: string) {
     super(`No record with id ${id} in collection "${collection}"`);
     this.name = 'RecordNotFoundError';

@@ -5,7 +5,7 @@ import type { Clock, Logger } from '@/services/coreServices';
 import { MemoryStorage } from './memoryStorage';
 
 /** Follows the system clock from a settable offset, or stands still after `freezeAt`. */
-export class FakeClock implements Clock {
+class FakeClock implements Clock {
   private offsetMs = 0;
   private frozenTime: number | null = null;
 
@@ -21,7 +21,7 @@ export class FakeClock implements Clock {
   }
 }
 
-export class RecordingLogger implements Logger {
+class RecordingLogger implements Logger {
   readonly errors: { message: string; error: unknown }[] = [];
 
   logError(message: string, error: unknown) {
