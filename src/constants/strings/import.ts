@@ -4,7 +4,7 @@ export const importStrings = defineCatalog({
   en: {
     title: 'Import',
     heading: 'Bring your notes along',
-    introduction: 'You see a preview before anything is added.',
+    introduction: 'You get a preview first.',
     sourceSection: 'Works with',
     formats: {
       brainDumpNotes: { name: 'Brain Dump Notes', hint: 'An export or backup: ZIP, JSON or CSV' },
@@ -91,13 +91,13 @@ export const importStrings = defineCatalog({
     stop: 'Anhalten',
     foundSection: 'In dieser Datei',
     describeMoreIdeas: (countText) => `und ${countText} weitere`,
-    limitTitle: 'Mehr, als kostenlos Platz hat',
-    describeFit: (records) => `Platz haben: ${records}.`,
-    describeExcess: (records) => `Keinen Platz haben: ${records}.`,
+    limitTitle: 'Zu viel für den kostenlosen Tarif',
+    describeFit: (records) => `Das passt noch: ${records}.`,
+    describeExcess: (records) => `Das passt nicht mehr: ${records}.`,
     keepAsThoughts: 'Rest als Gedanken behalten',
     describeConversion: (count, countText) =>
       selectPlural(count, '1 Idee wird zum Gedanken', `${countText} Ideen werden zu Gedanken`),
-    describeRemainder: (records) => `Weiter ohne Platz: ${records}`,
+    describeRemainder: (records) => `Übrig bleiben: ${records}`,
     leaveOut: 'Rest weglassen',
     leaveOutHint: 'Du kannst die Datei später erneut importieren',
     goPremium: 'Mit Premium alles importieren',
