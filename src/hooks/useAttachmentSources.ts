@@ -51,17 +51,19 @@ export function useAttachmentSources(editor: EntryDraftEditor): AttachmentSource
   const [isAddingFiles, setIsAddingFiles] = useState(false);
   const [refusals, setRefusals] = useState<FileRefusal[]>([]);
 
-  async function addPickedFiles(pick: Promise<SourceFile[]>): Promise<void> {
-    const sources = await pick.catch((error: unknown) => {
-      logger.logError('Picking files failed', error);
-      showToast(strings.pickFailed);
-      return [];
-    });
+  async function addFiles(sources: SourceFile[]): Promise<void> {
     if (sources.length > 0) {
       setIsAddingFiles(true);
       await runWrite(async () => setRefusals(await editor.addFiles(sources)));
       setIsAddingFiles(false);
     }
+  }
+
+  function addPickedFiles(pick: Promise<SourceFile[]>): Promise<void> {
+    return pick.then(addFiles, (error: unknown) => {
+      logger.logError('Picking files failed', error);
+      showToast(strings.pickFailed);
+    });
   }
 
   async function storeVoiceNote(voiceNote: VoiceNote, transcript: string | null): Promise<void> {

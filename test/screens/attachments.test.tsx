@@ -1,7 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createAttachment } from '@/db/entryRepository';
-import type { Services } from '@/services/services';
 import { selectEntryDrafts } from '@/store/entryDrafts';
 import { ingestFiles } from '@/store/fileIngestion';
 import type { FileContents } from '@dev/device/memoryFileSystem';
@@ -32,16 +31,17 @@ function listDraftFiles(app: App) {
 async function openEntryWithFiles(
   contents: FileContents[],
   isPremium: boolean,
-  overrides: Partial<Pick<Services, 'mediaStore'>> = {},
+  { hasMediaStore = true } = {},
 ) {
-  const services = createTestServices(overrides);
+  const services = createTestServices();
   const notebook = await seedNotebook(services, { entries: [entry] });
   const sources = contents.map((file) => services.files.addTemporaryFile(file));
   const { files } = await ingestFiles(services, sources);
   await notebook.transact((transaction) =>
     files.forEach((file) => createAttachment(transaction, entry.id, file)),
   );
-  return renderApp({ services, isPremium, initialUrl: ENTRY_URL });
+  const mediaStore = hasMediaStore ? services.mediaStore : null;
+  return renderApp({ services: { ...services, mediaStore }, isPremium, initialUrl: ENTRY_URL });
 }
 
 describe('attaching', () => {
@@ -301,7 +301,7 @@ describe('where a file is', () => {
   });
 
   it('says that files are kept on this device in a build without a MediaStore', async () => {
-    await openEntryWithFiles([PDF], false, { mediaStore: null });
+    await openEntryWithFiles([PDF], false, { hasMediaStore: false });
 
     expect(await screen.findByText('Kept on this device')).toBeOnTheScreen();
   });
