@@ -85,10 +85,10 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.sm,
     minHeight: SIZES.button,
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.control,
   },
-  textButton: { minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.md },
+  textButton: { minHeight: SIZES.touchTarget },
   label: { flexShrink: 1 },
 });
