@@ -1,6 +1,6 @@
 import { doc, getDoc } from 'firebase/firestore/lite';
 
-import type { Entitlement } from '@domain/entitlement';
+import { entitlementSchema } from '@domain/schemas';
 import { ACCOUNT_COLLECTIONS } from '@domain/serverDocuments';
 
 import type { EntitlementService } from '../entitlements';
@@ -15,7 +15,7 @@ export function createFirestoreEntitlements({ firestore }: FirebaseClient): Enti
       }
       const reference = doc(firestore, ACCOUNT_COLLECTIONS.entitlements, userId);
       const snapshot = await sendRequest(() => getDoc(reference));
-      return snapshot.exists() ? (snapshot.data() as Entitlement) : null;
+      return snapshot.exists() ? entitlementSchema.parse(snapshot.data()) : null;
     },
   };
 }
