@@ -48,7 +48,9 @@ export function useSaveDump(): () => Promise<boolean> {
     return showDialog<ExcessChoice>({
       title: strings.limitTitle(ideaCount, ideaCount + excessCount),
       message: compact([
-        strings.limitMessage(FREE_LIMITS.activeIdeaCount, excessCount),
+        strings.describeLimit(FREE_LIMITS.activeIdeaCount),
+        ideaCount > 0 && strings.fittingIdeasSaved,
+        strings.askAboutExcess(excessCount),
         remainingCount > 0 && thoughtLimitMessage,
       ]).join(' '),
       choices: compact([

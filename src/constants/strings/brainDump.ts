@@ -33,8 +33,10 @@ export const brainDumpStrings = defineCatalog({
     offerAction: (count: number): string => `Make ${count} ideas`,
     limitTitle: (ideaCount: number, rowCount: number): string =>
       ideaCount === 0 ? 'No room for more ideas' : `Room for ${ideaCount} of ${rowCount} ideas`,
-    limitMessage: (limit: number, excessCount: number): string =>
-      `The free plan holds ${limit} active ideas. What fits is saved. What should happen to the remaining ${selectPlural(excessCount, 'line', `${excessCount} lines`)}?`,
+    describeLimit: (limit: number): string => `The free plan holds ${limit} active ideas.`,
+    fittingIdeasSaved: 'What fits is saved.',
+    askAboutExcess: (count: number): string =>
+      `What should happen to the ${selectPlural(count, 'line that doesn’t', `${count} lines that don’t`)} fit?`,
     thoughtsFull: 'Your thoughts are full too.',
     thoughtsNearlyFull: (count: number): string =>
       `Your thoughts have room for ${count}; the others stay in the draft.`,
@@ -65,13 +67,15 @@ export const brainDumpStrings = defineCatalog({
     showMore: (count: number): string => `Mehr anzeigen (noch ${count})`,
     save: (count: number): string => `${formatCount(count, 'Idee', 'Ideen')} speichern`,
     offerMessage: 'Ist das eine Liste?',
-    offerAction: (count: number): string => `${count} Ideen daraus machen`,
+    offerAction: (count: number): string => `${count} Ideen anlegen`,
     limitTitle: (ideaCount: number, rowCount: number): string =>
       ideaCount === 0
         ? 'Kein Platz für weitere Ideen'
         : `Platz für ${ideaCount} von ${rowCount} Ideen`,
-    limitMessage: (limit: number, excessCount: number): string =>
-      `Kostenlos sind ${limit} aktive Ideen möglich. Was passt, wird gespeichert. Was soll mit ${selectPlural(excessCount, 'der übrigen Zeile', `den übrigen ${excessCount} Zeilen`)} passieren?`,
+    describeLimit: (limit: number): string => `Kostenlos sind ${limit} aktive Ideen möglich.`,
+    fittingIdeasSaved: 'Was passt, wird gespeichert.',
+    askAboutExcess: (count: number): string =>
+      `Was soll mit ${selectPlural(count, 'der überzähligen Zeile', `den ${count} überzähligen Zeilen`)} passieren?`,
     thoughtsFull: 'Auch für Gedanken ist kein Platz mehr.',
     thoughtsNearlyFull: (count: number): string =>
       `Bei den Gedanken ist noch Platz für ${count}, der Rest bleibt im Entwurf.`,
