@@ -11,6 +11,8 @@ export interface PreviewSetup {
   isPremium?: boolean;
   /** The time that `services.clock` shows at launch. It runs on from there. */
   startTime?: number;
+  /** The system's text size, where 2 is 200%. */
+  fontScale?: number;
   usesEmulators?: boolean;
   hasDevMenu?: boolean;
 }

@@ -13,6 +13,7 @@ import { writePlanOverride } from '../planOverride';
 import { loadLargeNotebook, loadSampleNotebook } from '../sampleData/loadNotebooks';
 import { storeSampleRecords } from '../sampleData/sampleRecords';
 import type { PreviewSetup } from './previewSetup';
+import { simulateFontScale } from './simulateFontScale';
 
 const IS_SEEDED_KEY = 'isSeeded';
 const NO_RECORDS = { categories: [], ideas: [], entries: [], attachments: [] };
@@ -52,6 +53,9 @@ export async function startPreview(): Promise<void> {
   if (setup.startTime !== undefined) {
     const offsetMs = setup.startTime - Date.now();
     services.clock.now = () => Date.now() + offsetMs;
+  }
+  if (setup.fontScale !== undefined) {
+    simulateFontScale(setup.fontScale);
   }
   // sessionStorage outlives a reload, which must find the data as the test left it.
   if (globalThis.previewSetup && !sessionStorage.getItem(IS_SEEDED_KEY)) {

@@ -10,6 +10,7 @@ import { PHONE, type SafeAreaInsets } from './variants';
 
 export interface PreviewOptions {
   insets: SafeAreaInsets;
+  fontScale: number | undefined;
   variantName: string;
 }
 
@@ -28,12 +29,13 @@ export class Preview {
   constructor(
     private readonly page: Page,
     private readonly language: Language,
+    private readonly fontScale?: number,
   ) {}
 
   async open({ url = '/', beforeStart, expectedError, ...setup }: OpenOptions = {}) {
     this.expectedError = expectedError;
     await this.page.addInitScript(
-      `globalThis.previewSetup = ${JSON.stringify(setup)};
+      `globalThis.previewSetup = ${JSON.stringify({ fontScale: this.fontScale, ...setup })};
        globalThis.beforePreviewStart = ${beforeStart};`,
     );
     await this.page.goto(url);
@@ -75,9 +77,10 @@ const BROWSER_ONLY_RULES = ['document-title', 'html-has-lang', 'scrollable-regio
 
 export const test = base.extend<PreviewOptions & { preview: Preview }>({
   insets: [PHONE.insets, { option: true }],
+  fontScale: [undefined, { option: true }],
   variantName: ['light', { option: true }],
 
-  async preview({ page, insets, locale }, provide) {
+  async preview({ page, insets, fontScale, locale }, provide) {
     const pageErrors: string[] = [];
     page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
     page.on('console', (message) => {
@@ -88,7 +91,7 @@ export const test = base.extend<PreviewOptions & { preview: Preview }>({
     const session = await page.context().newCDPSession(page);
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
 
-    const preview = new Preview(page, locale?.startsWith('de') ? 'de' : 'en');
+    const preview = new Preview(page, locale?.startsWith('de') ? 'de' : 'en', fontScale);
 
     await provide(preview);
 

@@ -10,6 +10,7 @@ export interface Variant {
   colorScheme: 'light' | 'dark';
   locale: string;
   insets: SafeAreaInsets;
+  fontScale?: number;
 }
 
 export const PHONE: Variant = {
@@ -38,4 +39,5 @@ export const VARIANTS: Record<string, Variant> = {
     insets: { top: 0, right: 47, bottom: 21, left: 47 },
   },
   german: { ...PHONE, viewport: { width: 360, height: 780 }, locale: 'de-DE' },
+  'large-text': { ...PHONE, fontScale: 2 },
 };

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { LoadingState } from '@/components/ui/LoadingState';
 import { useAppStartup } from '@/hooks/useAppStartup';
@@ -19,12 +20,14 @@ export function AppRoot(): ReactNode {
 
   return (
     <GestureHandlerRootView style={[styles.root, { backgroundColor: colors.background }]}>
-      <KeyboardProvider>
-        <StatusBar style={isDark ? 'light' : 'dark'} />
-        {status === 'loading' && <LoadingState />}
-        {status === 'failed' && <LoadFailureScreen />}
-        {status === 'ready' && <AppNavigator />}
-      </KeyboardProvider>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <StatusBar style={isDark ? 'light' : 'dark'} />
+          {status === 'loading' && <LoadingState />}
+          {status === 'failed' && <LoadFailureScreen />}
+          {status === 'ready' && <AppNavigator />}
+        </KeyboardProvider>
+      </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }
