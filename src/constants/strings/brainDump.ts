@@ -39,7 +39,7 @@ export const brainDumpStrings = defineCatalog({
       `What should happen to the ${selectPlural(count, 'line that doesn’t', `${count} lines that don’t`)} fit?`,
     thoughtsFull: 'Your thoughts are full too.',
     thoughtsNearlyFull: (count: number): string =>
-      `Your thoughts have room for ${count}; the others stay in the draft.`,
+      `Your thoughts have room for ${count}; the rest stays in the draft.`,
     keepAsThoughts: (count: number): string =>
       `Keep ${count} as ${selectPlural(count, 'a thought', 'thoughts')}`,
     leaveInDraft: 'Leave in the draft',
