@@ -1,11 +1,11 @@
 import dayjs from 'dayjs';
-import { median, range, sumBy } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math';
 
 import type { Notebook } from '@/db/notebook';
 import type { IdeaRow } from '@/db/rows';
+import { selectCategory } from '@/db/selectors';
 import { URGENCIES, type Category, type Urgency } from '@domain/records';
 
-import { selectCategorySummaries } from './categoryList';
 import { createNotebookSelector } from './createNotebookSelector';
 import { LIVE_IDEA_GROUPS } from './search';
 
@@ -38,12 +38,28 @@ function listIdeaGroups({ indexes }: Notebook): (readonly IdeaRow[])[] {
   return LIVE_IDEA_GROUPS.map((group) => indexes.ideas.get(group));
 }
 
-function listCategoryTotals(notebook: Notebook, capturedCount: number): CategoryTotal[] {
-  const summaries = selectCategorySummaries(notebook);
-  const uncategorisedCount = capturedCount - sumBy(summaries, ({ ideaCount }) => ideaCount);
-  return [...summaries, { category: null, ideaCount: uncategorisedCount }]
-    .filter(({ ideaCount }) => ideaCount > 0)
+/** Several ids can resolve to one category: a merged one to its replacement, a deleted one to null. */
+function listCategoryTotals(
+  notebook: Notebook,
+  countsByCategoryId: Map<string | null, number>,
+): CategoryTotal[] {
+  const countsByCategory = new Map<Category | null, number>();
+  for (const [categoryId, ideaCount] of countsByCategoryId) {
+    const category = selectCategory(notebook, categoryId);
+    countsByCategory.set(category, (countsByCategory.get(category) ?? 0) + ideaCount);
+  }
+  return [...countsByCategory]
+    .map(([category, ideaCount]) => ({ category, ideaCount }))
     .sort((first, second) => second.ideaCount - first.ideaCount);
+}
+
+/** A typed array sorts natively. es-toolkit's `median` calls a comparator, which is slow without a JIT. */
+function calculateMedian(values: number[]): number | null {
+  const sortedValues = new Float64Array(values).sort();
+  const middleIndex = (values.length - 1) / 2;
+  return values.length === 0
+    ? null
+    : (sortedValues[Math.floor(middleIndex)]! + sortedValues[Math.ceil(middleIndex)]!) / 2;
 }
 
 /** Memoised. */
@@ -54,10 +70,15 @@ export const selectIdeaTotals = createNotebookSelector(
     const countsByUrgency = Object.fromEntries(
       URGENCIES.map((urgency) => [urgency, 0]),
     ) as IdeaTotals['countsByUrgency'];
+    const countsByCategoryId = new Map<string | null, number>();
     const completionDurations: number[] = [];
     let firstCapturedAt = Infinity;
     for (const { record } of rows) {
       countsByUrgency[record.urgency] += 1;
+      countsByCategoryId.set(
+        record.categoryId,
+        (countsByCategoryId.get(record.categoryId) ?? 0) + 1,
+      );
       firstCapturedAt = Math.min(firstCapturedAt, record.createdAt);
       if (record.completedAt !== null) {
         // The two timestamps can come from devices whose clocks disagree.
@@ -67,10 +88,10 @@ export const selectIdeaTotals = createNotebookSelector(
     return {
       capturedCount: rows.length,
       completedCount: completionDurations.length,
-      medianCompletionMs: completionDurations.length > 0 ? median(completionDurations) : null,
+      medianCompletionMs: calculateMedian(completionDurations),
       firstCapturedAt,
       countsByUrgency,
-      categoryTotals: listCategoryTotals(notebook, rows.length),
+      categoryTotals: listCategoryTotals(notebook, countsByCategoryId),
     };
   },
 );

@@ -55,7 +55,13 @@ export function WeekColumn({ week, maxCount, label }: WeekColumnProps): ReactNod
         <Bar count={capturedCount} maxCount={maxCount} color={SERIES_COLORS.captured} />
         <Bar count={completedCount} maxCount={maxCount} color={SERIES_COLORS.completed} />
       </View>
-      <Text variant="caption" color="textSecondary" align="center" numberOfLines={1}>
+      <Text
+        variant="caption"
+        color="textSecondary"
+        align="center"
+        numberOfLines={1}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>
@@ -72,6 +78,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.xxs,
   },
+  // A label with its month can be wider than the column.
+  label: { marginHorizontal: -SPACING.sm },
   barColumn: { alignItems: 'center', gap: SPACING.xxs },
   bar: {
     width: SIZES.chartBar,
