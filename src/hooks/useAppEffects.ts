@@ -1,3 +1,4 @@
+import { useDayChange } from './useDayChange';
 import { useIncomingShares } from './useIncomingShares';
 import { useNotebookPreparation } from './useNotebookPreparation';
 import { useSessionEffects } from './useSessionEffects';
@@ -11,4 +12,5 @@ export function useAppEffects(): void {
   useSubscriptionEffects();
   useSyncTriggers();
   useIncomingShares();
+  useDayChange();
 }

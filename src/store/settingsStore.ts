@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import { isEqual } from 'es-toolkit/predicate';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -23,10 +24,13 @@ type Settings = z.infer<typeof settingsSchema>;
 export interface SettingsState extends Settings {
   isLoaded: boolean;
   deviceLocale: DeviceLocale;
+  /** The last local midnight. A change renders labels such as "Today" again. */
+  startOfToday: number;
   /** Never rejects: if storage is unreadable, the defaults apply. */
   loadSettings(): Promise<void>;
   updateSettings(changes: Partial<Settings>): Promise<void>;
   refreshDeviceLocale(): void;
+  refreshStartOfToday(): void;
 }
 
 export type SettingsStore = StoreApi<SettingsState>;
@@ -43,9 +47,10 @@ export function selectLanguage({ language, deviceLocale }: SettingsState): Langu
 }
 
 export function createSettingsStore(
-  services: Pick<CoreServices, 'storage' | 'logger'> & { locale: LocaleService },
+  services: Pick<CoreServices, 'storage' | 'logger' | 'clock'> & { locale: LocaleService },
 ): SettingsStore {
   const database = services.storage.openDatabase(DEVICE_DATABASE_NAME);
+  const getStartOfToday = (): number => dayjs(services.clock.now()).startOf('day').valueOf();
 
   return createStore<SettingsState>((set, get) => ({
     appearance: 'system',
@@ -53,6 +58,7 @@ export function createSettingsStore(
     speechServiceConsent: 'unset',
     isLoaded: false,
     deviceLocale: services.locale.getDeviceLocale(),
+    startOfToday: getStartOfToday(),
 
     async loadSettings() {
       try {
@@ -66,6 +72,13 @@ export function createSettingsStore(
     async updateSettings(changes) {
       await database.setMany(changes);
       set(changes);
+    },
+
+    refreshStartOfToday() {
+      const startOfToday = getStartOfToday();
+      if (startOfToday !== get().startOfToday) {
+        set({ startOfToday });
+      }
     },
 
     refreshDeviceLocale() {

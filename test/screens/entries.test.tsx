@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit/math';
 
 import { deleteEntry } from '@/db/entryRepository';
@@ -129,6 +129,17 @@ describe('a timeline', () => {
 
     expect(await screen.findAllByText('Today')).toHaveLength(1);
     expect(screen.getAllByText('Yesterday')).toHaveLength(1);
+  });
+
+  it('moves "Today" to "Yesterday" when the app returns on the next day', async () => {
+    const entries = [buildEntry({ occurredAt: Date.now() })];
+    const { services } = await renderApp({ records: { entries }, initialUrl: '/events' });
+    await screen.findByText('Today');
+
+    services.clock.advance(DAY_MS);
+    await act(() => services.appState.leaveAndReturn());
+
+    expect(await screen.findByText('Yesterday')).toBeOnTheScreen();
   });
 
   it('renders only the visible part of 1,000 entries', async () => {
