@@ -3,12 +3,13 @@ import { useRef, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { DraftFile } from '@/components/attachments/DraftFileList';
+import { attachmentStrings } from '@/constants/strings/attachments';
 import { commonStrings } from '@/constants/strings/common';
+import { restoreRecord } from '@/db/entryRepository';
 import { EntryDraftEditor } from '@/store/entryDraftEditor';
 import {
   isEntryDraftChanged,
   selectDraftValues,
-  selectKeptAttachments,
   validateEntry,
   type EntryFormError,
   type EntryTarget,
@@ -20,6 +21,7 @@ import { useServices, useStores } from './useAppContext';
 import { useAttachmentSources, type AttachmentSourceState } from './useAttachmentSources';
 import { useConfirmDiscard } from './useConfirmDiscard';
 import { useDictation, type Dictation } from './useDictation';
+import { useDraftFiles } from './useDraftFiles';
 import { useGoBack } from './useGoBack';
 import { useNotebook } from './useNotebook';
 import { useRunWrite } from './useRunWrite';
@@ -41,36 +43,13 @@ interface EntryEditorState extends EditorContent {
   cancel(): void;
 }
 
-function useEditorContent(
-  editor: EntryDraftEditor,
-  onError: (error: unknown) => void,
-): EditorContent {
-  const draft = useNotebook((notebook) => editor.selectDraft(notebook));
-  const values = useNotebook(useShallow((notebook) => selectDraftValues(notebook, draft)));
-  const attachments = useNotebook(useShallow((notebook) => selectKeptAttachments(notebook, draft)));
-  const files = [
-    ...attachments.map(({ record, localUri }) => ({
-      key: record.id,
-      file: record,
-      localUri,
-      remove: () => void editor.removeAttachment(record.id).catch(onError),
-    })),
-    ...draft.files.map((file) => ({
-      key: file.localUri,
-      file,
-      localUri: file.localUri,
-      remove: () => void editor.removeFile(file).catch(onError),
-    })),
-  ];
-  return { values, files };
-}
-
 /** `target` must stay the same while the caller is mounted. Editing requires history. */
 export function useEntryEditor(target: EntryTarget): EntryEditorState {
   const services = useServices();
-  const { notebookStore, syncStore } = useStores();
+  const { notebookStore } = useStores();
   const strings = useStrings(commonStrings);
-  const { showToast } = useToast();
+  const { countRemoved } = useStrings(attachmentStrings);
+  const { showToast, showUndoToast } = useToast();
   const runWrite = useRunWrite();
   const confirmDiscard = useConfirmDiscard();
   const goBack = useGoBack();
@@ -85,6 +64,14 @@ export function useEntryEditor(target: EntryTarget): EntryEditorState {
     showToast(strings.draftSaveFailed);
   }
 
+  function offerToRestoreAttachments(ids: string[]): void {
+    showUndoToast({
+      message: countRemoved(ids.length),
+      recordIds: ids,
+      undo: (transaction) => ids.forEach((id) => restoreRecord(transaction, 'attachments', id)),
+    });
+  }
+
   const dictation = useDictation({
     onSegment(segment) {
       const { text } = selectDraftValues(notebookStore.getState().notebook, editor.getDraft());
@@ -92,8 +79,11 @@ export function useEntryEditor(target: EntryTarget): EntryEditorState {
     },
     onAudio: sources.addDictatedAudio,
   });
-  const draftContent = useEditorContent(editor, reportDraftFailure);
-  const content = closingContent ?? draftContent;
+  const draftValues = useNotebook(
+    useShallow((notebook) => selectDraftValues(notebook, editor.selectDraft(notebook))),
+  );
+  const draftFiles = useDraftFiles(editor, reportDraftFailure);
+  const content = closingContent ?? { values: draftValues, files: draftFiles };
 
   const form = useFormik({
     initialValues: content.values,
@@ -111,11 +101,8 @@ export function useEntryEditor(target: EntryTarget): EntryEditorState {
       }
       services.haptics.playImpact();
       goBack();
-      // A removed attachment is not listed in Recently deleted, so its file can go at once.
-      for (const id of removedAttachmentIds) {
-        await runWrite(() =>
-          syncStore.getState().eraseRecords([{ collection: 'attachments', id }]),
-        );
+      if (removedAttachmentIds.length > 0) {
+        offerToRestoreAttachments(removedAttachmentIds);
       }
       return true;
     },

@@ -205,6 +205,17 @@ describe('saving an edit', () => {
     expect(listFileNames(entry.id)).toEqual(['Kept.pdf']);
   });
 
+  it('leaves the tombstone of a removed attachment that was deleted during the edit', async () => {
+    const attachment = buildAttachment({ entryId: entry.id, deleted: true, deletedAt: 1 });
+    const records = { entries: [entry], attachments: [attachment] };
+    const { editor, notebook } = await openEditor(target, records);
+    await editor.removeAttachment(attachment.id);
+
+    await editor.save();
+
+    expect(notebook.getRow('attachments', attachment.id)?.record).toEqual(attachment);
+  });
+
   it('restores an entry that was deleted during the edit', async () => {
     const { editor, notebook, getEntry } = await openEditor(target, { entries: [entry] });
     await editor.setValues({ text: 'Edited' });

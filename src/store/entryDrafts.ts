@@ -10,6 +10,7 @@ import {
 } from '@/db/entryRepository';
 import type { NotebookContents } from '@/db/notebookContents';
 import type { AttachmentRow } from '@/db/rows';
+import { selectLiveRecord } from '@/db/selectors';
 import type { ValueKey } from '@/db/storageKeys';
 import type { Transaction } from '@/db/transaction';
 import { keepPulledText } from '@/sync/conflictCopies';
@@ -137,7 +138,10 @@ export function saveEntryDraft(transaction: Transaction, draft: EntryDraft): str
     transaction.updateRecord('entries', entry.id, savedChanges);
   }
   for (const id of draft.removedAttachmentIds) {
-    deleteAttachment(transaction, id);
+    // Another device may have deleted or erased the attachment during the edit.
+    if (selectLiveRecord(transaction, 'attachments', id)) {
+      deleteAttachment(transaction, id);
+    }
   }
   for (const file of draft.files) {
     createAttachment(transaction, entry.id, file);

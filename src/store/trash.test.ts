@@ -1,8 +1,10 @@
 import { DAY_MS } from '@domain/limits';
 import type { Entry, Idea } from '@domain/records';
-import { buildEntry, buildIdea } from '@test/builders';
+import { buildAttachment, buildEntry, buildIdea } from '@test/builders';
+import { createFakeCoreServices } from '@test/fakes/coreServices';
+import { seedNotebook } from '@test/seedNotebook';
 
-import { countDaysLeft, listTrashItems } from './trash';
+import { countDaysLeft, listTrashItems, selectRemovedAttachments } from './trash';
 
 const NOW = Date.UTC(2027, 1, 1);
 
@@ -12,7 +14,7 @@ function buildDeletion(daysAgo: number) {
 
 function listItems(ideas: Idea[], entries: Entry[]) {
   const buildRow = <T>(record: T) => ({ record, isOnServer: false });
-  return listTrashItems(ideas.map(buildRow), entries.map(buildRow), NOW);
+  return listTrashItems(ideas.map(buildRow), entries.map(buildRow), [], NOW);
 }
 
 describe('listTrashItems', () => {
@@ -44,6 +46,25 @@ describe('listTrashItems', () => {
 
   it('omits a record that was deleted 30 days ago', () => {
     expect(listItems([buildIdea(buildDeletion(30))], [])).toEqual([]);
+  });
+});
+
+describe('selectRemovedAttachments', () => {
+  async function selectFromEntry(entry: Entry) {
+    const attachments = [buildAttachment({ entryId: entry.id, ...buildDeletion(1) })];
+    const notebook = await seedNotebook(createFakeCoreServices(), {
+      entries: [entry],
+      attachments,
+    });
+    return selectRemovedAttachments(notebook);
+  }
+
+  it('returns an attachment that was removed from a live entry', async () => {
+    expect(await selectFromEntry(buildEntry())).toHaveLength(1);
+  });
+
+  it('omits an attachment of a deleted entry', async () => {
+    expect(await selectFromEntry(buildEntry(buildDeletion(1)))).toEqual([]);
   });
 });
 

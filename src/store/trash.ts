@@ -1,6 +1,11 @@
+import { restoreEntries, restoreRecord } from '@/db/entryRepository';
+import { restoreIdea } from '@/db/ideaRepository';
+import type { NotebookContents } from '@/db/notebookContents';
 import type { EntryRow, IdeaRow } from '@/db/rows';
+import { selectLiveRecord } from '@/db/selectors';
+import type { Transaction } from '@/db/transaction';
 import { DAY_MS, TRASH_RETENTION_MS } from '@domain/limits';
-import type { Entry, Idea, RecordMetadata } from '@domain/records';
+import type { Attachment, Entry, Idea, RecordMetadata } from '@domain/records';
 
 export type TrashItem =
   | {
@@ -9,7 +14,8 @@ export type TrashItem =
       /** The entries that were deleted with the idea. They are restored and erased with it. */
       entryIds: string[];
     }
-  | { collection: 'entries'; record: Entry };
+  | { collection: 'entries'; record: Entry }
+  | { collection: 'attachments'; record: Attachment };
 
 /** Returns the days until a deleted `record` is erased, rounded up; 0 once it has expired. */
 export function countDaysLeft({ deletedAt }: RecordMetadata, now: number): number {
@@ -18,10 +24,19 @@ export function countDaysLeft({ deletedAt }: RecordMetadata, now: number): numbe
   return Math.max(0, Math.ceil((TRASH_RETENTION_MS - elapsedMs) / DAY_MS));
 }
 
+/** Returns the deleted attachments of live entries. The others depend on their entry. */
+export function selectRemovedAttachments(notebook: NotebookContents): Attachment[] {
+  return notebook.indexes.attachments
+    .get('deleted')
+    .map(({ record }) => record)
+    .filter(({ entryId }) => selectLiveRecord(notebook, 'entries', entryId) !== null);
+}
+
 /** Returns the records that can be restored at `now`, last deleted first. */
 export function listTrashItems(
   deletedIdeas: readonly IdeaRow[],
   deletedEntries: readonly EntryRow[],
+  removedAttachments: readonly Attachment[],
   now: number,
 ): TrashItem[] {
   const ideaItemsById = new Map(
@@ -30,7 +45,10 @@ export function listTrashItems(
       { collection: 'ideas' as const, record, entryIds: [] as string[] },
     ]),
   );
-  const items: TrashItem[] = [...ideaItemsById.values()];
+  const items: TrashItem[] = [
+    ...ideaItemsById.values(),
+    ...removedAttachments.map((record) => ({ collection: 'attachments' as const, record })),
+  ];
   for (const { record } of deletedEntries) {
     const ideaItem = record.ideaId === null ? undefined : ideaItemsById.get(record.ideaId);
     if (ideaItem?.record.deletedAt === record.deletedAt) {
@@ -42,4 +60,17 @@ export function listTrashItems(
   return items
     .filter(({ record }) => countDaysLeft(record, now) > 0)
     .sort((first, second) => second.record.deletedAt! - first.record.deletedAt!);
+}
+
+/** Restores `item` with the records that were deleted with it. Requires history. */
+export function restoreTrashItem(transaction: Transaction, item: TrashItem): void {
+  const { id } = item.record;
+  switch (item.collection) {
+    case 'ideas':
+      return restoreIdea(transaction, id);
+    case 'entries':
+      return restoreEntries(transaction, [id]);
+    case 'attachments':
+      return restoreRecord(transaction, 'attachments', id);
+  }
 }

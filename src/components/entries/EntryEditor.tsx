@@ -73,7 +73,8 @@ export function EntryEditor({ target }: { target: EntryTarget }): ReactNode {
         dictation={dictation}
         variant="plain"
         multiline
-        autoFocus
+        // The keyboard would cover the files that the draft or the entry already has.
+        autoFocus={files.length === 0}
         label={strings.textLabel}
         placeholder={kindStrings.placeholder}
         value={values.text}

@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
-import { ENTRY_KIND_ICONS } from '@/constants/entries';
+import { ATTACHMENT_TYPE_STYLES, ENTRY_KIND_ICONS } from '@/constants/entries';
 import { entryStrings } from '@/constants/strings/entries';
 import { trashStrings } from '@/constants/strings/trash';
 import { SPACING } from '@/constants/theme';
@@ -26,7 +26,7 @@ interface TrashCardProps {
 export function TrashCard({ item, daysLeft, onRestore, onErase }: TrashCardProps): ReactNode {
   const strings = useStrings(trashStrings);
   const kindStrings = useStrings(entryStrings);
-  const { formatDay } = useFormatter();
+  const { formatDay, formatFileSize } = useFormatter();
 
   let title: string;
   let description: string;
@@ -38,6 +38,11 @@ export function TrashCard({ item, daysLeft, onRestore, onErase }: TrashCardProps
       .filter(Boolean)
       .join(' · ');
     tile = <IconTile icon="lightbulb-outline" />;
+  } else if (item.collection === 'attachments') {
+    const { type, fileName, sizeBytes } = item.record;
+    title = fileName;
+    description = `${strings.attachment} · ${formatFileSize(sizeBytes)}`;
+    tile = <IconTile {...ATTACHMENT_TYPE_STYLES[type]} />;
   } else {
     const { kind, text, occurredAt } = item.record;
     title = createTextPreview(text) || strings.attachmentsOnly;

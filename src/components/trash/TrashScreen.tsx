@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
 import { HistoryGate } from '@/components/entries/HistoryGate';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -10,15 +11,19 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { trashStrings } from '@/constants/strings/trash';
 import { SIZES, SPACING } from '@/constants/theme';
-import { restoreEntries } from '@/db/entryRepository';
-import { restoreIdea } from '@/db/ideaRepository';
 import { useServices, useStores } from '@/hooks/useAppContext';
 import { useDialog } from '@/hooks/useDialog';
 import { useNotebook } from '@/hooks/useNotebook';
 import { useRunWrite } from '@/hooks/useRunWrite';
 import { useStrings } from '@/hooks/useStrings';
 import { useToast } from '@/hooks/useToast';
-import { countDaysLeft, listTrashItems, type TrashItem } from '@/store/trash';
+import {
+  countDaysLeft,
+  listTrashItems,
+  restoreTrashItem,
+  selectRemovedAttachments,
+  type TrashItem,
+} from '@/store/trash';
 
 import { TrashCard } from './TrashCard';
 
@@ -33,16 +38,13 @@ export function TrashScreen(): ReactNode {
   const isLoaded = useNotebook((notebook) => notebook.historyStatus === 'ready');
   const ideas = useNotebook((notebook) => notebook.indexes.ideas.get('deleted'));
   const entries = useNotebook((notebook) => notebook.indexes.entries.get('deleted'));
-  const items = listTrashItems(ideas, entries, now);
+  const attachments = useNotebook(useShallow(selectRemovedAttachments));
+  const items = listTrashItems(ideas, entries, attachments, now);
 
-  async function restoreItem({ collection, record }: TrashItem): Promise<void> {
+  async function restoreItem(item: TrashItem): Promise<void> {
     const { writeWithHistory } = notebookStore.getState();
     const isRestored = await runWrite(() =>
-      writeWithHistory((transaction) =>
-        collection === 'ideas'
-          ? restoreIdea(transaction, record.id)
-          : restoreEntries(transaction, [record.id]),
-      ),
+      writeWithHistory((transaction) => restoreTrashItem(transaction, item)),
     );
     if (isRestored) {
       haptics.playImpact();

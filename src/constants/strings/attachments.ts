@@ -1,4 +1,4 @@
-import { defineCatalog } from './catalog';
+import { defineCatalog, selectPlural } from './catalog';
 
 export const attachmentStrings = defineCatalog({
   en: {
@@ -14,6 +14,12 @@ export const attachmentStrings = defineCatalog({
     open: (fileName: string) => `Open ${fileName}`,
     openLocked: (fileName: string) => `Open ${fileName}, needs Premium`,
     remove: (fileName: string) => `Remove ${fileName}`,
+    removeUnsavedTitle: 'Remove this file?',
+    describeUnsavedRemoval: (fileName: string) =>
+      `“${fileName}” is not saved yet, so it cannot be restored afterwards.`,
+    removeConfirm: 'Remove',
+    countRemoved: (count: number) =>
+      selectPlural(count, 'Attachment removed', `${count} attachments removed`),
     retryUpload: (fileName: string) => `Retry uploading ${fileName}`,
     play: (fileName: string) => `Play ${fileName}`,
     pause: (fileName: string) => `Pause ${fileName}`,
@@ -64,6 +70,11 @@ export const attachmentStrings = defineCatalog({
     open: (fileName) => `${fileName} öffnen`,
     openLocked: (fileName) => `${fileName} öffnen, erfordert Premium`,
     remove: (fileName) => `${fileName} entfernen`,
+    removeUnsavedTitle: 'Datei entfernen?',
+    describeUnsavedRemoval: (fileName) =>
+      `„${fileName}“ ist noch nicht gespeichert und lässt sich danach nicht wiederherstellen.`,
+    removeConfirm: 'Entfernen',
+    countRemoved: (count) => selectPlural(count, 'Anhang entfernt', `${count} Anhänge entfernt`),
     retryUpload: (fileName) => `${fileName} erneut hochladen`,
     play: (fileName) => `${fileName} abspielen`,
     pause: (fileName) => `${fileName} anhalten`,

@@ -3,8 +3,10 @@ import { defineCatalog, selectPlural } from './catalog';
 export const trashStrings = defineCatalog({
   en: {
     title: 'Recently deleted',
-    explanation: 'Deleted ideas, events and thoughts stay here for 30 days. Then they are erased.',
+    explanation:
+      'Deleted ideas, events, thoughts and attachments stay here for 30 days. Then they are erased.',
     emptyTitle: 'Nothing deleted lately',
+    attachment: 'Attachment',
     attachmentsOnly: 'Attachments only',
     countEntries: (count: number) => `${count} ${selectPlural(count, 'entry', 'entries')}`,
     countDaysLeft: (count: number) => `${count} ${selectPlural(count, 'day', 'days')} left`,
@@ -21,8 +23,9 @@ export const trashStrings = defineCatalog({
   de: {
     title: 'Zuletzt gelöscht',
     explanation:
-      'Gelöschte Ideen, Ereignisse und Gedanken bleiben 30 Tage hier. Danach werden sie endgültig gelöscht.',
+      'Gelöschte Ideen, Ereignisse, Gedanken und Anhänge bleiben 30 Tage hier. Danach werden sie endgültig gelöscht.',
     emptyTitle: 'Nichts gelöscht',
+    attachment: 'Anhang',
     attachmentsOnly: 'Nur Anhänge',
     countEntries: (count) => `${count} ${selectPlural(count, 'Eintrag', 'Einträge')}`,
     countDaysLeft: (count) => `Noch ${count} ${selectPlural(count, 'Tag', 'Tage')}`,

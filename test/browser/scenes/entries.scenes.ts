@@ -115,7 +115,7 @@ defineScene('entry-editor-recording', PREMIUM_SAMPLE, async ({ page, preview, ca
 defineScene('events-draft', { isPremium: true, url: '/events' }, async (scene) => {
   const { page, preview, capture } = scene;
   const strings = preview.getStrings(entryStrings);
-  const { sources } = preview.getStrings(attachmentStrings);
+  const { sources, remove, removeConfirm } = preview.getStrings(attachmentStrings);
   await pressButton(page, strings.event.add);
   await pressButton(page, preview.getStrings(commonStrings).save);
   await capture('entry-editor-empty-error');
@@ -126,6 +126,9 @@ defineScene('events-draft', { isPremium: true, url: '/events' }, async (scene) =
     { fileName: 'Notes.zip', mime: 'application/zip', bytes: new Uint8Array(8) },
   ]);
   await capture('entry-editor-files');
+  await pressButton(page, remove('Voicemail.wav'));
+  await capture('entry-editor-removal');
+  await pressButton(page, removeConfirm);
   await page.goBack();
 });
 
@@ -183,7 +186,9 @@ const deletedRecords = {
     deletedEvent,
     buildEntry({ ideaId: deletedIdea.id, ...buildDeletion(1) }),
     buildEntry({ kind: 'thought', text: longEntry.text, ...buildDeletion(28) }),
+    longEntry,
   ],
+  attachments: [buildAttachment({ entryId: longEntry.id, ...buildDeletion(3) })],
 };
 
 defineScene('entry-deleted', { records: deletedRecords, url: `/entry/${deletedEvent.id}` });
