@@ -25,7 +25,7 @@ export function useIncomingShares(): void {
 
   const openShare = useEffectEvent(({ files, text }: IncomingShare) => {
     if (files.length > 0) {
-      void shareInStore.getState().receiveFiles(files);
+      void shareInStore.getState().receiveShare({ files, text });
       Keyboard.dismiss();
       router.navigate('/share-in');
     } else if (text?.trim()) {

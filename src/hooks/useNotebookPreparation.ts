@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { appStrings } from '@/constants/strings/app';
 import type { Notebook } from '@/db/notebook';
 import { prepareSearch } from '@/store/search';
+import { deleteAbandonedFiles } from '@/sync/pendingFiles';
 
 import { useServices, useStores } from './useAppContext';
 import { useDialog } from './useDialog';
@@ -11,7 +12,7 @@ import { useStrings } from './useStrings';
 
 /** For each notebook that opens, does the work that the Ideas list does not wait for. */
 export function useNotebookPreparation(): void {
-  const { logger } = useServices();
+  const { clock, files, logger } = useServices();
   const { notebookStore, toastStore } = useStores();
   const notebook = useStore(notebookStore, (state) => state.notebook);
   const strings = useStrings(appStrings);
@@ -31,6 +32,9 @@ export function useNotebookPreparation(): void {
       .finally(() => reportUnreadableRows(notebook))
       .then(() => prepareSearch(notebook))
       .catch((error: unknown) => logger.logError('Loading the history failed', error));
+    deleteAbandonedFiles({ clock, files }, notebook).catch((error: unknown) =>
+      logger.logError('Deleting abandoned files failed', error),
+    );
     notebookStore
       .getState()
       .refreshEntitlement()
@@ -42,5 +46,5 @@ export function useNotebookPreparation(): void {
         toastStore.getState().hideToast();
       }
     };
-  }, [logger, notebook, notebookStore, toastStore]);
+  }, [clock, files, logger, notebook, notebookStore, toastStore]);
 }

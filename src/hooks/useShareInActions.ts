@@ -4,7 +4,11 @@ import { useState } from 'react';
 import { commonStrings } from '@/constants/strings/common';
 import { shareInStrings } from '@/constants/strings/shareIn';
 import type { StoredFile } from '@/db/entryRepository';
-import { selectSharedFiles } from '@/store/shareInStore';
+import {
+  selectWaitingShare,
+  SharedTextTooLongError,
+  type WaitingShare,
+} from '@/store/shareInStore';
 import type { EntryKind } from '@domain/records';
 
 import { useServices, useStores } from './useAppContext';
@@ -16,39 +20,56 @@ import { useRunWrite } from './useRunWrite';
 import { useStrings } from './useStrings';
 import { useToast } from './useToast';
 
-export interface ShareInActions {
-  files: readonly StoredFile[];
+export interface ShareInActions extends WaitingShare {
   isSubmitting: boolean;
   saveToEntry(entryId: string): Promise<void>;
   startEntry(kind: EntryKind): Promise<void>;
   removeFile(file: StoredFile): Promise<void>;
+  removeText(): Promise<void>;
   cancel(): Promise<void>;
 }
 
 export function useShareInActions(): ShareInActions {
   const { haptics } = useServices();
-  const { attachToEntry, moveToEntryDraft, discardFiles } = useStores().shareInStore.getState();
+  const { attachToEntry, moveToEntryDraft, discardFiles, discardText } =
+    useStores().shareInStore.getState();
   const router = useRouter();
   const goBack = useGoBack();
   const runWrite = useRunWrite();
   const confirmFirstAttachment = useFirstAttachmentNotice();
-  const { confirm } = useDialog();
+  const { confirm, showAlert } = useDialog();
   const { showToast } = useToast();
   const strings = useStrings(shareInStrings);
   const common = useStrings(commonStrings);
-  const files = useNotebook(selectSharedFiles);
-  // The sheet keeps showing these while it closes, although they have left the draft.
-  const [submittedFiles, setSubmittedFiles] = useState<readonly StoredFile[] | null>(null);
+  const share = useNotebook(selectWaitingShare);
+  const { files } = share;
+  // The sheet keeps showing this while it closes, although it has left the draft.
+  const [submittedShare, setSubmittedShare] = useState<WaitingShare | null>(null);
 
   /** Runs `writeAndClose` unless another submission is running. */
   async function submit(writeAndClose: () => Promise<void>): Promise<void> {
-    if (submittedFiles) {
+    if (submittedShare) {
       return;
     }
-    setSubmittedFiles(files);
+    setSubmittedShare(share);
     if (!(await runWrite(writeAndClose))) {
-      setSubmittedFiles(null);
+      setSubmittedShare(null);
     }
+  }
+
+  async function attachAndClose(entryId: string): Promise<void> {
+    await attachToEntry(entryId);
+    haptics.playImpact();
+    showToast(strings.saved(files.length));
+    goBack();
+  }
+
+  function explainTextLimit(error: unknown): void {
+    if (!(error instanceof SharedTextTooLongError)) {
+      throw error;
+    }
+    setSubmittedShare(null);
+    void showAlert({ title: strings.textTooLongTitle, message: strings.textTooLongMessage });
   }
 
   function discardAllFiles(): Promise<void> {
@@ -59,17 +80,12 @@ export function useShareInActions(): ShareInActions {
   }
 
   return {
-    files: submittedFiles ?? files,
-    isSubmitting: submittedFiles !== null,
+    ...(submittedShare ?? share),
+    isSubmitting: submittedShare !== null,
 
     async saveToEntry(entryId) {
       if (await confirmFirstAttachment()) {
-        await submit(async () => {
-          await attachToEntry(entryId);
-          haptics.playImpact();
-          showToast(strings.saved(files.length));
-          goBack();
-        });
+        await submit(() => attachAndClose(entryId).catch(explainTextLimit));
       }
     },
 
@@ -84,6 +100,10 @@ export function useShareInActions(): ShareInActions {
 
     async removeFile(file) {
       await runWrite(() => discardFiles([file.localUri]));
+    },
+
+    async removeText() {
+      await runWrite(discardText);
     },
 
     async cancel() {

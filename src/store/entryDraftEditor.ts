@@ -1,8 +1,10 @@
 import { Mutex } from 'es-toolkit/promise';
 
 import type { StoredFile } from '@/db/entryRepository';
+import type { Notebook } from '@/db/notebook';
 import type { NotebookContents } from '@/db/notebookContents';
 import type { SourceFile } from '@/services/files';
+import { markPendingFiles } from '@/sync/pendingFiles';
 import type { FileRefusal } from '@domain/fileRefusal';
 
 import {
@@ -44,40 +46,36 @@ export class EntryDraftEditor {
   }
 
   getDraft(): EntryDraft {
-    return this.selectDraft(this.notebookStore.getState().notebook);
+    return this.selectDraft(this.getNotebook());
   }
 
   /** Returns how many attachments the entry has once the draft is saved. */
   countAttachments(): number {
     const draft = this.getDraft();
-    const { notebook } = this.notebookStore.getState();
+    const notebook = this.getNotebook();
     return selectKeptAttachments(notebook, draft).length + draft.files.length;
   }
 
   setValues(values: Partial<EntryValues>): Promise<void> {
-    const { notebook } = this.notebookStore.getState();
+    const notebook = this.getNotebook();
     return this.storeDraft(applyDraftValues(notebook, this.getDraft(), values));
   }
 
   /** Copies the accepted `sources` into the draft and returns why the others were refused. */
   addFiles(sources: readonly SourceFile[], details: AudioDetails = {}): Promise<FileRefusal[]> {
     return this.runExclusively(async () => {
-      const { files, refusals } = await ingestFiles(this.services, sources);
-      await this.addStoredFiles(files.map((file) => ({ ...file, ...details })));
+      const { files, refusals } = await ingestFiles(this.services, this.getNotebook(), sources);
+      const draft = this.getDraft();
+      const addedFiles = files.map((file) => ({ ...file, ...details }));
+      await this.storeDraft({ ...draft, files: [...draft.files, ...addedFiles] });
       return refusals;
     });
-  }
-
-  addStoredFiles(files: readonly StoredFile[]): Promise<void> {
-    const draft = this.getDraft();
-    return this.storeDraft({ ...draft, files: [...draft.files, ...files] });
   }
 
   async removeFile(removedFile: StoredFile): Promise<void> {
     const draft = this.getDraft();
     const files = draft.files.filter((file) => file.localUri !== removedFile.localUri);
-    await this.storeDraft({ ...draft, files });
-    await deleteStoredFiles(this.services, [removedFile]);
+    await this.storeDraftAndDeleteFiles({ ...draft, files }, [removedFile]);
   }
 
   /** The attachment stays on its entry until the draft is saved. */
@@ -104,15 +102,31 @@ export class EntryDraftEditor {
   }
 
   discard(): Promise<void> {
-    return this.runExclusively(async () => {
-      const { files } = this.getDraft();
-      await this.storeDraft(this.unchangedDraft);
-      await deleteStoredFiles(this.services, files);
-    });
+    return this.runExclusively(() =>
+      this.storeDraftAndDeleteFiles(this.unchangedDraft, this.getDraft().files),
+    );
+  }
+
+  private getNotebook(): Notebook {
+    return this.notebookStore.getState().notebook;
+  }
+
+  private async storeDraftAndDeleteFiles(draft: EntryDraft, files: StoredFile[]): Promise<void> {
+    // Writes run in order, so the marks are stored before the draft drops the files.
+    await Promise.all([
+      this.getNotebook().transact((transaction) =>
+        markPendingFiles(
+          transaction,
+          files.map((file) => file.localUri),
+        ),
+      ),
+      this.storeDraft(draft),
+    ]);
+    await deleteStoredFiles(this.services, files);
   }
 
   private storeDraft(draft: EntryDraft): Promise<void> {
-    const { notebook } = this.notebookStore.getState();
+    const notebook = this.getNotebook();
     const key = getEntryDraftKey(this.target);
     return notebook.saveDraft(key, isEntryDraftChanged(draft) ? draft : null);
   }

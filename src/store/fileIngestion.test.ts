@@ -1,4 +1,5 @@
 import { fileStrings } from '@/constants/strings/files';
+import { Notebook } from '@/db/notebook';
 import type { CompressionOptions } from '@/services/imageCompressor';
 import type { FileContents } from '@dev/device/memoryFileSystem';
 import { createSamplePdf } from '@dev/device/sampleFiles';
@@ -22,6 +23,7 @@ function buildFile(fileName: string | null, mime: string | null = null, sizeByte
 function ingest(...contents: FileContents[]) {
   return ingestFiles(
     services,
+    new Notebook(null, services),
     contents.map((file) => services.files.addTemporaryFile(file)),
   );
 }
@@ -170,4 +172,12 @@ it('leaves no temporary file behind', async () => {
   await ingest(buildFile('Boiler.jpg'), buildFile('Leak.mov'), createSamplePdf());
 
   expect(services.files.listTemporaryUris()).toEqual([]);
+});
+
+it('accepts a file while the database cannot be written', async () => {
+  services.storage.failWrites();
+
+  const { files } = await ingest(createSamplePdf());
+
+  expect(files).toHaveLength(1);
 });

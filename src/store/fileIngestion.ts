@@ -1,7 +1,9 @@
 import type { StoredFile } from '@/db/entryRepository';
+import type { Notebook } from '@/db/notebook';
 import type { CoreServices } from '@/services/coreServices';
 import type { DeviceServices } from '@/services/deviceServices';
 import type { FileLocation, SourceFile } from '@/services/files';
+import { markPendingFiles } from '@/sync/pendingFiles';
 import {
   detectFileFormat,
   JPEG_FORMAT,
@@ -20,7 +22,7 @@ export type IngestionServices = DeletionServices &
   Pick<CoreServices, 'clock'> &
   Pick<DeviceServices, 'imageCompressor'>;
 
-export interface IngestionResult {
+interface IngestionResult {
   files: StoredFile[];
   refusals: FileRefusal[];
 }
@@ -28,18 +30,22 @@ export interface IngestionResult {
 /**
  * Validates `sources`, compresses the images, copies the accepted files into the document directory
  * and deletes the temporary originals. A refused file does not affect the others. Never rejects.
+ * A copy that no row or draft of `notebook` comes to reference is deleted at a later launch.
  */
 export async function ingestFiles(
   services: IngestionServices,
+  notebook: Notebook,
   sources: readonly SourceFile[],
 ): Promise<IngestionResult> {
   const result: IngestionResult = { files: [], refusals: [] };
   // One file at a time, because decoding several full-size photos at once can exhaust memory.
   for (const source of sources) {
-    const outcome = await ingestFile(services, source).catch((error: unknown): FileRefusal => {
-      services.logger.logError('Ingesting a file failed', error);
-      return { reason: 'unreadable', fileName: source.fileName };
-    });
+    const outcome = await ingestFile(services, notebook, source).catch(
+      (error: unknown): FileRefusal => {
+        services.logger.logError('Ingesting a file failed', error);
+        return { reason: 'unreadable', fileName: source.fileName };
+      },
+    );
     if ('reason' in outcome) {
       result.refusals.push(outcome);
     } else {
@@ -62,6 +68,7 @@ export async function deleteStoredFiles(
 
 async function ingestFile(
   services: IngestionServices,
+  notebook: Notebook,
   source: SourceFile,
 ): Promise<StoredFile | FileRefusal> {
   const format = detectFileFormat(source);
@@ -69,7 +76,7 @@ async function ingestFile(
     return { reason: 'unsupportedType', fileName: source.fileName };
   }
   if (format.type !== 'image') {
-    return storeFile(services, source, format);
+    return storeFile(services, notebook, source, format);
   }
   // PNG stays PNG for its transparency. Neither platform's encoder writes HEIC.
   const isPng = format === PNG_FORMAT;
@@ -78,7 +85,12 @@ async function ingestFile(
     format: isPng ? 'png' : 'jpeg',
   });
   try {
-    return await storeFile(services, { ...source, uri }, isPng ? PNG_FORMAT : JPEG_FORMAT);
+    return await storeFile(
+      services,
+      notebook,
+      { ...source, uri },
+      isPng ? PNG_FORMAT : JPEG_FORMAT,
+    );
   } finally {
     await deleteFile(services, uri);
   }
@@ -86,10 +98,11 @@ async function ingestFile(
 
 async function storeFile(
   services: IngestionServices,
+  notebook: Notebook,
   { uri, fileName }: SourceFile,
   format: FileFormat,
 ): Promise<StoredFile | FileRefusal> {
-  const { files, clock } = services;
+  const { files, clock, logger } = services;
   const sizeBytes = await files.getSize(uri);
   if (sizeBytes === 0) {
     return { reason: 'empty', fileName };
@@ -98,6 +111,10 @@ async function storeFile(
     return { reason: 'tooLarge', fileName, sizeBytes };
   }
   const localUri = files.generatePath(format.extensions[0]);
+  // A failed mark can only waste storage, whereas refusing the file could lose a recording.
+  await notebook
+    .transact((transaction) => markPendingFiles(transaction, [localUri]))
+    .catch((error: unknown) => logger.logError('Marking a pending file failed', error));
   try {
     await files.copy(uri, localUri);
   } catch (error) {

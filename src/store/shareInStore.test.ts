@@ -1,5 +1,6 @@
 import type { FileContents } from '@dev/device/memoryFileSystem';
 import { createSamplePdf } from '@dev/device/sampleFiles';
+import { MAX_LENGTHS } from '@domain/limits';
 import { FREE_LIMITS } from '@domain/usage';
 import { buildAttachment, buildEntry } from '@test/builders';
 import { createTestServices } from '@test/createTestServices';
@@ -7,7 +8,12 @@ import { seedNotebook, type SeedRecords } from '@test/seedNotebook';
 
 import { createEntryDraft, getEntryDraftKey } from './entryDrafts';
 import { createNotebookStore, FreeLimitError } from './notebookStore';
-import { createShareInStore, selectSharedFiles } from './shareInStore';
+import {
+  createShareInStore,
+  selectSharedFiles,
+  selectWaitingShare,
+  SharedTextTooLongError,
+} from './shareInStore';
 
 async function openApp(records: SeedRecords = {}, services = createTestServices()) {
   await seedNotebook(services, records);
@@ -15,12 +21,16 @@ async function openApp(records: SeedRecords = {}, services = createTestServices(
   await notebookStore.getState().openLastNotebook();
   const { notebook } = notebookStore.getState();
   const store = createShareInStore(services, notebookStore);
+  const shareWithText = (text: string | null, ...contents: FileContents[]) => {
+    const files = contents.map((file) => services.files.addTemporaryFile(file));
+    return store.getState().receiveShare({ files, text });
+  };
   return {
     services,
     notebook,
     store,
-    share: (...files: FileContents[]) =>
-      store.getState().receiveFiles(files.map((file) => services.files.addTemporaryFile(file))),
+    share: (...files: FileContents[]) => shareWithText(null, ...files),
+    shareWithText,
     listWaitingNames: () => selectSharedFiles(notebook).map((file) => file.fileName),
   };
 }
@@ -30,7 +40,7 @@ it('attaches a file whose source disappeared after it arrived', async () => {
   const { services, notebook, store } = await openApp({ entries: [entry] });
   const pdf = createSamplePdf();
   const source = services.files.addTemporaryFile(pdf);
-  await store.getState().receiveFiles([source]);
+  await store.getState().receiveShare({ files: [source], text: null });
   await services.files.delete(source.uri);
 
   await store.getState().attachToEntry(entry.id);
@@ -113,4 +123,56 @@ it('refuses the files and deletes their copies when the draft cannot be stored',
     { reason: 'unreadable', fileName: 'Invoice.pdf' },
   ]);
   expect(app.services.files.listDocumentPaths()).toEqual([]);
+});
+
+describe('text that arrives with files', () => {
+  it('becomes the text of a new entry', async () => {
+    const app = await openApp();
+    await app.shareWithText('Your invoice\n', createSamplePdf());
+
+    const target = await app.store.getState().moveToEntryDraft('event');
+
+    expect(app.notebook.getValue(getEntryDraftKey(target))?.changes.text).toBe('Your invoice');
+  });
+
+  it('is appended to the text of an existing entry', async () => {
+    const entry = buildEntry({ text: 'The plumber came.' });
+    const app = await openApp({ entries: [entry] });
+    await app.shareWithText('Your invoice', createSamplePdf());
+
+    await app.store.getState().attachToEntry(entry.id);
+
+    expect(app.notebook.getRow('entries', entry.id)?.record.text).toBe(
+      'The plumber came.\n\nYour invoice',
+    );
+  });
+
+  it('keeps waiting with the files if the entry would exceed the text limit', async () => {
+    const entry = buildEntry({ text: 'a'.repeat(MAX_LENGTHS.entryText) });
+    const app = await openApp({ entries: [entry] });
+    await app.shareWithText('Your invoice', createSamplePdf());
+
+    const attaching = app.store.getState().attachToEntry(entry.id);
+
+    await expect(attaching).rejects.toThrow(SharedTextTooLongError);
+    expect(selectWaitingShare(app.notebook)).toMatchObject({ text: 'Your invoice', files: [{}] });
+  });
+
+  it('follows the text of an earlier share', async () => {
+    const app = await openApp();
+    await app.shareWithText('First', createSamplePdf());
+
+    await app.shareWithText('Second', createSamplePdf());
+
+    expect(selectWaitingShare(app.notebook).text).toBe('First\n\nSecond');
+  });
+
+  it('can be discarded without the files', async () => {
+    const app = await openApp();
+    await app.shareWithText('Sent from my phone', createSamplePdf());
+
+    await app.store.getState().discardText();
+
+    expect(selectWaitingShare(app.notebook)).toMatchObject({ text: '', files: [{}] });
+  });
 });

@@ -5,6 +5,7 @@ import { detectFileFormat } from '@/utils/attachmentTypes';
 import { forEachInTimeSlices } from '@/utils/scheduling';
 import type { Attachment } from '@domain/records';
 
+import { markPendingFiles } from './pendingFiles';
 import type { SyncEngineServices, SyncRun } from './syncRun';
 
 export class FileNotUploadedError extends Error {
@@ -94,6 +95,7 @@ export async function downloadFile(
   }
   // The system viewers choose an app by the extension.
   const localUri = files.generatePath(detectFileFormat(row.record)?.extensions[0] ?? 'bin');
+  await notebook.transact((transaction) => markPendingFiles(transaction, [localUri]));
   try {
     await files.download(await mediaStore.getUrl(row.record.remoteKey), localUri);
     await notebook.transact((transaction) =>

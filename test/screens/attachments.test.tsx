@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { createAttachment } from '@/db/entryRepository';
 import { selectEntryDrafts } from '@/store/entryDrafts';
@@ -36,7 +37,7 @@ async function openEntryWithFiles(
   const services = createTestServices();
   const notebook = await seedNotebook(services, { entries: [entry] });
   const sources = contents.map((file) => services.files.addTemporaryFile(file));
-  const { files } = await ingestFiles(services, sources);
+  const { files } = await ingestFiles(services, notebook, sources);
   await notebook.transact((transaction) =>
     files.forEach((file) => createAttachment(transaction, entry.id, file)),
   );
@@ -117,13 +118,54 @@ describe('attaching', () => {
 
     await waitFor(() => expect(app.services.files.listDocumentPaths()).toEqual([]));
   });
+});
 
-  it('deletes the file of an attachment that an edit removes', async () => {
+describe('removing a file', () => {
+  async function removeSavedAttachment() {
     const app = await openEntryWithFiles([PDF], false);
     await pressButton('Edit event');
-
     await pressButton('Remove Quote.pdf');
     await saveEntry();
+    return app;
+  }
+
+  async function removeUnsavedFile() {
+    const app = await renderApp({ isPremium: true, initialUrl: NEW_EVENT_URL });
+    app.services.pickers.enqueue([PDF]);
+    await pressButton('File');
+    await pressButton('Remove Quote.pdf');
+    await screen.findByText('Remove this file?');
+    return app;
+  }
+
+  it('restores a saved attachment with Undo', async () => {
+    const app = await removeSavedAttachment();
+
+    await pressButton('Undo');
+
+    await waitFor(() => expect(listAttachments(app)).toHaveLength(1));
+  });
+
+  it('restores a saved attachment and its file from Recently deleted', async () => {
+    const app = await removeSavedAttachment();
+    await act(() => router.navigate('/recently-deleted'));
+
+    await pressButton('Restore Quote.pdf');
+
+    await waitFor(() => expect(listAttachments(app)).toHaveLength(1));
+    expect(app.services.files.listDocumentPaths()).toEqual([listAttachments(app)[0]?.localUri]);
+  });
+
+  it('keeps an unsaved file until the removal is confirmed', async () => {
+    const app = await removeUnsavedFile();
+
+    expect(listDraftFiles(app)).toHaveLength(1);
+  });
+
+  it('deletes an unsaved file once the removal is confirmed', async () => {
+    const app = await removeUnsavedFile();
+
+    await pressButton('Remove');
 
     await waitFor(() => expect(app.services.files.listDocumentPaths()).toEqual([]));
   });

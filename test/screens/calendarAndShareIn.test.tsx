@@ -179,6 +179,24 @@ describe('share-in', () => {
     expect(app.getNotebook().getUsage()).toMatchObject({ thoughtCount: 1, attachmentCount: 1 });
   });
 
+  it('starts a new event with the text that came with the files', async () => {
+    const app = await renderApp({ isPremium: true });
+    await share(app, { files: [invoice], text: 'Your invoice' });
+
+    await pressButton('New event');
+
+    expect(await screen.findByDisplayValue('Your invoice')).toBeOnTheScreen();
+  });
+
+  it('offers the text as an idea when every file is refused', async () => {
+    const app = await renderApp();
+    await share(app, { files: [video], text: 'The leak' });
+
+    await pressButton('Save the text as an idea');
+
+    expect(await screen.findByDisplayValue('The leak')).toBeOnTheScreen();
+  });
+
   it('returns to an open draft of the same kind, unchanged', async () => {
     const app = await renderApp({ isPremium: true, initialUrl: '/entry-editor?kind=event' });
     await fireEvent.changeText(await screen.findByLabelText('Text'), 'Half a line');

@@ -1,3 +1,4 @@
+import { useRouter } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
@@ -18,7 +19,10 @@ import { EntryChoiceSheet } from './EntryChoiceSheet';
 import { SharedFiles } from './SharedFiles';
 
 export function ShareInSheet(): ReactNode {
-  const { copyingFileCount, refusals, clearRefusals } = useStore(useStores().shareInStore);
+  const { copyingFileCount, refusals, refusedText, clearRefusals } = useStore(
+    useStores().shareInStore,
+  );
+  const router = useRouter();
   const actions = useShareInActions();
   const goBack = useGoBack();
   const strings = useStrings(shareInStrings);
@@ -49,6 +53,16 @@ export function ShareInSheet(): ReactNode {
           titleVariant="sheetTitle"
           message={refusals.map(describeRefusal).join('\n\n') || strings.howToShare}
         />
+        {refusedText !== null && (
+          <Button
+            variant="tinted"
+            icon="lightbulb-outline"
+            label={strings.keepTextAsIdea}
+            onPress={() =>
+              router.replace({ pathname: '/idea-editor', params: { text: refusedText } })
+            }
+          />
+        )}
       </Sheet>
     );
   }

@@ -15,6 +15,8 @@ import { useStrings } from '@/hooks/useStrings';
 import type { FileRefusal } from '@domain/fileRefusal';
 import { ENTRY_KINDS } from '@domain/records';
 
+import { SharedText } from './SharedText';
+
 const COLLAPSED_FILE_COUNT = 3;
 
 interface SharedFilesProps {
@@ -24,7 +26,7 @@ interface SharedFilesProps {
 
 /** What arrived, what was refused, and the buttons that start a new entry with it. */
 export function SharedFiles({ actions, refusals }: SharedFilesProps): ReactNode {
-  const { files, removeFile, startEntry } = actions;
+  const { files, text, removeFile, removeText, startEntry } = actions;
   const strings = useStrings(shareInStrings);
   const kindStrings = useStrings(entryStrings);
   const { describeRefusal } = useStrings(fileStrings);
@@ -57,6 +59,7 @@ export function SharedFiles({ actions, refusals }: SharedFilesProps): ReactNode 
           onPress={() => setIsExpanded(true)}
         />
       )}
+      {text ? <SharedText text={text} onRemove={removeText} /> : null}
       {refusals.map((refusal, index) => (
         <Banner
           key={index}

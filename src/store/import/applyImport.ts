@@ -1,4 +1,5 @@
 import type { StoredFile } from '@/db/entryRepository';
+import type { Notebook } from '@/db/notebook';
 import type { NotebookContents } from '@/db/notebookContents';
 import type { SkippedRecord } from '@/utils/import/importedRecords';
 import type { ByteSource } from '@/utils/import/inputFile';
@@ -19,7 +20,7 @@ const CODE_UNITS_PER_ROW = 2_000;
 
 export interface ImportTarget {
   services: IngestionServices;
-  notebook: NotebookContents;
+  notebook: Notebook;
   write: NotebookState['write'];
 }
 
@@ -90,7 +91,7 @@ export async function applyImport(
     const files = new Map<PackedAttachment, StoredFile>();
     try {
       for (const attachment of batch.flatMap(listPackedAttachments)) {
-        const result = await unpackAttachment(services, source, attachment, task);
+        const result = await unpackAttachment(services, notebook, source, attachment, task);
         if (typeof result === 'string') {
           skippedFiles.push({ reason: result, label: attachment.fileName });
         } else {

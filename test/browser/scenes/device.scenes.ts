@@ -18,15 +18,18 @@ const IDEA_DETAIL = { records: { ideas: [idea] }, url: `/idea/${idea.id}` };
 const INVOICE = { fileName: 'Plumber invoice.pdf', sizeKilobytes: 212 };
 const VIDEO = { fileName: 'Leak.mov', sizeKilobytes: 900 };
 
-function shareFiles(preview: Preview, sharedFiles: (typeof INVOICE)[]) {
-  return preview.evaluate(({ services }, descriptions) => {
-    const files = descriptions.map(({ fileName, sizeKilobytes }) => ({
-      fileName,
-      mime: null,
-      bytes: new Uint8Array(sizeKilobytes * 1024),
-    }));
-    (services as unknown as DeviceStandIns).shareIn.simulateShare({ files });
-  }, sharedFiles);
+function shareFiles(preview: Preview, sharedFiles: (typeof INVOICE)[], text?: string) {
+  return preview.evaluate(
+    ({ services }, share) => {
+      const files = share.sharedFiles.map(({ fileName, sizeKilobytes }) => ({
+        fileName,
+        mime: null,
+        bytes: new Uint8Array(sizeKilobytes * 1024),
+      }));
+      (services as unknown as DeviceStandIns).shareIn.simulateShare({ files, text: share.text });
+    },
+    { sharedFiles, text },
+  );
 }
 
 defineScene('calendar-removal-offer', IDEA_DETAIL, async ({ page, preview, capture }) => {
@@ -85,9 +88,9 @@ defineScene(
 );
 
 defineScene('share-in-discard', {}, async ({ page, preview, capture }) => {
-  await shareFiles(preview, [VIDEO]);
+  await shareFiles(preview, [VIDEO], 'The leak under the boiler');
   await capture('share-in-refused');
-  await shareFiles(preview, [INVOICE]);
+  await shareFiles(preview, [INVOICE], 'Here is the invoice for Tuesday. Please pay in 14 days.');
   await capture('share-in-no-entries');
   await page.getByRole('button', { name: preview.getStrings(commonStrings).cancel }).click();
 });
