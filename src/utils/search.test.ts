@@ -50,6 +50,14 @@ describe('createSnippet', () => {
     expect(createSnippet(text, 'bike')).toBe('…or sell the car and get a cargo bike?');
   });
 
+  it('shows at most leadLength characters before the match', () => {
+    expect(createSnippet('Ask the shop about a cargo bike', 'bike', 8)).toBe('…cargo bike');
+  });
+
+  it('shortens a long text after its match', () => {
+    expect(createSnippet(`bike ${'a'.repeat(9_000)}`, 'bike')).toBe(`bike ${'a'.repeat(495)}`);
+  });
+
   it('keeps the start of the text when the match is early', () => {
     expect(createSnippet('Bike shop\nquoted 60', 'bike')).toBe('Bike shop quoted 60');
   });

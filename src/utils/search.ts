@@ -1,3 +1,5 @@
+import { splitAtLength } from './textLimits';
+
 export interface MatchRange {
   start: number;
   end: number;
@@ -35,8 +37,9 @@ const SUBSTITUTIONS: Record<string, string> = {
   '—': '-',
 };
 
-/** The number of characters that a snippet shows before the first match, at most. */
-const SNIPPET_LEAD_LENGTH = 36;
+const DEFAULT_SNIPPET_LEAD_LENGTH = 36;
+/** More than any row can show. Laying out a whole note of 10,000 characters drops frames. */
+const MAX_SNIPPET_LENGTH = 500;
 
 const foldedCharacterCache = new Map<string, string>();
 
@@ -105,14 +108,22 @@ export function findMatchRanges(text: string, query: string): MatchRange[] {
   return ranges;
 }
 
-/** Returns `text` on one line, starting shortly before its first match so that a row shows it. */
-export function createSnippet(text: string, query: string): string {
-  const line = text.replace(/\s+/g, ' ').trim();
-  const matchStart = findMatchRanges(line, query)[0]?.start ?? 0;
-  if (matchStart <= SNIPPET_LEAD_LENGTH) {
-    return line;
+function findSnippetStart(line: string, matchStart: number, leadLength: number): number {
+  if (matchStart <= leadLength) {
+    return 0;
   }
-  const spaceIndex = line.indexOf(' ', matchStart - SNIPPET_LEAD_LENGTH);
-  const start = spaceIndex !== -1 && spaceIndex < matchStart ? spaceIndex + 1 : matchStart;
-  return `…${line.slice(start)}`;
+  const spaceIndex = line.indexOf(' ', matchStart - leadLength);
+  return spaceIndex !== -1 && spaceIndex < matchStart ? spaceIndex + 1 : matchStart;
+}
+
+/** Returns `text` on one line, starting at most `leadLength` characters before its first match. */
+export function createSnippet(
+  text: string,
+  query: string,
+  leadLength = DEFAULT_SNIPPET_LEAD_LENGTH,
+): string {
+  const line = text.replace(/\s+/g, ' ').trim();
+  const start = findSnippetStart(line, findMatchRanges(line, query)[0]?.start ?? 0, leadLength);
+  const [snippet] = splitAtLength(line.slice(start), MAX_SNIPPET_LENGTH);
+  return start === 0 ? snippet : `…${snippet}`;
 }

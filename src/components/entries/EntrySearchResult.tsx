@@ -12,7 +12,6 @@ import { useNotebook } from '@/hooks/useNotebook';
 import { useStrings } from '@/hooks/useStrings';
 import { createSnippet, findMatchRanges } from '@/utils/search';
 
-import { createTextPreview } from './EntryCard';
 import { EntryCardFrame } from './EntryCardFrame';
 import { IdeaTag } from './IdeaTag';
 
@@ -37,14 +36,14 @@ export function EntrySearchResult({
   const { id, kind, ideaId, text, occurredAt } = row.record;
   const attachments = useNotebook((notebook) => notebook.indexes.attachmentsByEntry.get(id));
   const caption = `${strings[kind].name} · ${formatDayAndTime(occurredAt)}`;
-  const snippet = createTextPreview(createSnippet(text, query));
+  const snippet = createSnippet(text, query);
   const fileMatch = attachments
     .flatMap(({ record: { type, transcript, fileName } }) => [
       { type, text: transcript ?? '' },
       { type, text: fileName },
     ])
     .find((candidate) => findMatchRanges(candidate.text, query).length > 0);
-  const fileSnippet = createTextPreview(createSnippet(fileMatch?.text ?? '', query));
+  const fileSnippet = createSnippet(fileMatch?.text ?? '', query);
 
   const summary = (
     <>

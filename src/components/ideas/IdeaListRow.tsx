@@ -18,8 +18,12 @@ import { createSnippet, findMatchRanges } from '@/utils/search';
 import { IdeaBadges, useIdeaBadges } from './IdeaBadges';
 import { IdeaCheckbox } from './IdeaCheckbox';
 
+/** Short enough that the match stays within the snippet's two lines at the largest text size. */
+const SNIPPET_LEAD_LENGTH = 16;
+
 interface IdeaListRowProps {
   row: IdeaRow;
+  /** Empty outside a search. */
   query: string;
   isSelected: boolean;
   onOpen(id: string): void;
@@ -40,7 +44,7 @@ export const IdeaListRow = memo(function IdeaListRow({
   const badges = useIdeaBadges(row);
   const isCompleted = idea.status === 'completed';
   const edgeColor = isCompleted ? 'border' : URGENCY_STYLES[idea.urgency].color;
-  const snippet = createSnippet(idea.note, query);
+  const snippet = createSnippet(idea.note, query, SNIPPET_LEAD_LENGTH);
 
   return (
     <View style={styles.item}>
@@ -84,7 +88,7 @@ export const IdeaListRow = memo(function IdeaListRow({
               <HighlightedText
                 variant="secondary"
                 color="textSecondary"
-                numberOfLines={1}
+                numberOfLines={query === '' ? 1 : 2}
                 text={snippet}
                 ranges={findMatchRanges(snippet, query)}
               />
