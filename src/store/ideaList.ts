@@ -45,6 +45,11 @@ export function isIdeaRow(item: IdeaListItem): item is IdeaRow {
   return 'record' in item && 'title' in item.record;
 }
 
+/** Returns -1 if `items` does not contain the idea with `id`. */
+export function findIdeaIndex(items: readonly IdeaListItem[], id: string): number {
+  return items.findIndex((item) => isIdeaRow(item) && item.record.id === id);
+}
+
 function hasChipFilter({ categoryId, urgency }: IdeaFilters): boolean {
   return categoryId !== null || urgency !== null;
 }

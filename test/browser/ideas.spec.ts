@@ -3,6 +3,7 @@ import type { Locator, Page } from '@playwright/test';
 import { buildIdea } from '@test/builders';
 
 import { expect, test } from './fixtures';
+import { fillField, pressButton } from './pageActions';
 
 async function dragBy(page: Page, element: Locator, distance: { x: number; y: number }) {
   await element.hover();
@@ -19,12 +20,23 @@ for (const [x, expectedMessage] of [
   test(`a swipe of ${x} px shows "${expectedMessage}"`, async ({ page, preview }) => {
     await preview.open({ records: { ideas: [buildIdea({ title: 'Fix bike' })] } });
 
-    await dragBy(page, page.getByRole('button', { name: 'Fix bike' }), { x, y: 0 });
+    await dragBy(page, page.getByRole('button', { name: 'Fix bike', exact: true }), { x, y: 0 });
 
     await expect(page.getByText(expectedMessage)).toBeVisible();
     await expect(page).toHaveURL('/');
   });
 }
+
+test('scrolls to a new idea that is saved below the visible rows', async ({ page, preview }) => {
+  const ideas = Array.from({ length: 40 }, () => buildIdea({ urgency: 'urgent' }));
+  await preview.open({ records: { ideas }, isPremium: true });
+
+  await pressButton(page, 'New idea');
+  await fillField(page, 'Title', 'Buy eggs');
+  await pressButton(page, 'Save');
+
+  await expect(page.getByRole('button', { name: 'Buy eggs' })).toBeInViewport({ ratio: 1 });
+});
 
 test('dragging the editor down closes it', async ({ page, preview }) => {
   await preview.open();

@@ -12,6 +12,7 @@ import type { Notebook } from '@/db/notebook';
 import { useIdeaFilters } from '@/hooks/useIdeaFilters';
 import { useNotebook } from '@/hooks/useNotebook';
 import { useRowAnimation } from '@/hooks/useRowAnimation';
+import { useScrollToRevealedIdea } from '@/hooks/useScrollToRevealedIdea';
 import { useStrings } from '@/hooks/useStrings';
 import {
   DEFAULT_IDEA_FILTERS,
@@ -59,7 +60,7 @@ export function IdeaList({
   const router = useRouter();
   const strings = useStrings(ideaStrings);
   const { filters: typedFilters, updateFilters } = useIdeaFilters();
-  const [query] = useDebounce(typedFilters.query, SEARCH_DEBOUNCE_MS, { leading: true });
+  const [query] = useDebounce(typedFilters.query.trim(), SEARCH_DEBOUNCE_MS, { leading: true });
   const filters = { ...typedFilters, query };
   const { items, hiddenMatchCount } = useNotebook((notebook) => selectIdeaList(notebook, filters));
   const listRef = useRef<FlashListRef<IdeaListItem>>(null);
@@ -69,6 +70,7 @@ export function IdeaList({
   useEffect(() => {
     listRef.current?.scrollToTop();
   }, [query, filters.categoryId, filters.urgency]);
+  useScrollToRevealedIdea(listRef, items);
 
   function showHiddenMatches(): void {
     updateFilters({ categoryId: null, urgency: null, showCompleted: true });
