@@ -23,6 +23,6 @@ export function createFakeSyncServices(
     remoteDatabase: new MemoryRemote(server, async () => (await auth.getUser())?.uid ?? null),
     mediaStore: new FakeMediaStore(files),
     pushGateway: new FakePushGateway(),
-    appVersion: 'development',
+    appVersion: '1.0.0 (dev)',
   };
 }

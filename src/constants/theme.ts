@@ -36,6 +36,8 @@ export const SIZES = {
   addButtonClearance: 88,
   /** From this window width, a list and its detail show side by side. */
   wideLayoutMinWidth: 600,
+  /** Below this window height, bars and headers are compact. */
+  tallLayoutMinHeight: 480,
   listPaneMinWidth: 300,
   listPaneMaxWidth: 400,
   dialogMaxWidth: 360,

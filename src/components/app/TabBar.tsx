@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { commonStrings } from '@/constants/strings/common';
 import { RADIUS, SIZES, SPACING } from '@/constants/theme';
+import { useIsShortLayout } from '@/hooks/useIsShortLayout';
 import { useStrings } from '@/hooks/useStrings';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -33,6 +34,7 @@ const MAX_LABEL_SCALE = 1.3;
 export function TabBar({ state, emitter, navigateToTab, insets }: BottomTabBarProps): ReactNode {
   const { colors, tints } = useTheme();
   const labels = useStrings(commonStrings).tabs;
+  const isShort = useIsShortLayout();
 
   function openTab(routeKey: string, isSelected: boolean): void {
     // `useScrollToTop` listens for this event.
@@ -65,9 +67,15 @@ export function TabBar({ state, emitter, navigateToTab, insets }: BottomTabBarPr
               label={labels[labelKey]}
               aria-selected={isSelected}
               onPress={() => openTab(route.key, isSelected)}
-              style={styles.tab}
+              style={[styles.tab, isShort && styles.shortTab]}
             >
-              <View style={[styles.indicator, isSelected && { backgroundColor: tints.primary }]}>
+              <View
+                style={[
+                  styles.indicator,
+                  isShort && styles.shortIndicator,
+                  isSelected && { backgroundColor: tints.primary },
+                ]}
+              >
                 <Icon name={isSelected ? selectedIcon : icon} color={color} />
               </View>
               <Text
@@ -96,10 +104,12 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.xxs,
   },
+  shortTab: { flexDirection: 'row', gap: SPACING.xs, minHeight: SIZES.touchTarget },
   indicator: {
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.full,
     overflow: 'hidden',
   },
+  shortIndicator: { paddingHorizontal: SPACING.sm },
 });

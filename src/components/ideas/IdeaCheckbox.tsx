@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { ideaStrings } from '@/constants/strings/ideas';
-import { SIZES, SPACING } from '@/constants/theme';
+import { SIZES, SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { URGENCY_STYLES } from '@/constants/urgency';
 import { useStrings } from '@/hooks/useStrings';
 import type { Idea } from '@domain/records';
@@ -12,6 +12,9 @@ import type { Idea } from '@domain/records';
 export function IdeaCheckbox({ idea, onPress }: { idea: Idea; onPress(): void }): ReactNode {
   const strings = useStrings(ideaStrings);
   const isCompleted = idea.status === 'completed';
+  // Centres the mark on the title's first line at any text size.
+  const height =
+    TYPOGRAPHY.bodyMedium.lineHeight * useWindowDimensions().fontScale + 2 * SPACING.md;
 
   return (
     <Touchable
@@ -19,7 +22,7 @@ export function IdeaCheckbox({ idea, onPress }: { idea: Idea; onPress(): void })
       label={strings.completeIdea(idea.title)}
       aria-checked={isCompleted}
       onPress={onPress}
-      style={styles.checkbox}
+      style={[styles.checkbox, { height }]}
     >
       <Icon
         name={isCompleted ? 'check-circle' : 'circle-outline'}
@@ -34,6 +37,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     width: SIZES.touchTarget,
-    height: SIZES.touchTarget + SPACING.xxs,
+    minHeight: SIZES.touchTarget,
   },
 });

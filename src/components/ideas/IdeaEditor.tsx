@@ -8,12 +8,14 @@ import { DictationStatus } from '@/components/dictation/DictationStatus';
 import { PermissionExplanation } from '@/components/permissions/PermissionExplanation';
 import { Banner } from '@/components/ui/Banner';
 import { Chip } from '@/components/ui/Chip';
+import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetActions } from '@/components/ui/SheetActions';
 import { brainDumpStrings } from '@/constants/strings/brainDump';
 import { ideaStrings } from '@/constants/strings/ideas';
 import { SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { useBrainDumpOffer } from '@/hooks/useBrainDumpOffer';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useIdeaDictation } from '@/hooks/useIdeaDictation';
 import { useIdeaForm } from '@/hooks/useIdeaForm';
 import { useStrings } from '@/hooks/useStrings';
@@ -39,6 +41,7 @@ export function IdeaEditor({ session, sharedText }: IdeaEditorProps): ReactNode 
   const { values, errors, hasSubmitted, updateValues } = form;
   const { dictation, submit, cancel } = useIdeaDictation(session, form);
   const { ideaCount, recordPaste, openBrainDump } = useBrainDumpOffer(session, values, sharedText);
+  const BrainDumpControl = useHasLargeText() ? IconButton : Chip;
   const sheetTitle = session.ideaId === null ? strings.newIdea : strings.editIdea;
   const offersBrainDump = session.ideaId === null && !dictation.isActive;
   const hasTitle = values.title.trim() !== '';
@@ -74,7 +77,11 @@ export function IdeaEditor({ session, sharedText }: IdeaEditorProps): ReactNode 
   const headerActions = (
     <View style={styles.headerActions}>
       {offersBrainDump && (
-        <Chip icon="format-list-bulleted" label={dumpStrings.title} onPress={openBrainDump} />
+        <BrainDumpControl
+          icon="format-list-bulleted"
+          label={dumpStrings.title}
+          onPress={openBrainDump}
+        />
       )}
       <DictateButton dictation={dictation} />
     </View>

@@ -61,9 +61,11 @@ const styles = StyleSheet.create({
   summary: { gap: SPACING.sm },
   chips: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
     alignItems: 'flex-start',
     gap: SPACING.sm,
     marginBottom: SPACING.xs,
   },
-  properties: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  properties: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, maxWidth: '100%' },
 });

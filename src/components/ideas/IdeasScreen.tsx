@@ -1,30 +1,21 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { SyncBanner } from '@/components/sync/SyncBanner';
 import { AddButton } from '@/components/ui/AddButton';
-import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { SearchField } from '@/components/ui/SearchField';
 import { SplitView } from '@/components/ui/SplitView';
-import { TabHeader } from '@/components/ui/TabHeader';
 import { brainDumpStrings } from '@/constants/strings/brainDump';
-import { commonStrings } from '@/constants/strings/common';
 import { ideaStrings } from '@/constants/strings/ideas';
-import { SPACING } from '@/constants/theme';
 import type { Notebook } from '@/db/notebook';
-import { useStores } from '@/hooks/useAppContext';
 import { useDetailSelection } from '@/hooks/useDetailSelection';
 import { useIdeaFilters } from '@/hooks/useIdeaFilters';
 import { useNotebook } from '@/hooks/useNotebook';
 import { useStrings } from '@/hooks/useStrings';
-import { prepareSearch } from '@/store/search';
 
 import { IdeaDetail } from './IdeaDetail';
-import { IdeaFilterChips } from './IdeaFilterChips';
 import { IdeaList } from './IdeaList';
+import { IdeaListHeader } from './IdeaListHeader';
 
 function getIdeaPath(id: string): `/idea/${string}` {
   return `/idea/${id}`;
@@ -39,11 +30,9 @@ function selectHasNotes(notebook: Notebook): boolean {
 
 export function IdeasScreen(): ReactNode {
   const router = useRouter();
-  const { notebookStore } = useStores();
   const strings = useStrings(ideaStrings);
   const dumpStrings = useStrings(brainDumpStrings);
-  const { tabs } = useStrings(commonStrings);
-  const { filters, updateFilters } = useIdeaFilters();
+  const { filters } = useIdeaFilters();
   const { selectedId, openDetail, clearSelection } = useDetailSelection(getIdeaPath);
   const hasNotes = useNotebook(selectHasNotes);
 
@@ -54,29 +43,7 @@ export function IdeasScreen(): ReactNode {
 
   const list = (
     <>
-      <TabHeader title={tabs.ideas}>
-        {hasNotes && (
-          <Chip
-            icon="check-circle-outline"
-            label={strings.completed}
-            accessibilityLabel={strings.showCompleted}
-            isSelected={filters.showCompleted}
-            onPress={() => updateFilters({ showCompleted: !filters.showCompleted })}
-          />
-        )}
-      </TabHeader>
-      <SyncBanner />
-      {hasNotes && (
-        <View style={styles.controls}>
-          <SearchField
-            label={strings.search}
-            value={filters.query}
-            onChangeText={(query) => updateFilters({ query })}
-            onFocus={() => void prepareSearch(notebookStore.getState().notebook)}
-          />
-          <IdeaFilterChips />
-        </View>
-      )}
+      <IdeaListHeader hasNotes={hasNotes} />
       <IdeaList
         hasNotes={hasNotes}
         selectedId={selectedId}
@@ -110,7 +77,3 @@ export function IdeasScreen(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  controls: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
-});

@@ -1,9 +1,9 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { TransferRows } from '@/components/transfer/TransferRows';
 import { AccountRow } from '@/components/account/AccountRow';
 import { PremiumFeatureRows } from '@/components/premium/PremiumFeatureRows';
+import { TransferRows } from '@/components/transfer/TransferRows';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SettingsGroup } from '@/components/ui/SettingsGroup';
@@ -49,7 +49,7 @@ export function MoreScreen(): ReactNode {
           <TransferRows />
           <SettingsRow
             icon="trash-can-outline"
-            color="danger"
+            color="neutral"
             label={trashLabel}
             onPress={() => router.navigate('/recently-deleted')}
           />

@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { moreStrings } from '@/constants/strings/more';
 import { SPACING } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useNotebook } from '@/hooks/useNotebook';
 import { usePremiumGate } from '@/hooks/usePremiumGate';
 import { useStrings } from '@/hooks/useStrings';
@@ -20,9 +21,10 @@ function UsageMeter({ counter }: { counter: UsageCounter }): ReactNode {
   const { formatNumber } = useFormatter();
   const count = useNotebook((notebook) => notebook.getUsage()[counter]);
   const limit = FREE_LIMITS[counter];
+  const hasLargeText = useHasLargeText();
 
   return (
-    <View style={styles.meter}>
+    <View style={[styles.meter, hasLargeText && styles.halfWidthMeter]}>
       <Text variant="caption" color="textSecondary" numberOfLines={1}>
         {label}
       </Text>
@@ -68,11 +70,13 @@ export function PlanCard(): ReactNode {
 const styles = StyleSheet.create({
   meters: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
     paddingTop: SPACING.xs,
     paddingBottom: SPACING.sm,
   },
-  meter: { flex: 1, gap: SPACING.xxs },
+  meter: { flexGrow: 1, flexBasis: 0, gap: SPACING.xxs },
+  halfWidthMeter: { flexBasis: '40%' },
   count: { flexGrow: 1, marginBottom: SPACING.xxs },
 });

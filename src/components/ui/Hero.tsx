@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SIZES, SPACING, type AccentColor } from '@/constants/theme';
+import { useIsShortLayout } from '@/hooks/useIsShortLayout';
 
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -27,9 +28,11 @@ export function Hero({
   message,
   children,
 }: HeroProps): ReactNode {
+  const isShort = useIsShortLayout();
+
   return (
     <View style={styles.hero}>
-      <IconTile icon={icon} color={color} size="large" />
+      <IconTile icon={icon} color={color} size={isShort ? 'medium' : 'large'} />
       <Text role="heading" variant={titleVariant} align="center" style={styles.title}>
         {title}
       </Text>

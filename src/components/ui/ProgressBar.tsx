@@ -35,7 +35,13 @@ export function ProgressBar({
       aria-valuenow={percentage}
       style={[styles.track, { backgroundColor: colors.fill }]}
     >
-      <View style={[styles.bar, { width: `${percentage}%`, backgroundColor }]} />
+      <View
+        style={[
+          styles.bar,
+          progress > 0 && styles.startedBar,
+          { width: `${percentage}%`, backgroundColor },
+        ]}
+      />
     </View>
   );
 }
@@ -43,4 +49,5 @@ export function ProgressBar({
 const styles = StyleSheet.create({
   track: { height: SIZES.progressBar, borderRadius: RADIUS.full, overflow: 'hidden' },
   bar: { height: '100%', borderRadius: RADIUS.full },
+  startedBar: { minWidth: SIZES.progressBar },
 });

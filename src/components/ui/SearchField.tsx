@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 
 import { commonStrings } from '@/constants/strings/common';
 import { RADIUS, SIZES, SPACING, TYPOGRAPHY } from '@/constants/theme';
@@ -9,8 +9,11 @@ import { useTheme } from '@/hooks/useTheme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
+/** The width that the longest `label` needs as a placeholder, at a `fontScale` of 1. */
+const LABEL_MIN_WIDTH = 300;
+
 interface SearchFieldProps {
-  /** Also the placeholder. */
+  /** Also the placeholder, where it fits. */
   label: string;
   value: string;
   onChangeText(text: string): void;
@@ -21,15 +24,20 @@ interface SearchFieldProps {
 export function SearchField({ label, ...props }: SearchFieldProps): ReactNode {
   const { colors } = useTheme();
   const strings = useStrings(commonStrings);
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const [width, setWidth] = useState(windowWidth);
 
   return (
-    <View style={[styles.field, { backgroundColor: colors.fill }]}>
+    <View
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      style={[styles.field, { backgroundColor: colors.fill }]}
+    >
       <Icon name="magnify" color="textSecondary" />
       <TextInput
         {...props}
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={width < LABEL_MIN_WIDTH * fontScale ? strings.search : label}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.primary}
         autoCapitalize="none"

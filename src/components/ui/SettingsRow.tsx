@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { commonStrings } from '@/constants/strings/common';
 import { SPACING, type AccentColor } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useStrings } from '@/hooks/useStrings';
 
 import { Icon, type IconName } from './Icon';
@@ -33,19 +34,25 @@ export function SettingsRow({
   onPress,
 }: SettingsRowProps): ReactNode {
   const strings = useStrings(commonStrings);
+  const isValueBelowLabel = useHasLargeText();
 
   const content = (
     <>
       <IconTile icon={icon} color={color} />
       <View style={styles.labels}>
         <Text variant="bodyMedium">{label}</Text>
+        {value !== undefined && isValueBelowLabel && (
+          <Text variant="secondary" color="textSecondary">
+            {value}
+          </Text>
+        )}
         {description !== undefined && (
           <Text variant="caption" color="textSecondary">
             {description}
           </Text>
         )}
       </View>
-      {value !== undefined && (
+      {value !== undefined && !isValueBelowLabel && (
         <Text variant="secondary" color="textSecondary" align="right" style={styles.value}>
           {value}
         </Text>

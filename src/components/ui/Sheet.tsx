@@ -85,14 +85,14 @@ export function Sheet({
               alwaysBounceVertical={false}
               keyboardShouldPersistTaps="always"
               style={styles.scrollView}
-              contentContainerStyle={styles.content}
+              contentContainerStyle={[styles.content, Boolean(footer) && styles.contentAboveFooter]}
             >
               {children}
             </ScrollView>
           ) : (
             <View style={[styles.fill, styles.content]}>{children}</View>
           )}
-          {footer && <View style={styles.content}>{footer}</View>}
+          {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
     </View>
@@ -128,4 +128,7 @@ const styles = StyleSheet.create({
   title: { flexShrink: 1 },
   scrollView: { flexGrow: 0 },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  // The footer holds most of the gap, so scrolled content never touches its buttons.
+  contentAboveFooter: { paddingBottom: SPACING.xs },
+  footer: { paddingTop: SPACING.sm },
 });

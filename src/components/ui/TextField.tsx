@@ -77,11 +77,16 @@ export function TextField({
         />
         {trailing !== undefined && <View style={styles.trailing}>{trailing}</View>}
       </View>
-      <FieldError message={error} />
-      {hint !== undefined && !error && (
-        <Text variant="caption" color="textSecondary">
-          {hint}
-        </Text>
+      {Boolean(error || hint) && (
+        <View style={variant === 'title' && styles.titleMessage}>
+          {error ? (
+            <FieldError message={error} />
+          ) : (
+            <Text variant="caption" color="textSecondary">
+              {hint}
+            </Text>
+          )}
+        </View>
       )}
     </View>
   );
@@ -115,4 +120,6 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.sm,
     paddingBottom: SPACING.sm,
   },
+  // Moves the title's bottom padding below its message, so the message is closest to the title.
+  titleMessage: { marginTop: -SPACING.md, marginBottom: SPACING.md },
 });

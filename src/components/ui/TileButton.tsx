@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SIZES, SPACING, type ColorName } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
@@ -28,6 +28,7 @@ export function TileButton({
   ...props
 }: TileButtonProps): ReactNode {
   const { colors, tints } = useTheme();
+  const isRadio = isSelected !== undefined;
   const colorStyle = isSelected
     ? { backgroundColor: tints.primary, borderColor: colors.primary }
     : { backgroundColor: colors.fill, borderColor: colors.fill };
@@ -35,20 +36,22 @@ export function TileButton({
   return (
     <Touchable
       {...props}
-      role={isSelected === undefined ? 'button' : 'radio'}
+      role={isRadio ? 'radio' : 'button'}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.tile, colorStyle]}
+      style={[styles.tile, isRadio && styles.radioTile, colorStyle]}
     >
       <Icon name={icon} size="md" color={iconColor} />
-      <Text
-        variant="captionMedium"
-        color={isSelected ? 'primary' : 'textSecondary'}
-        align="center"
-        maxFontSizeMultiplier={MAX_LABEL_SCALE}
-      >
-        {props.label}
-      </Text>
+      <View style={styles.labelFrame}>
+        <Text
+          variant="captionMedium"
+          color={isSelected ? 'primary' : 'textSecondary'}
+          align="center"
+          maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        >
+          {props.label}
+        </Text>
+      </View>
     </Touchable>
   );
 }
@@ -58,10 +61,14 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexBasis: 0,
     alignItems: 'center',
-    justifyContent: 'center',
     minHeight: SIZES.tileButton,
-    paddingVertical: SPACING.xs,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.xs,
     borderRadius: RADIUS.control,
     borderWidth: SIZES.selectedBorder,
   },
+  // Keeps the label clear of the border that a selection shows.
+  radioTile: { paddingHorizontal: SPACING.xs },
+  // The icons of a row stay level when only some of its labels wrap.
+  labelFrame: { flexGrow: 1, justifyContent: 'center', maxWidth: '100%' },
 });
