@@ -64,7 +64,7 @@ export class EntryDraftEditor {
   /** Copies the accepted `sources` into the draft and returns why the others were refused. */
   addFiles(sources: readonly SourceFile[], details: AudioDetails = {}): Promise<FileRefusal[]> {
     return this.runExclusively(async () => {
-      const { files, refusals } = await ingestFiles(this.services, this.getNotebook(), sources);
+      const { files, refusals } = await ingestFiles(this.services, sources, this.getNotebook());
       const draft = this.getDraft();
       const addedFiles = files.map((file) => ({ ...file, ...details }));
       await this.storeDraft({ ...draft, files: [...draft.files, ...addedFiles] });

@@ -23,8 +23,8 @@ function buildFile(fileName: string | null, mime: string | null = null, sizeByte
 function ingest(...contents: FileContents[]) {
   return ingestFiles(
     services,
-    new Notebook(null, services),
     contents.map((file) => services.files.addTemporaryFile(file)),
+    new Notebook(null, services),
   );
 }
 

@@ -30,17 +30,17 @@ interface IngestionResult {
 /**
  * Validates `sources`, compresses the images, copies the accepted files into the document directory
  * and deletes the temporary originals. A refused file does not affect the others. Never rejects.
- * A copy that no row or draft of `notebook` comes to reference is deleted at a later launch.
+ * With a `notebook`, each copy is marked as a pending file before it is written.
  */
 export async function ingestFiles(
   services: IngestionServices,
-  notebook: Notebook,
   sources: readonly SourceFile[],
+  notebook?: Notebook,
 ): Promise<IngestionResult> {
   const result: IngestionResult = { files: [], refusals: [] };
   // One file at a time, because decoding several full-size photos at once can exhaust memory.
   for (const source of sources) {
-    const outcome = await ingestFile(services, notebook, source).catch(
+    const outcome = await ingestFile(services, source, notebook).catch(
       (error: unknown): FileRefusal => {
         services.logger.logError('Ingesting a file failed', error);
         return { reason: 'unreadable', fileName: source.fileName };
@@ -68,15 +68,15 @@ export async function deleteStoredFiles(
 
 async function ingestFile(
   services: IngestionServices,
-  notebook: Notebook,
   source: SourceFile,
+  notebook: Notebook | undefined,
 ): Promise<StoredFile | FileRefusal> {
   const format = detectFileFormat(source);
   if (!format) {
     return { reason: 'unsupportedType', fileName: source.fileName };
   }
   if (format.type !== 'image') {
-    return storeFile(services, notebook, source, format);
+    return storeFile(services, source, format, notebook);
   }
   // PNG stays PNG for its transparency. Neither platform's encoder writes HEIC.
   const isPng = format === PNG_FORMAT;
@@ -87,9 +87,9 @@ async function ingestFile(
   try {
     return await storeFile(
       services,
-      notebook,
       { ...source, uri },
       isPng ? PNG_FORMAT : JPEG_FORMAT,
+      notebook,
     );
   } finally {
     await deleteFile(services, uri);
@@ -98,9 +98,9 @@ async function ingestFile(
 
 async function storeFile(
   services: IngestionServices,
-  notebook: Notebook,
   { uri, fileName }: SourceFile,
   format: FileFormat,
+  notebook: Notebook | undefined,
 ): Promise<StoredFile | FileRefusal> {
   const { files, clock, logger } = services;
   const sizeBytes = await files.getSize(uri);
@@ -113,7 +113,7 @@ async function storeFile(
   const localUri = files.generatePath(format.extensions[0]);
   // A failed mark can only waste storage, whereas refusing the file could lose a recording.
   await notebook
-    .transact((transaction) => markPendingFiles(transaction, [localUri]))
+    ?.transact((transaction) => markPendingFiles(transaction, [localUri]))
     .catch((error: unknown) => logger.logError('Marking a pending file failed', error));
   try {
     await files.copy(uri, localUri);

@@ -126,7 +126,7 @@ export function createShareInStore(
       const { notebook } = notebookStore.getState();
       const text = untrimmedText?.trim();
       set((state) => ({ copyingFileCount: state.copyingFileCount + sources.length }));
-      const { files, refusals } = await ingestFiles(services, notebook, sources);
+      const { files, refusals } = await ingestFiles(services, sources, notebook);
       const storageRefusals = await addToWaitingShare({ files, text });
       const isTextRefused = text && selectSharedFiles(notebook).length === 0;
       set((state) => ({

@@ -37,7 +37,7 @@ async function openEntryWithFiles(
   const services = createTestServices();
   const notebook = await seedNotebook(services, { entries: [entry] });
   const sources = contents.map((file) => services.files.addTemporaryFile(file));
-  const { files } = await ingestFiles(services, notebook, sources);
+  const { files } = await ingestFiles(services, sources);
   await notebook.transact((transaction) =>
     files.forEach((file) => createAttachment(transaction, entry.id, file)),
   );

@@ -1,6 +1,7 @@
 import type { StoredFile } from '@/db/entryRepository';
 import type { Notebook } from '@/db/notebook';
 import type { NotebookContents } from '@/db/notebookContents';
+import { markPendingFiles } from '@/sync/pendingFiles';
 import type { SkippedRecord } from '@/utils/import/importedRecords';
 import type { ByteSource } from '@/utils/import/inputFile';
 import type { Task } from '@/utils/task';
@@ -91,11 +92,14 @@ export async function applyImport(
     const files = new Map<PackedAttachment, StoredFile>();
     try {
       for (const attachment of batch.flatMap(listPackedAttachments)) {
-        const result = await unpackAttachment(services, notebook, source, attachment, task);
+        const result = await unpackAttachment(services, source, attachment, task);
         if (typeof result === 'string') {
           skippedFiles.push({ reason: result, label: attachment.fileName });
         } else {
           files.set(attachment, result);
+          await notebook.transact((transaction) =>
+            markPendingFiles(transaction, [result.localUri]),
+          );
         }
       }
       await write((transaction) => {

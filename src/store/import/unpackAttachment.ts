@@ -1,7 +1,5 @@
 import type { StoredFile } from '@/db/entryRepository';
-import type { Notebook } from '@/db/notebook';
 import type { FileLocation, FileSystem } from '@/services/files';
-import { markPendingFiles } from '@/sync/pendingFiles';
 import { detectFileFormat } from '@/utils/attachmentTypes';
 import type { SkipReason } from '@/utils/import/importedRecords';
 import { ImportError } from '@/utils/import/importError';
@@ -43,7 +41,6 @@ async function copyFile(
  */
 export async function unpackAttachment(
   services: IngestionServices,
-  notebook: Notebook,
   source: ByteSource,
   attachment: PackedAttachment,
   task: Task,
@@ -55,7 +52,6 @@ export async function unpackAttachment(
   const location = attachment.needsIngestion
     ? files.createTemporaryUri(`import.${extension}`)
     : files.generatePath(extension);
-  await notebook.transact((transaction) => markPendingFiles(transaction, [location]));
   try {
     await copyFile(files, openZipEntry(source, zipEntry), location, task);
   } catch (error) {
@@ -66,7 +62,7 @@ export async function unpackAttachment(
     throw error;
   }
   if (attachment.needsIngestion) {
-    const result = await ingestFiles(services, notebook, [{ uri: location, fileName, mime }]);
+    const result = await ingestFiles(services, [{ uri: location, fileName, mime }]);
     return result.files[0] ?? SKIP_REASONS[result.refusals[0]!.reason];
   }
   const { sizeBytes } = zipEntry;
