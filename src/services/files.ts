@@ -46,7 +46,7 @@ export interface FileSystem {
   copy(source: FileLocation, target: FileLocation): Promise<void>;
   /** Like `copy`, for a `url` that may be an HTTP URL. A failure can leave a partial `target`. */
   download(url: string, target: FileLocation): Promise<void>;
-  /** Does nothing if the file is missing or belongs to another app. */
+  /** Does nothing if the file is missing, or if an absolute `location` is not a temporary file. */
   delete(location: FileLocation): Promise<void>;
   /** Opens the system viewer. Resolves to false if no installed app can show the file. */
   openInViewer(location: FileLocation, file: { fileName: string; mime: string }): Promise<boolean>;

@@ -71,12 +71,21 @@ it.each([
   ['file:///var/group/shared.pdf', false],
   ['file:///storage/emulated/0/DCIM/original.jpg', true],
   ['content://media/external/images/1', true],
-])("deletes only the app's own files: %s remains: %s", async (uri, remains) => {
+  ['file:///var/app/Documents/attachments/stored.pdf', true],
+])('deletes an absolute URI only if it is temporary: %s remains: %s', async (uri, remains) => {
   mockContents.set(uri, new Uint8Array(1));
 
   await files.delete(uri);
 
   expect(mockContents.has(uri)).toBe(remains);
+});
+
+it('deletes a stored file by its relative path', async () => {
+  mockContents.set('file:///var/app/Documents/attachments/stored.pdf', new Uint8Array(1));
+
+  await files.delete('attachments/stored.pdf');
+
+  expect(mockContents.size).toBe(0);
 });
 
 it('deletes a missing file without an error', async () => {

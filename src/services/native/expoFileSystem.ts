@@ -17,9 +17,9 @@ function normalizeUri(uri: string): string {
   return uri.replace('file:///private/var/', 'file:///var/');
 }
 
-/** A share can name the sender's original, which deleting would take from the user. */
-function isOwnedByApp(file: File): boolean {
-  const directories = [Paths.document, Paths.cache, ...Object.values(Paths.appleSharedContainers)];
+/** A share's URI can name any file, such as the sender's original or a stored attachment. */
+function isTemporaryFile(file: File): boolean {
+  const directories = [Paths.cache, ...Object.values(Paths.appleSharedContainers)];
   return directories.some(({ uri }) => normalizeUri(file.uri).startsWith(normalizeUri(uri)));
 }
 
@@ -92,7 +92,8 @@ export function createExpoFileSystem(generateId: () => string): FileSystem {
 
     async delete(location) {
       const file = getFile(location);
-      if (isOwnedByApp(file) && file.exists) {
+      const isDeletable = !isAbsoluteUri(location) || isTemporaryFile(file);
+      if (isDeletable && file.exists) {
         file.delete();
       }
     },

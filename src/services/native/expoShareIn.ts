@@ -1,10 +1,5 @@
 import * as Linking from 'expo-linking';
-import {
-  getShareExtensionKey,
-  parseShareIntent,
-  ShareIntentModule,
-  type ShareIntentFile,
-} from 'expo-share-intent';
+import { getShareExtensionKey, parseShareIntent, ShareIntentModule } from 'expo-share-intent';
 import { Platform } from 'react-native';
 
 import { isShareExtensionUrl } from '@/utils/shareExtensionUrl';
@@ -13,20 +8,35 @@ import type { AppStateService } from '../appState';
 import type { SourceFile } from '../files';
 import type { IncomingShare, ShareIn } from '../shareIn';
 
-function getFileUri({ path }: ShareIntentFile): string {
-  // On Android the library prefixes an unescaped path, which a "#" or "?" in the name would end.
-  const unescapedPath = Platform.OS === 'android' ? path.replace(/^file:\/\//, '') : path;
-  return unescapedPath.startsWith('/')
-    ? `file://${unescapedPath.split('/').map(encodeURIComponent).join('/')}`
-    : path;
+/** The "onChange" value on Android, where the library declares the JSON string of iOS. */
+interface AndroidShare {
+  files?: { contentUri: string; filePath?: string | null }[] | null;
 }
 
-function parseShare(value: string): IncomingShare {
-  const { text, files, meta, webUrl } = parseShareIntent(value, {});
-  const sourceFiles = (files ?? []).map((file): SourceFile => ({
-    uri: getFileUri(file),
-    fileName: file.fileName,
-    mime: file.mimeType,
+const ANDROID_COPY_DIRECTORY = '/cache/expo-share-intent/';
+
+/** Android's module reports a failed copy, and then delivers the file with its content URI. */
+const ANDROID_COPY_ERROR_PREFIX = 'cannot retreive absoluteFilePath';
+
+/** Escapes `path`, which a "#" or "?" in a file name would otherwise end. */
+function toFileUri(path: string): string {
+  return `file://${path.split('/').map(encodeURIComponent).join('/')}`;
+}
+
+/** For a cloud drive's document, `filePath` is only the path of `contentUri`, and names no file. */
+function listAndroidUris({ files }: AndroidShare): string[] {
+  return (files ?? []).map(({ contentUri, filePath }) =>
+    filePath?.includes(ANDROID_COPY_DIRECTORY) ? toFileUri(filePath) : contentUri,
+  );
+}
+
+function parseShare(value: string | AndroidShare): IncomingShare {
+  const { text, files, meta, webUrl } = parseShareIntent(value as string, {});
+  const androidUris = typeof value === 'string' ? [] : listAndroidUris(value);
+  const sourceFiles = (files ?? []).map(({ path, fileName, mimeType }, index): SourceFile => ({
+    uri: androidUris[index] ?? (path.startsWith('/') ? toFileUri(path) : path),
+    fileName,
+    mime: mimeType,
   }));
   // Browsers send a page's title apart from its link.
   const hasSeparateTitle = Boolean(meta?.title) && webUrl !== null && text === webUrl;
@@ -61,7 +71,11 @@ export function createExpoShareIn(appState: AppStateService): ShareIn {
           shareModule.clearShareIntent(getShareExtensionKey());
           onShare(parseShare(value));
         }),
-        shareModule.addListener('onError', ({ value }) => onError(new Error(value))),
+        shareModule.addListener('onError', ({ value }) => {
+          if (!value.startsWith(ANDROID_COPY_ERROR_PREFIX)) {
+            onError(new Error(value));
+          }
+        }),
         Linking.addEventListener('url', ({ url }) => requestShare(url)),
       ];
       // Android can create a new activity for a share while the JavaScript runtime keeps running.
