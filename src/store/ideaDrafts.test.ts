@@ -43,6 +43,12 @@ describe('a new idea', () => {
     expect(session.values).toMatchObject({ title: 'Read this', note: 'example.com' });
   });
 
+  test('ignores a categoryId that names no category', () => {
+    const session = startNewIdea(notebook, { categoryId: 'unknown', draftId: 'a' });
+
+    expect(session.values.categoryId).toBeNull();
+  });
+
   test('resumes the earlier draft after prefilled text is saved', async () => {
     await storeDraft(startNewIdea(notebook, { draftId: 'a' }), { title: 'eggs' });
     const prefilledSession = startNewIdea(notebook, { text: 'Shared', draftId: 'b' });

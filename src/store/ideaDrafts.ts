@@ -5,7 +5,7 @@ import { ensureCategory } from '@/db/categoryRepository';
 import { restoreRecord } from '@/db/entryRepository';
 import { createIdea, type IdeaFields } from '@/db/ideaRepository';
 import type { NotebookContents } from '@/db/notebookContents';
-import { selectIdea } from '@/db/selectors';
+import { selectCategory, selectIdea } from '@/db/selectors';
 import type { ValueKey } from '@/db/storageKeys';
 import type { Transaction } from '@/db/transaction';
 import { keepPulledText } from '@/sync/conflictCopies';
@@ -68,7 +68,9 @@ export function startNewIdea(
   if (latestDraft && !text) {
     return { ...latestDraft, ideaId: null };
   }
-  const initialValues = { ...EMPTY_VALUES, categoryId: categoryId ?? null };
+  // A deep link can name any category.
+  const category = selectCategory(notebook, categoryId ?? null);
+  const initialValues = { ...EMPTY_VALUES, categoryId: category?.id ?? null };
   return {
     draftKey: NEW_IDEA_KEY_PREFIX + draftId,
     ideaId: null,

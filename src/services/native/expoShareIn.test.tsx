@@ -27,6 +27,7 @@ const EXTENSION_URL = 'braindumpnotes://dataUrl=braindumpnotesShareKey?nonce=1F#
 
 const nativeModule = ShareIntentModule!;
 const emitter = nativeModule as unknown as FakeNativeEmitter;
+const onError = jest.fn();
 let shares: IncomingShare[];
 let unsubscribe: (() => void) | undefined;
 
@@ -36,7 +37,7 @@ function subscribe(platform: 'android' | 'ios', initialUrl: string | null = null
   jest.mocked(Linking.addEventListener).mockReturnValue({ remove() {} } as never);
   unsubscribe = createExpoShareIn(new FakeAppState()).subscribe({
     onShare: (share) => shares.push(share),
-    onError: jest.fn(),
+    onError,
   });
 }
 
@@ -61,11 +62,34 @@ describe('on Android', () => {
 
   it('escapes the path of a file', () => {
     subscribe('android');
-    const file = { contentUri: 'content://a/1', filePath: '/cache/Flat #2 100%.pdf' };
+    const filePath = '/cache/expo-share-intent/1/Flat #2 100%.pdf';
+    const file = { contentUri: 'content://a/1', filePath };
 
     emitter.emit('onChange', { value: { files: [file] } });
 
-    expect(shares[0]?.files[0]?.uri).toBe('file:///cache/Flat%20%232%20100%25.pdf');
+    expect(shares[0]?.files[0]?.uri).toBe(
+      'file:///cache/expo-share-intent/1/Flat%20%232%20100%25.pdf',
+    );
+  });
+
+  it("reads a cloud drive's document through its content URI", () => {
+    subscribe('android');
+    const file = { contentUri: 'content://drive/document/doc%3D1', filePath: '/document/doc=1' };
+
+    emitter.emit('onChange', { value: { files: [file] } });
+
+    expect(shares[0]?.files[0]?.uri).toBe(file.contentUri);
+  });
+
+  it.each([
+    ['cannot retreive absoluteFilePath for content://a/1: denied', 0],
+    ['No content found for sharing: android.intent.action.SEND', 1],
+  ])('reports the error "%s" %i times', (message, expectedCount) => {
+    subscribe('android');
+
+    emitter.emit('onError', { value: message });
+
+    expect(onError).toHaveBeenCalledTimes(expectedCount);
   });
 
   it('keeps the content URI of a file that the module could not copy', () => {
@@ -134,6 +158,7 @@ describe('redirectSystemPath', () => {
     [EXTENSION_URL, false, null],
     ['com.braindumpnotes.app:/oauthredirect?code=1', false, null],
     ['braindumpnotes://idea/1', false, 'braindumpnotes://idea/1'],
+    ['braindumpnotes://idea-editor?text=a&text=b', false, 'braindumpnotes://idea-editor?text=b'],
   ])('maps %s (initial: %s) to %s', (path, initial, expectedPath) => {
     expect(redirectSystemPath?.({ path, initial })).toBe(expectedPath);
   });
