@@ -60,7 +60,7 @@ function Dialog({ dialog, onAnswer }: DialogProps): ReactNode {
   );
 }
 
-export function DialogHost(): ReactNode {
+export function DialogHost({ overlayKey }: { overlayKey: number }): ReactNode {
   const { dialogs, answerDialog } = useStore(useStores().dialogStore);
   const [dialog] = dialogs;
   if (!dialog) {
@@ -70,7 +70,7 @@ export function DialogHost(): ReactNode {
   const content = <Dialog dialog={dialog} onAnswer={answerDialog} />;
   // iOS cannot present a Modal from the root while a modal route is open.
   if (Platform.OS === 'ios') {
-    return <FullWindowOverlay>{content}</FullWindowOverlay>;
+    return <FullWindowOverlay key={overlayKey}>{content}</FullWindowOverlay>;
   }
   return (
     <Modal

@@ -48,13 +48,6 @@ function ToastView({ toast, onHide }: { toast: Toast; onHide(): void }): ReactNo
   const { colors, shadows } = useTheme();
   const strings = useStrings(commonStrings);
 
-  useEffect(() => {
-    const timeout = setTimeout(onHide, TOAST_DURATION_MS);
-    return () => clearTimeout(timeout);
-  }, [toast, onHide]);
-
-  useEffect(() => AccessibilityInfo.announceForAccessibility(toast.message), [toast.message]);
-
   function handleUndo(): void {
     // The write is queued first, so sync never sees the record released but not yet restored.
     toast.undo?.run();
@@ -82,8 +75,18 @@ function ToastView({ toast, onHide }: { toast: Toast; onHide(): void }): ReactNo
   );
 }
 
-export function ToastHost(): ReactNode {
+export function ToastHost({ overlayKey }: { overlayKey: number }): ReactNode {
   const { toast, hideToast } = useStore(useStores().toastStore);
+
+  useEffect(() => {
+    if (!toast) {
+      return undefined;
+    }
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timeout = setTimeout(hideToast, TOAST_DURATION_MS);
+    return () => clearTimeout(timeout);
+  }, [toast, hideToast]);
+
   if (!toast) {
     return null;
   }
@@ -92,7 +95,7 @@ export function ToastHost(): ReactNode {
   // On iOS, a modal route covers the root view.
   if (Platform.OS === 'ios') {
     return (
-      <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      <FullWindowOverlay key={overlayKey} unstable_accessibilityContainerViewIsModal={false}>
         {content}
       </FullWindowOverlay>
     );
