@@ -29,7 +29,8 @@ export function useIncomingShares(): void {
       Keyboard.dismiss();
       router.navigate('/share-in');
     } else if (text?.trim()) {
-      router.push({ pathname: '/idea-editor', params: { text } });
+      // `useLocalSearchParams` decodes a value once more than the router encodes it.
+      router.push({ pathname: '/idea-editor', params: { text: encodeURIComponent(text) } });
     } else {
       showToast(strings.failed);
     }

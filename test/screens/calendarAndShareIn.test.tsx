@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { Platform } from 'react-native';
 
 import { selectSharedFiles } from '@/store/shareInStore';
 import { createSamplePdf } from '@dev/device/sampleFiles';
@@ -276,6 +277,30 @@ describe('share-in', () => {
     expect(app.getNotebook().listRows('ideas')).toMatchObject([
       { record: { title: 'Trains: 50% off', note: link } },
     ]);
+  });
+
+  it('keeps the percent escapes of a shared link', async () => {
+    const app = await renderApp();
+    const link = 'https://example.com/a%20b?c=1%262';
+
+    await share(app, { text: link });
+
+    expect(await screen.findByDisplayValue(link)).toBeOnTheScreen();
+  });
+
+  it('raises an open dialog above the sheet of a share on iOS', async () => {
+    const platform = jest.replaceProperty(Platform, 'OS', 'ios');
+    const app = await renderApp();
+    const { showDialog } = app.stores.dialogStore.getState();
+    await act(() => void showDialog({ title: 'Delete it?', choices: [] }));
+    await share(app, { text: 'Call the vet' });
+    const coveredTitle = screen.getByText('Delete it?');
+
+    await fireEvent(screen.getByDisplayValue('Call the vet', { hidden: true }), 'appear');
+
+    // The overlay becomes the window's top view when it is mounted again.
+    expect(screen.getByText('Delete it?')).not.toBe(coveredTitle);
+    platform.restore();
   });
 
   it('reports a share that the system failed to deliver', async () => {
