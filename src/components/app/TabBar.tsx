@@ -51,7 +51,9 @@ export function TabBar({ state, emitter, navigateToTab, insets }: BottomTabBarPr
         {
           backgroundColor: colors.surface,
           borderTopColor: colors.border,
+          paddingRight: insets.right,
           paddingBottom: insets.bottom,
+          paddingLeft: insets.left,
         },
       ]}
     >

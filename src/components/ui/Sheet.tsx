@@ -42,6 +42,11 @@ export function Sheet({
   const dismiss = onDismiss ?? goBack;
   const { gesture, offset } = useSheetDrag(dismiss);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  const frameInsetStyle = {
+    paddingTop: insets.top + SPACING.sm,
+    paddingRight: insets.right,
+    paddingLeft: insets.left,
+  };
   const insetStyle = isWide
     ? { marginBottom: insets.bottom + SPACING.sm }
     : { paddingBottom: insets.bottom };
@@ -53,7 +58,7 @@ export function Sheet({
         behavior="padding"
         // The keyboard covers the bottom inset, which the panel already leaves free.
         keyboardVerticalOffset={-insets.bottom}
-        style={[styles.frame, isWide && styles.wideFrame, { paddingTop: insets.top + SPACING.sm }]}
+        style={[styles.frame, isWide && styles.wideFrame, frameInsetStyle]}
       >
         <Animated.View
           role="dialog"
