@@ -1,4 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
+import { useNavigation } from 'expo-router';
 import { useEffect, type RefObject } from 'react';
 import { LayoutAnimation } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -14,6 +15,7 @@ export function useRowAnimation<Item>(
   countRows: (notebook: Notebook) => number,
 ): void {
   const { notebookStore } = useStores();
+  const navigation = useNavigation();
   const isMotionReduced = useReducedMotion();
 
   useEffect(() => {
@@ -25,12 +27,13 @@ export function useRowAnimation<Item>(
     return notebookStore.subscribe(({ notebook }) => {
       const previousRowCount = rowCount;
       rowCount = countRows(notebook);
-      if (rowCount !== previousRowCount) {
+      // The animation applies to the whole next commit, which could be the removal of a screen.
+      if (rowCount !== previousRowCount && navigation.isFocused()) {
         listRef.current?.prepareForLayoutAnimationRender();
         LayoutAnimation.configureNext(
           LayoutAnimation.create(ANIMATION_DURATION_MS, 'easeInEaseOut', 'opacity'),
         );
       }
     });
-  }, [countRows, isMotionReduced, listRef, notebookStore]);
+  }, [countRows, isMotionReduced, listRef, navigation, notebookStore]);
 }
