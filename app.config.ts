@@ -77,7 +77,9 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
+    // Registers the font at launch. Otherwise iOS draws the first screen without its icons.
+    '@react-native-vector-icons/material-design-icons',
     [
       'expo-splash-screen',
       {
