@@ -127,6 +127,10 @@ export class MemoryFileSystem implements FileSystem {
     this.contents.delete(this.getKey(location));
   }
 
+  async deleteTemporaryFiles(): Promise<void> {
+    await Promise.all(this.listTemporaryUris().map((uri) => this.delete(uri)));
+  }
+
   async openInViewer(location: FileLocation): Promise<boolean> {
     await this.readBytes(location);
     if (this.hasViewer) {

@@ -48,6 +48,8 @@ export interface FileSystem {
   download(url: string, target: FileLocation): Promise<void>;
   /** Does nothing if the file is missing, or if an absolute `location` is not a temporary file. */
   delete(location: FileLocation): Promise<void>;
+  /** Deletes every file whose URI came from `createTemporaryUri`. */
+  deleteTemporaryFiles(): Promise<void>;
   /** Opens the system viewer. Resolves to false if no installed app can show the file. */
   openInViewer(location: FileLocation, file: { fileName: string; mime: string }): Promise<boolean>;
 }

@@ -54,6 +54,8 @@ export class AccountLifecycle {
       if (isDeleted || !hasDeviceOnlyData(await countDeviceOnlyData(notebook))) {
         await removeLocalData(notebook, this.services.files);
       }
+      // The last export and the shared reports are copies of the account's notes.
+      await this.services.files.deleteTemporaryFiles();
     } finally {
       await switchNotebook(guestNotebook);
     }

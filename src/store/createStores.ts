@@ -1,5 +1,6 @@
 import type { Services } from '@/services/services';
 
+import { clearAccountState } from './clearAccountState';
 import { createDialogStore, type DialogStore } from './dialogStore';
 import { createExportStore, type ExportStore } from './export/exportStore';
 import { createIdeaFilterStore, type IdeaFilterStore } from './ideaFilterStore';
@@ -34,7 +35,7 @@ export function createStores(services: Services): Stores {
   const toastStore = createToastStore();
   const syncStore = createSyncStore(services, { notebookStore, toastStore });
   const { downloadAttachment } = syncStore.getState();
-  return {
+  const stores: Stores = {
     notebookStore,
     toastStore,
     syncStore,
@@ -48,4 +49,10 @@ export function createStores(services: Services): Stores {
     playbackStore: createPlaybackStore(services),
     ideaFilterStore: createIdeaFilterStore(),
   };
+  notebookStore.subscribe(({ notebook }, { notebook: previous }) => {
+    if (previous.ownerId !== null && previous.ownerId !== notebook.ownerId) {
+      clearAccountState(stores);
+    }
+  });
+  return stores;
 }

@@ -37,6 +37,7 @@ export function wrapDevice<DeviceServices extends Services>(app: {
   const { notebookStore, sessionStore, syncStore } = app.stores;
   return {
     services: app.services,
+    stores: app.stores,
     getNotebook: () => notebookStore.getState().notebook,
     getSession: sessionStore.getState,
     syncNow: () => syncStore.getState().syncNow(),

@@ -10,6 +10,7 @@ import {
   createFakeBackend,
   EMAIL,
   listIdeaTitles,
+  OTHER_EMAIL,
   PASSWORD,
   wrapDevice,
 } from '../account/devices';
@@ -57,6 +58,20 @@ describe('sign-in', () => {
 
     await waitFor(() => expect(listIdeaTitles(app)).toEqual(['Renew passport']));
     expect(app.getNotebook().ownerId).not.toBeNull();
+  });
+
+  test("closes an expired account's editor when another account signs in", async () => {
+    const app = await renderSignedInApp();
+    await act(() => app.services.auth.signOut());
+    await pressButton('New idea');
+    await fillField('Title', 'Call the solicitor');
+    await act(() => router.navigate('/sign-in/password'));
+
+    await enterCredentials(OTHER_EMAIL, PASSWORD);
+    await fireEvent(screen.getByLabelText('Password'), 'submitEditing');
+
+    await waitFor(() => expect(app.getPathname()).toBe('/'));
+    expect(screen.queryByDisplayValue('Call the solicitor')).toBeNull();
   });
 
   test('shows an invalid address beside its field and sends nothing', async () => {

@@ -12,7 +12,7 @@ export function GuestAccountState(): ReactNode {
 
   return (
     <EmptyState icon="account-outline" title={strings.guestTitle} message={strings.guestMessage}>
-      <Button label={strings.signIn} onPress={() => router.navigate('/sign-in')} />
+      <Button icon="login" label={strings.signIn} onPress={() => router.navigate('/sign-in')} />
     </EmptyState>
   );
 }

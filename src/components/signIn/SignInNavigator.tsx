@@ -1,8 +1,9 @@
 import { Stack, useNavigation, useRouter } from 'expo-router';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 
 import { signInStrings } from '@/constants/strings/signIn';
 import { useStores } from '@/hooks/useAppContext';
+import { useNotebook } from '@/hooks/useNotebook';
 import { useAccountEmail, useSessionStatus } from '@/hooks/useSession';
 import { useStrings } from '@/hooks/useStrings';
 import { useToast } from '@/hooks/useToast';
@@ -16,10 +17,15 @@ export function SignInNavigator(): ReactNode {
   const { showToast } = useToast();
   const rootNavigation = useNavigation();
   const router = useRouter();
+  const ownerId = useNotebook((notebook) => notebook.ownerId);
+  const [initialOwnerId] = useState(ownerId);
 
   const finishSignIn = useEffectEvent(() => {
     showToast(strings.signedInAs(email ?? ''));
-    if (rootNavigation.canGoBack()) {
+    if (initialOwnerId !== null && initialOwnerId !== ownerId) {
+      // An editor below still holds the text of the account whose session had ended.
+      router.dismissTo('/');
+    } else if (rootNavigation.canGoBack()) {
       rootNavigation.goBack();
     } else {
       router.replace('/');

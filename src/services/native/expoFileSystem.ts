@@ -1,8 +1,9 @@
-import { File, FileMode, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import { isAbsoluteUri, type FileLocation, type FileSystem } from '../files';
 
 const CHUNK_SIZE_BYTES = 256 * 1024;
+const TEMPORARY_DIRECTORY_NAME = 'temporary';
 
 function getFile(location: FileLocation): File {
   return isAbsoluteUri(location) ? new File(location) : new File(Paths.document, location);
@@ -27,7 +28,7 @@ export function createExpoFileSystem(generateId: () => string): FileSystem {
   return {
     generatePath: (extension) => `attachments/${generateId()}.${extension}`,
     createTemporaryUri: (fileName) =>
-      new File(Paths.cache, 'temporary', generateId(), fileName).uri,
+      new File(Paths.cache, TEMPORARY_DIRECTORY_NAME, generateId(), fileName).uri,
     resolveUri: (location) => getFile(location).uri,
     exists: async (location) => getFile(location).exists,
     readBytes: async (location) => getFile(location).bytes(),
@@ -95,6 +96,13 @@ export function createExpoFileSystem(generateId: () => string): FileSystem {
       const isDeletable = !isAbsoluteUri(location) || isTemporaryFile(file);
       if (isDeletable && file.exists) {
         file.delete();
+      }
+    },
+
+    async deleteTemporaryFiles() {
+      const directory = new Directory(Paths.cache, TEMPORARY_DIRECTORY_NAME);
+      if (directory.exists) {
+        directory.delete();
       }
     },
 

@@ -36,6 +36,8 @@ export interface ImportState {
   stopImport(): void;
   /** Discards the picked file and returns to the stage "start". A running import continues. */
   reset(): void;
+  /** Like `reset`, but also stops a running import, which then cannot be continued. */
+  discardImport(): void;
 }
 
 export type ImportStore = StoreApi<ImportState>;
@@ -112,12 +114,16 @@ export function createImportStore(
         if (!session || get().stage.name === 'importing') {
           return;
         }
+        const importedSession = session;
         set({ stage: { name: 'importing' }, progress: 0 });
         try {
           const report = await session.importRecords(choice, startTask());
           closeSession();
           set({ stage: { name: 'summary', report } });
         } catch (error) {
+          if (session !== importedSession) {
+            return;
+          }
           const isStopped = error instanceof TaskCancelledError;
           if (!isStopped) {
             services.logger.logError('Storing imported records failed', error);
@@ -130,10 +136,14 @@ export function createImportStore(
 
       reset() {
         if (get().stage.name !== 'importing') {
-          task.cancel();
-          closeSession();
-          set({ stage: { name: 'start' }, fileName: '', progress: 0 });
+          get().discardImport();
         }
+      },
+
+      discardImport() {
+        task.cancel();
+        closeSession();
+        set({ stage: { name: 'start' }, fileName: '', progress: 0 });
       },
     };
   });
