@@ -1,8 +1,9 @@
+import { mapValues } from 'es-toolkit/object';
 import { z } from 'zod';
 
 import type { Entitlement } from './entitlement';
 import { COLLECTION_NAMES } from './records';
-import type { UsageCounter } from './usage';
+import { FREE_LIMITS, type Usage, type UsageCounter } from './usage';
 
 export const FUNCTIONS_REGION = 'europe-west1';
 
@@ -15,8 +16,8 @@ export const PASSWORD_LENGTH = { min: 8, max: 128 } as const;
 /** The limits of one `createRecords` call. `bytes` is the UTF-8 size of `records` as JSON. */
 export const CREATE_RECORDS_LIMITS = { recordCount: 400, bytes: 4_000_000 } as const;
 
-/** A guest merge may take a free account to this multiple of the free limits. */
-export const GUEST_MERGE_LIMIT_FACTOR = 2;
+/** A guest merge may take a free account to twice the free limits, so two full sets are kept. */
+export const GUEST_MERGE_LIMITS: Usage = mapValues(FREE_LIMITS, (limit) => limit * 2);
 
 export type EmailLanguage = (typeof EMAIL_LANGUAGES)[number];
 

@@ -31,6 +31,11 @@ export class MemoryRemote implements RemoteDatabase {
     private readonly getUid: () => Promise<string | null>,
   ) {}
 
+  async fetchServerTime(): Promise<number> {
+    await this.receiveRequest(await this.getUid());
+    return this.server.clock.now();
+  }
+
   async fetchSequence(ownerId: string): Promise<number> {
     await this.receiveRequest(ownerId);
     this.readCount += 1;

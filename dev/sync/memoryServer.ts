@@ -1,7 +1,6 @@
-import { mapValues } from 'es-toolkit/object';
-
+import type { Clock } from '@/services/coreServices';
 import type { ChangeQuery, RemoteDocument } from '@/services/remoteDatabase';
-import { GUEST_MERGE_LIMIT_FACTOR, type CreateRecordResult } from '@domain/callables';
+import { GUEST_MERGE_LIMITS, type CreateRecordResult } from '@domain/callables';
 import type { CollectionName, RecordOf } from '@domain/records';
 import { RECORD_SCHEMAS } from '@domain/schemas';
 import {
@@ -14,8 +13,6 @@ import {
   type UsageCounter,
 } from '@domain/usage';
 
-const GUEST_MERGE_LIMITS = mapValues(FREE_LIMITS, (limit) => limit * GUEST_MERGE_LIMIT_FACTOR);
-
 interface Account {
   sequence: number;
   usage: Usage;
@@ -24,6 +21,7 @@ interface Account {
 /** The server state that the `MemoryRemote` of several devices share, with the server's rules. */
 export class MemoryServer {
   readonly premiumUids = new Set<string>();
+  clock: Clock = { now: () => Date.now() };
 
   private readonly accounts = new Map<string, Account>();
   /** Each map is in the order of its documents' last writes. */

@@ -41,6 +41,13 @@ export class GroupedIndex<Item, Key> {
     return group.sortedItems;
   }
 
+  /** Merges the buffered changes of every group. */
+  sortGroups(): void {
+    for (const key of this.groups.keys()) {
+      this.get(key);
+    }
+  }
+
   private mergeChanges(group: Group<Item>): void {
     const removedItems = new Set(group.removedItems);
     const omitRemoved = (items: readonly Item[]): readonly Item[] =>

@@ -4,7 +4,7 @@ import { Mutex } from 'es-toolkit/promise';
 import type { CoreServices } from '@/services/coreServices';
 import { MAX_KEYS_PER_CALL, type KeyValueDatabase } from '@/services/storage';
 import { yieldToEventLoop } from '@/utils/scheduling';
-import { ENTRY_KINDS, type CollectionName } from '@domain/records';
+import type { CollectionName } from '@domain/records';
 
 import { getLatestFormatVersion, migrateDatabase } from './migrations';
 import { NotebookContents } from './notebookContents';
@@ -12,6 +12,7 @@ import type { Row } from './rows';
 import {
   FORMAT_VERSION_KEY,
   getNotebookDatabaseName,
+  UNREADABLE_KEY_PREFIX,
   VALUE_KEY_PREFIX,
   type ValueKey,
 } from './storageKeys';
@@ -67,6 +68,9 @@ export class Notebook extends NotebookContents {
     // Most keys are entries. Dropping them once shortens each of the scans below.
     const startUpKeys = notebook.storedKeys.filter((key) => !key.startsWith('entries/'));
     notebook.hasFormatVersion = startUpKeys.includes(FORMAT_VERSION_KEY);
+    startUpKeys
+      .filter((key) => key.startsWith(UNREADABLE_KEY_PREFIX))
+      .forEach((key) => notebook.unreadableKeys.add(key));
     await notebook.loadValues(startUpKeys);
     await notebook.loadRows('categories', startUpKeys);
     await notebook.loadRows('ideas', startUpKeys);
@@ -108,6 +112,18 @@ export class Notebook extends NotebookContents {
     return this.runExclusively(() =>
       this.store([{ key: VALUE_KEY_PREFIX + key, value: this.getValue(key) ?? null, apply() {} }]),
     );
+  }
+
+  /** Stores the unreadable values of `source` unchanged, under keys that no row or value uses. */
+  copyUnreadableValues(source: Notebook): Promise<void> {
+    return this.runExclusively(async () => {
+      for (const sourceKey of source.unreadableKeys) {
+        const storedValues = await source.database.getMany([sourceKey]);
+        const key = UNREADABLE_KEY_PREFIX + sourceKey;
+        await this.database.setMany({ [key]: storedValues[sourceKey] ?? '' });
+        this.unreadableKeys.add(key);
+      }
+    });
   }
 
   /** Finishes the queued writes. Later writes reject with `NotebookClosedError`. */
@@ -165,15 +181,14 @@ export class Notebook extends NotebookContents {
   }
 
   private async readHistory(): Promise<void> {
+    const finishBatch = (): Promise<void> => {
+      this.sortIndexes();
+      return yieldToEventLoop();
+    };
     this.setHistoryStatus('loading');
     try {
-      await this.loadRows('entries', this.storedKeys, async () => {
-        // Reading a group sorts its new rows now, instead of all of them when a timeline opens.
-        ENTRY_KINDS.forEach((kind) => this.indexes.entries.get(kind));
-        this.indexes.allEntries.get('live');
-        await yieldToEventLoop();
-      });
-      await this.loadRows('attachments', this.storedKeys, yieldToEventLoop);
+      await this.loadRows('entries', this.storedKeys, finishBatch);
+      await this.loadRows('attachments', this.storedKeys, finishBatch);
     } catch (error) {
       this.historyPromise = undefined;
       this.setHistoryStatus('failed');

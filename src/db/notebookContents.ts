@@ -47,6 +47,15 @@ export class NotebookContents {
     return this.pendingRowCount;
   }
 
+  /**
+   * Call it after each batch of a bulk write. Otherwise the next read of a large group sorts all
+   * the new rows in one step, which blocks the UI.
+   */
+  sortIndexes(): void {
+    const { ideas, entries, allEntries, attachments } = this.indexes;
+    [ideas, entries, allEntries, attachments].forEach((index) => index.sortGroups());
+  }
+
   protected setRow<C extends CollectionName>(collection: C, row: Row<C>): void {
     const rowsById = this.rowsById[collection];
     const previous = rowsById.get(row.record.id);

@@ -8,6 +8,8 @@ export const DEVICE_DATABASE_NAME = 'device';
 
 export const FORMAT_VERSION_KEY = 'formatVersion';
 export const VALUE_KEY_PREFIX = 'values/';
+/** Precedes the original key of an unreadable value that a guest merge brought along. */
+export const UNREADABLE_KEY_PREFIX = 'unreadable/';
 
 export function getNotebookDatabaseName(ownerId: string | null): string {
   return ownerId === null ? 'guest' : `account-${ownerId}`;

@@ -5,7 +5,7 @@ import { subscribeSyncTriggers } from '@/store/syncTriggers';
 
 import { useServices, useStores } from './useAppContext';
 
-/** Keeps the notebook in sync, and erases each opened notebook's expired records. */
+/** Keeps the notebook in sync, and erases a guest's expired records at launch. */
 export function useSyncTriggers(): void {
   const services = useServices();
   const stores = useStores();
@@ -16,7 +16,7 @@ export function useSyncTriggers(): void {
   useEffect(() => {
     stores.syncStore
       .getState()
-      .eraseExpiredRecords()
+      .eraseExpiredGuestRecords()
       .catch((error: unknown) => services.logger.logError('Erasing expired records failed', error));
   }, [notebook, services, stores]);
 }

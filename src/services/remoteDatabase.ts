@@ -49,6 +49,8 @@ export interface RecordWrite<C extends CollectionName> {
 
 /** The signed-in account's records on the server. Each method rejects with `RemoteError`. */
 export interface RemoteDatabase {
+  /** Returns a recent time by the server's clock. It may lag, but is never in the future. */
+  fetchServerTime(): Promise<number>;
   /** Returns the sequence number of the account's latest write, or 0 before the first. */
   fetchSequence(ownerId: string): Promise<number>;
   /** Returns the documents written after `afterSequence`, ordered by `sequence`. */

@@ -203,6 +203,17 @@ describe('sign-out', () => {
     expect(listIdeaTitles(device)).toEqual(['Fix bike', 'Pay rent']);
   });
 
+  test('keeps an unreadable row', async () => {
+    const { services, getNotebook } = await launchSignedInDevice();
+    const contents = services.storage.getContents(getNotebookDatabaseName(getNotebook().ownerId));
+    contents.set('entries/damaged', '{"record":');
+    const restarted = await launchDevice(services);
+
+    await restarted.getSession().signOut();
+
+    expect(contents.get('entries/damaged')).toBe('{"record":');
+  });
+
   test('keeps a draft for the next sign-in', async () => {
     const device = await launchSignedInDevice();
     await device.getNotebook().saveDraft('draft/example', { title: 'eggs' });

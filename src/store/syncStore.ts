@@ -38,8 +38,8 @@ export interface SyncStoreState {
   subscribeToRefusals(listener: () => void): () => void;
   /** Deletes records for good, with their children and files. */
   eraseRecords(references: readonly RecordReference[]): Promise<void>;
-  /** Erases the records that were deleted more than the retention period ago. */
-  eraseExpiredRecords(): Promise<void>;
+  /** Erases a guest's records whose retention period is over. Sync does so for an account. */
+  eraseExpiredGuestRecords(): Promise<void>;
   /**
    * Returns the attachment's `localUri`, downloading the file first if necessary.
    * @throws FileNotUploadedError
@@ -111,9 +111,10 @@ export function createSyncStore(
       // A crash can interrupt a merge after the account's notebook has become the open one.
       if (!binding.isGuestMergeFinished) {
         await finishGuestMerge(await Notebook.open(null, services), notebook);
+        // In a later run, an open editor could be about to write to the draft's key.
+        await notebook.transact(promoteQueuedDrafts);
         binding.isGuestMergeFinished = true;
       }
-      await notebook.transact(promoteQueuedDrafts);
       const run = createRun(binding);
       run.throwIfStopped();
       if (!services.network.isOnline()) {
@@ -207,8 +208,11 @@ export function createSyncStore(
         }
       },
 
-      async eraseExpiredRecords() {
+      async eraseExpiredGuestRecords() {
         const notebook = getNotebook();
+        if (notebook.ownerId !== null) {
+          return;
+        }
         await notebook.loadHistory();
         const references = await listExpiredRecords(notebook, services.clock.now());
         if (notebook === getNotebook()) {

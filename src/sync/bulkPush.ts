@@ -1,4 +1,4 @@
-import { chunk, zip } from 'es-toolkit/array';
+import { zip } from 'es-toolkit/array';
 
 import { isRowPending, type RefusalReason, type Row } from '@/db/rows';
 import { selectIsPremium } from '@/db/selectors';
@@ -7,7 +7,8 @@ import { forEachInTimeSlices, yieldToEventLoop } from '@/utils/scheduling';
 import { CREATE_RECORDS_LIMITS, type CreateRecordResult } from '@domain/callables';
 
 import { isReadyToPush } from './pendingRows';
-import { acknowledgePush, addSentValues, WRITE_BATCH_SIZE } from './rowState';
+import { acknowledgePush, addSentValues } from './rowState';
+import { storeInBatches } from './storeInBatches';
 import type { SyncRun } from './syncRun';
 
 /** Fewer new rows are pushed one by one, which avoids the callable's cold start. */
@@ -87,12 +88,9 @@ async function pushBatch(
   );
   const records = sentRows.map(({ collection, row }) => ({ collection, record: row.record }));
   const results = await run.services.remoteDatabase.createRecords({ records, isGuestMerge });
-  for (const outcomes of chunk(zip(sentRows, results), WRITE_BATCH_SIZE)) {
-    await yieldToEventLoop();
-    await run.notebook.transact((transaction) =>
-      outcomes.forEach(([sentRow, result]) => applyResult(run, transaction, sentRow, result)),
-    );
-  }
+  await storeInBatches(run.notebook, zip(sentRows, results), (transaction, [sentRow, result]) =>
+    applyResult(run, transaction, sentRow, result),
+  );
   return results;
 }
 

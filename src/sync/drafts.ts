@@ -17,14 +17,16 @@ export function listDraftFiles(notebook: NotebookContents): StoredFile[] {
   );
 }
 
-/** Stores `draft` under `key`. If another draft has that key, `draft` is queued behind it. */
+/**
+ * Stores `draft` under `key` and queues the draft that had that key. An editor that stays open
+ * during sign-in keeps writing `draft` to `key`, which would overwrite any other draft there.
+ */
 export function addDraft(transaction: Transaction, key: string, draft: unknown): void {
   const existingDraft = transaction.committed.getValue(key);
-  if (existingDraft === undefined) {
-    transaction.setValue<unknown>(key, draft);
-  } else if (!isEqual(existingDraft, draft)) {
-    addDraft(transaction, QUEUED_DRAFT_KEY_PREFIX + key, draft);
+  if (existingDraft !== undefined && !isEqual(existingDraft, draft)) {
+    addDraft(transaction, QUEUED_DRAFT_KEY_PREFIX + key, existingDraft);
   }
+  transaction.setValue<unknown>(key, draft);
 }
 
 /** Moves each queued draft to its own key, if the draft before it has been saved or discarded. */

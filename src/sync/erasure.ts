@@ -1,9 +1,7 @@
-import { chunk } from 'es-toolkit/array';
-
 import type { Notebook } from '@/db/notebook';
 import { applyLocalEdit, isRowPending, type Row } from '@/db/rows';
 import type { Transaction } from '@/db/transaction';
-import { forEachInTimeSlices, yieldToEventLoop } from '@/utils/scheduling';
+import { forEachInTimeSlices } from '@/utils/scheduling';
 import { TRASH_RETENTION_MS } from '@domain/limits';
 import {
   ERASED_CONTENT,
@@ -12,7 +10,8 @@ import {
   type RecordOf,
 } from '@domain/records';
 
-import { WRITE_BATCH_SIZE } from './rowState';
+import { storeInBatches } from './storeInBatches';
+import type { SyncRun } from './syncRun';
 
 export interface RecordReference {
   collection: CollectionName;
@@ -82,12 +81,10 @@ export async function eraseRecords(
   references: readonly RecordReference[],
 ): Promise<void> {
   await notebook.loadHistory();
-  for (const batch of chunk(await listWithChildren(notebook, references), WRITE_BATCH_SIZE)) {
-    await notebook.transact((transaction) =>
-      batch.forEach(({ collection, id }) => eraseRow(transaction, collection, id)),
-    );
-    await yieldToEventLoop();
-  }
+  const allReferences = await listWithChildren(notebook, references);
+  await storeInBatches(notebook, allReferences, (transaction, { collection, id }) =>
+    eraseRow(transaction, collection, id),
+  );
 }
 
 /** Lists the deleted records whose retention period is over. Requires a loaded history. */
@@ -111,4 +108,19 @@ export async function listExpiredRecords(
     });
   }
   return references;
+}
+
+/**
+ * An erasure reaches every device, so the server's clock must agree that the retention period is
+ * over. Requires a loaded history.
+ */
+export async function eraseExpiredAccountRecords(run: SyncRun): Promise<void> {
+  const { notebook, services } = run;
+  const deviceTime = services.clock.now();
+  if ((await listExpiredRecords(notebook, deviceTime)).length === 0) {
+    return;
+  }
+  run.throwIfStopped();
+  const now = Math.min(deviceTime, await services.remoteDatabase.fetchServerTime());
+  await eraseRecords(notebook, await listExpiredRecords(notebook, now));
 }

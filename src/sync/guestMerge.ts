@@ -1,15 +1,13 @@
-import { chunk } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 
 import type { Notebook } from '@/db/notebook';
 import type { Row } from '@/db/rows';
 import type { Transaction } from '@/db/transaction';
-import { yieldToEventLoop } from '@/utils/scheduling';
 import { COLLECTION_NAMES, type CollectionName } from '@domain/records';
 
 import { addDraft, listDraftKeys } from './drafts';
 import { mergeServerRecord } from './merge';
-import { WRITE_BATCH_SIZE } from './rowState';
+import { storeInBatches } from './storeInBatches';
 
 function copyRow<C extends CollectionName>(
   transaction: Transaction,
@@ -45,23 +43,21 @@ export async function copyGuestRows(guest: Notebook, account: Notebook): Promise
   await guest.loadHistory();
   await account.loadHistory();
   for (const collection of COLLECTION_NAMES) {
-    for (const rows of chunk(guest.listRows(collection), WRITE_BATCH_SIZE)) {
-      await account.transact((transaction) =>
-        rows
-          .filter(({ record }) => record.ownerId === null)
-          .forEach((row) => copyRow(transaction, collection, row, account.ownerId!)),
-      );
-      await yieldToEventLoop();
-    }
+    await storeInBatches(account, guest.listRows(collection), (transaction, row) => {
+      if (row.record.ownerId === null) {
+        copyRow(transaction, collection, row, account.ownerId!);
+      }
+    });
   }
 }
 
-/** Closes `guest`, copies its last changes and its drafts to `account`, and only then clears it. */
+/** Closes `guest`, copies all that `account` still lacks, and only then clears it. */
 export async function finishGuestMerge(guest: Notebook, account: Notebook): Promise<void> {
   await guest.close();
   await copyGuestRows(guest, account);
   await account.transact((transaction) =>
     listDraftKeys(guest).forEach((key) => addDraft(transaction, key, guest.getValue(key))),
   );
+  await account.copyUnreadableValues(guest);
   await guest.destroy();
 }

@@ -1,14 +1,13 @@
-import { chunk } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 
 import type { Transaction } from '@/db/transaction';
 import type { RemoteDocument } from '@/services/remoteDatabase';
-import { TimeSlicer } from '@/utils/scheduling';
+import { forEachInTimeSlices } from '@/utils/scheduling';
 import { COLLECTION_NAMES, type CollectionName, type RecordOf } from '@domain/records';
 
 import { mergeServerRecord } from './merge';
 import { parseRemoteDocument } from './remoteRecords';
-import { WRITE_BATCH_SIZE } from './rowState';
+import { storeInBatches } from './storeInBatches';
 import type { SyncRun } from './syncRun';
 import { selectSyncState, SYNC_STATE_KEY } from './syncState';
 
@@ -36,15 +35,15 @@ async function storeDocuments(
   documents: RemoteDocument[],
 ): Promise<number> {
   const records: RecordOf<CollectionName>[] = [];
-  for (const document of documents) {
+  await forEachInTimeSlices(documents, (document) => {
     try {
       records.push(parseRemoteDocument(collection, document));
     } catch (error) {
       services.logger.logError('Pulling a record failed', error);
     }
-  }
-  await notebook.transact((transaction) =>
-    records.forEach((record) => storeRecord(transaction, collection, record)),
+  });
+  await storeInBatches(notebook, records, (transaction, record) =>
+    storeRecord(transaction, collection, record),
   );
   return documents.length - records.length;
 }
@@ -79,17 +78,11 @@ async function forEachPage(
 
 /** Stores every record written after `startSequence`. Returns the number of skipped documents. */
 async function pullRecords(run: SyncRun, startSequence: number): Promise<number> {
-  const slicer = new TimeSlicer();
   let completedCount = 0;
   let skippedCount = 0;
   for (const collection of COLLECTION_NAMES) {
     await forEachPage(run, collection, startSequence, async (page) => {
-      for (const documents of chunk(page, WRITE_BATCH_SIZE)) {
-        if (slicer.isExpired()) {
-          await slicer.startNextSlice();
-        }
-        skippedCount += await storeDocuments(run, collection, documents);
-      }
+      skippedCount += await storeDocuments(run, collection, page);
       completedCount += page.length;
       if (startSequence === 0) {
         run.onProgress({ direction: 'download', completedCount, totalCount: null });

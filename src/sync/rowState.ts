@@ -5,9 +5,6 @@ import type { CollectionName, RecordOf } from '@domain/records';
 
 import { listChangedFields, listFields, pickFields, type FieldOf } from './fields';
 
-/** The number of rows that background work stores in one step, without blocking the UI. */
-export const WRITE_BATCH_SIZE = 250;
-
 /**
  * Returns `row` holding `record`, with `pendingFields` queued as edits of `serverRecord`. Without
  * pending fields, the row holds `serverRecord` and no sync state.

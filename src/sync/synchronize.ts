@@ -1,5 +1,6 @@
 import { mergeEqualCategories } from '@/db/categoryRepository';
 
+import { eraseExpiredAccountRecords } from './erasure';
 import { removeErasedFiles, uploadFiles } from './media';
 import { deleteOrphanAttachments } from './orphanAttachments';
 import { pullChanges } from './pull';
@@ -9,18 +10,19 @@ import type { SyncRun } from './syncRun';
 async function exchangeRecords(run: SyncRun): Promise<void> {
   const writeCount = await pushChanges(run);
   await pullChanges(run, writeCount);
+  await removeErasedFiles(run.services, run.notebook);
 }
 
 /** Runs one complete sync. If it rejects, everything unacknowledged is still pending. */
 export async function synchronize(run: SyncRun): Promise<void> {
-  const { notebook, services } = run;
+  const { notebook } = run;
   await notebook.loadHistory();
   await exchangeRecords(run);
 
   const pendingRowCount = notebook.getPendingRowCount();
   await notebook.transact(mergeEqualCategories);
   await deleteOrphanAttachments(run);
-  await removeErasedFiles(services, notebook);
+  await eraseExpiredAccountRecords(run);
   await uploadFiles(run);
   if (notebook.getPendingRowCount() > pendingRowCount) {
     await exchangeRecords(run);

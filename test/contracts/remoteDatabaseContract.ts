@@ -56,6 +56,14 @@ export function describeRemoteDatabaseContract(
   });
 
   describe('reading', () => {
+    it('returns a server time from the last hour', async () => {
+      const serverTime = await account.remote.fetchServerTime();
+
+      const ageMs = Date.now() - serverTime;
+      expect(ageMs).toBeGreaterThanOrEqual(0);
+      expect(ageMs).toBeLessThan(60 * 60_000);
+    });
+
     it('starts an account at sequence 0', async () => {
       expect(await account.remote.fetchSequence(account.ownerId)).toBe(0);
     });

@@ -22,10 +22,16 @@ async function deleteEntryForGood(device: TestDevice, id: string) {
   await device.syncState.eraseRecords([{ collection: 'entries', id }]);
 }
 
-async function launchAfter(device: TestDevice, durationMs: number) {
-  device.services.clock.advance(durationMs);
+async function launchWithClockAhead(device: TestDevice, skewMs: number) {
+  device.services.clock.advance(skewMs);
   await device.launch();
-  await device.syncState.eraseExpiredRecords();
+  await device.syncState.eraseExpiredGuestRecords();
+}
+
+async function launchAfter(device: TestDevice, durationMs: number) {
+  const now = device.services.clock.now() + durationMs;
+  device.server.clock = { now: () => now };
+  await launchWithClockAhead(device, durationMs);
 }
 
 describe('erasure for a guest', () => {
@@ -142,6 +148,29 @@ describe('erasure in an account', () => {
     expect(phone.mediaFiles.listDocumentPaths()).toEqual([]);
   });
 
+  it('erases an expired entry and its file in one sync', async () => {
+    const { phone, server, entryId } = await shareAttachment();
+    await phone.write((transaction) => deleteEntry(transaction, entryId));
+    await phone.sync();
+
+    await launchAfter(phone, TRASH_RETENTION_MS);
+    await phone.sync();
+
+    expect(server.getDocument('entries', entryId)!.erased).toBe(true);
+    expect(phone.services.files.listDocumentPaths()).toEqual([]);
+  });
+
+  it('erases nothing early for a device whose clock is a year ahead', async () => {
+    const { phone, tablet, id } = await shareIdea();
+    await phone.write((transaction) => deleteIdea(transaction, id));
+    await syncInOrder(phone, tablet);
+
+    await launchWithClockAhead(tablet, 365 * DAY_MS);
+    await syncInOrder(tablet, phone);
+
+    expect(phone.getIdea(id)).toMatchObject({ erased: false, note: 'original' });
+  });
+
   it('removes a deleted idea from a device that was offline for 60 days', async () => {
     const { phone, tablet, id } = await shareIdea();
     await phone.write((transaction) => deleteIdea(transaction, id));
@@ -163,6 +192,7 @@ describe('erasure in an account', () => {
     await phone.sync();
 
     await launchAfter(tablet, 40 * DAY_MS);
+    await tablet.syncState.eraseRecords([{ collection: 'ideas', id }]);
     await syncInOrder(tablet, phone);
 
     expect(tablet.getIdea(id)).toMatchObject({
@@ -262,6 +292,7 @@ describe('a change to a record that another device has erased', () => {
     await tablet.sync();
 
     await launchAfter(tablet, DAY_MS);
+    await tablet.sync();
 
     expect(tablet.getIdea(id)).toMatchObject({ deleted: true, note: 'unpushed' });
   });

@@ -1,7 +1,7 @@
 import { Notebook } from '@/db/notebook';
 import { ENTITLEMENT_KEY } from '@/db/selectors';
 import { countDeviceOnlyData, hasDeviceOnlyData, removeLocalData } from '@/sync/deviceOnlyData';
-import { GUEST_MERGE_LIMIT_FACTOR } from '@domain/callables';
+import { GUEST_MERGE_LIMITS } from '@domain/callables';
 import { FREE_LIMITS } from '@domain/usage';
 
 import { buildIdea } from '../builders';
@@ -17,6 +17,7 @@ import {
 } from './testDevice';
 
 const DRAFT_KEY = 'draft/idea';
+const UNREADABLE_JSON = '{"record":{"title":"Call the landl';
 
 /** Returns to the guest's notebook and keeps the account's database. */
 async function signOut(device: TestDevice) {
@@ -25,6 +26,15 @@ async function signOut(device: TestDevice) {
     .getState()
     .switchNotebook(await Notebook.open(null, device.services));
   await account.close();
+}
+
+async function mergeWithTwoDrafts() {
+  const phone = await launchSignedIn();
+  await phone.notebook.saveDraft<string>(DRAFT_KEY, 'account draft');
+  await signOut(phone);
+  await phone.notebook.saveDraft<string>(DRAFT_KEY, 'guest draft');
+  await phone.signIn();
+  return phone;
 }
 
 describe('the guest merge', () => {
@@ -69,19 +79,36 @@ describe('the guest merge', () => {
     expect(guest.notebook.listValueKeys()).toEqual([DRAFT_KEY]);
   });
 
-  it('offers the draft of the guest once the account’s own draft is gone', async () => {
-    const phone = await launchSignedIn();
-    await phone.notebook.saveDraft<string>(DRAFT_KEY, 'account draft');
-    await signOut(phone);
-    await phone.notebook.saveDraft<string>(DRAFT_KEY, 'guest draft');
-    await phone.signIn();
-    expect(phone.notebook.getValue(DRAFT_KEY)).toBe('account draft');
-
-    await phone.notebook.saveDraft(DRAFT_KEY, null);
-    await phone.sync();
+  it('offers the draft of the guest first, because its editor may still be open', async () => {
+    const phone = await mergeWithTwoDrafts();
 
     expect(phone.notebook.getValue(DRAFT_KEY)).toBe('guest draft');
   });
+
+  it('offers the draft of the account at the launch after the other one is gone', async () => {
+    const phone = await mergeWithTwoDrafts();
+    await phone.notebook.saveDraft(DRAFT_KEY, null);
+
+    await phone.launch();
+    await phone.sync();
+
+    expect(phone.notebook.getValue(DRAFT_KEY)).toBe('account draft');
+  });
+
+  it.each(['ideas/damaged', 'entries/damaged', `values/${DRAFT_KEY}`])(
+    'keeps and reports the unreadable value of %s',
+    async (key) => {
+      const guest = await launchGuest();
+      guest.services.storage.getContents('guest').set(key, UNREADABLE_JSON);
+      await guest.launch();
+
+      await guest.signIn();
+      await guest.launch();
+
+      expect(guest.dumpStorage()).toContain(UNREADABLE_JSON);
+      expect(guest.notebook.unreadableKeys.size).toBe(1);
+    },
+  );
 
   it('keeps what is typed during the merge', async () => {
     const guest = await launchGuest();
@@ -153,7 +180,7 @@ describe('the guest merge', () => {
 
     const flaggedRows = phone.notebook.listRows('ideas').filter((row) => row.refusalReason);
     expect(phone.server.getAccount(UID).usage.activeIdeaCount).toBe(
-      GUEST_MERGE_LIMIT_FACTOR * FREE_LIMITS.activeIdeaCount,
+      GUEST_MERGE_LIMITS.activeIdeaCount,
     );
     expect(flaggedRows).toHaveLength(FREE_LIMITS.activeIdeaCount);
   });

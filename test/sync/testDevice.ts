@@ -33,6 +33,12 @@ function createStores(services: Services) {
   return { ...stores, syncStore: createSyncStore(services, stores) };
 }
 
+function createServer() {
+  const server = new MemoryServer();
+  server.clock = { now: () => START_TIME };
+  return server;
+}
+
 /** One app installation with real stores. It syncs only when a test calls `sync`. */
 export class TestDevice {
   uid = UID;
@@ -40,7 +46,7 @@ export class TestDevice {
   stores;
 
   constructor(
-    readonly server = new MemoryServer(),
+    readonly server = createServer(),
     readonly mediaFiles = new MemoryFileSystem(),
   ) {
     const services = createTestServices();

@@ -1,9 +1,8 @@
-import { mapValues } from 'es-toolkit/object';
 import { GrpcStatus, type Firestore, type Transaction } from 'firebase-admin/firestore';
 
 import {
   CREATE_RECORDS_LIMITS,
-  GUEST_MERGE_LIMIT_FACTOR,
+  GUEST_MERGE_LIMITS,
   type CallableRequestOf,
   type CallableResponseOf,
   type CreateRecordResult,
@@ -18,8 +17,6 @@ import { requireVerifiedUser, type Caller } from '../caller';
 import { createError } from '../errors';
 import type { Backend } from '../services';
 import { planCreation, type Candidate, type Refusal } from './planCreation';
-
-const GUEST_MERGE_LIMITS = mapValues(FREE_LIMITS, (limit) => limit * GUEST_MERGE_LIMIT_FACTOR);
 
 function getLimits(entitlement: Entitlement | undefined, isGuestMerge: boolean): Usage | null {
   if (hasPremium(entitlement, Date.now())) {

@@ -80,7 +80,11 @@ function readUsage(snapshot: DocumentSnapshot): UsageDocument {
   return (snapshot.data() as UsageDocument | undefined) ?? EMPTY_USAGE_DOCUMENT;
 }
 
-export function createFirestoreDatabase({ firestore, functions }: FirebaseClient): RemoteDatabase {
+export function createFirestoreDatabase({
+  auth,
+  firestore,
+  functions,
+}: FirebaseClient): RemoteDatabase {
   function getUsageReference(ownerId: string): DocumentReference {
     return doc(firestore, ACCOUNT_COLLECTIONS.usage, ownerId);
   }
@@ -122,6 +126,16 @@ export function createFirestoreDatabase({ firestore, functions }: FirebaseClient
 
   return {
     writeRecord,
+
+    // The server stamps the ID token, which the SDK renews every hour.
+    async fetchServerTime() {
+      const user = auth.currentUser;
+      if (!user) {
+        throw new RemoteError('unauthenticated');
+      }
+      const { issuedAtTime } = await translateErrors(sendRequest(() => user.getIdTokenResult()));
+      return Date.parse(issuedAtTime);
+    },
 
     async fetchSequence(ownerId) {
       const snapshot = await translateErrors(sendRequest(() => getDoc(getUsageReference(ownerId))));

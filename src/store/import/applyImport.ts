@@ -5,7 +5,6 @@ import { markPendingFiles } from '@/sync/pendingFiles';
 import type { SkippedRecord } from '@/utils/import/importedRecords';
 import type { ByteSource } from '@/utils/import/inputFile';
 import type { Task } from '@/utils/task';
-import { ENTRY_KINDS, URGENCIES } from '@domain/records';
 
 import { deleteStoredFiles, type IngestionServices } from '../fileIngestion';
 import type { NotebookState } from '../notebookStore';
@@ -67,13 +66,6 @@ function* divideIntoBatches(operations: ImportOperation[]): Generator<ImportOper
   }
 }
 
-/** Reading a group sorts its new rows now, instead of all of them when a screen next reads it. */
-function sortNewRows({ indexes }: NotebookContents): void {
-  ENTRY_KINDS.forEach((kind) => indexes.entries.get(kind));
-  URGENCIES.forEach((urgency) => indexes.ideas.get(urgency));
-  indexes.ideas.get('completed');
-}
-
 /**
  * Stores `plan` in atomic batches. If it rejects, the earlier batches stay, and a new plan for the
  * same file holds exactly the remaining records.
@@ -112,7 +104,7 @@ export async function applyImport(
       await deleteStoredFiles(services, [...files.values()]);
       throw error;
     }
-    sortNewRows(notebook);
+    notebook.sortIndexes();
     appliedCount += batch.length;
     task.reportProgress(appliedCount / plan.operations.length);
   }
