@@ -48,6 +48,24 @@ describe('moveTitleOverflowToNote', () => {
     });
   });
 
+  it('moves a URL that crosses the limit to the note whole', () => {
+    const url = `https://example.com/${'a'.repeat(120)}`;
+
+    expect(moveTitleOverflowToNote({ title: `Read ${url}`, note: '' })).toEqual({
+      title: 'Read',
+      note: url,
+    });
+  });
+
+  it('repeats a URL whole in the note when the title holds only its start', () => {
+    const url = `https://example.com/${'a'.repeat(120)}`;
+
+    expect(moveTitleOverflowToNote({ title: url, note: '' })).toEqual({
+      title: url.slice(0, 120),
+      note: url,
+    });
+  });
+
   it('splits a long title between words', () => {
     const title = 'a'.repeat(115);
 

@@ -4,6 +4,7 @@ import { MAX_LENGTHS } from '@domain/limits';
 const CLUSTER_INTERIOR = /(?<=\u200d)|(?=[\p{M}\p{Emoji_Modifier}\u200d\u{e0020}-\u{e007f}])/uy;
 const TRAILING_REGIONAL_INDICATORS = /[\u{1f1e6}-\u{1f1ff}]*$/u;
 const FLAG_LENGTH = 4;
+const TRAILING_URL = /https?:\/\/\S*$/;
 const LINE_BREAK = /\r\n?|\n/;
 
 function isInsideSurrogatePair(text: string, index: number): boolean {
@@ -11,12 +12,12 @@ function isInsideSurrogatePair(text: string, index: number): boolean {
 }
 
 function isInsideCluster(text: string, index: number): boolean {
-  if (isInsideSurrogatePair(text, index)) {
+  CLUSTER_INTERIOR.lastIndex = index;
+  if (isInsideSurrogatePair(text, index) || CLUSTER_INTERIOR.test(text)) {
     return true;
   }
-  CLUSTER_INTERIOR.lastIndex = index;
   const indicators = TRAILING_REGIONAL_INDICATORS.exec(text.slice(0, index))?.[0] ?? '';
-  return CLUSTER_INTERIOR.test(text) || indicators.length % FLAG_LENGTH !== 0;
+  return indicators.length % FLAG_LENGTH !== 0;
 }
 
 /**
@@ -47,6 +48,14 @@ export function splitAtWord(text: string, maxLength: number): [head: string, tai
   return splitAtLength(text, maxLength);
 }
 
+/** A URL that crosses the limit is whole in the tail, because its halves would open nothing. */
+function splitTitle(line: string): [head: string, tail: string] {
+  const [head, tail] = splitAtWord(line, MAX_LENGTHS.title);
+  const isInsideWord = /\S/.test(line.charAt(head.length));
+  const urlIndex = isInsideWord ? head.search(TRAILING_URL) : -1;
+  return urlIndex === -1 ? [head, tail] : [head.slice(0, urlIndex) || head, line.slice(urlIndex)];
+}
+
 export interface TitleAndNote {
   title: string;
   note: string;
@@ -58,7 +67,7 @@ export interface TitleAndNote {
  */
 export function moveTitleOverflowToNote({ title, note }: TitleAndNote): TitleAndNote {
   const [firstLine = '', ...otherLines] = title.trim().split(LINE_BREAK);
-  const [head, tail] = splitAtWord(firstLine.trim(), MAX_LENGTHS.title);
+  const [head, tail] = splitTitle(firstLine.trim());
   const overflow = [tail, ...otherLines].join('\n').trim();
   return { title: head.trim(), note: [overflow, note].filter((part) => part !== '').join('\n') };
 }
