@@ -41,6 +41,7 @@ describe('parseIdeaLines', () => {
     'read https://example.com/page#section',
     '-5 degrees tonight',
     '1.5 kg flour',
+    '3. Mai Zahnarzt',
     '[x](https://example.com)',
     'two  spaces',
     `tag #${'a'.repeat(MAX_LENGTHS.categoryName + 1)}`,
@@ -59,6 +60,14 @@ describe('parseIdeaLines', () => {
 
   it('skips a list item without text', () => {
     expect(listTitles('- milk\n-\n- [ ] ')).toEqual(['milk']);
+  });
+
+  it('skips a line of zero-width characters', () => {
+    expect(listTitles('milk\n\u200b\neggs')).toEqual(['milk', 'eggs']);
+  });
+
+  it('drops the number before a word that only starts like a month', () => {
+    expect(listTitles('3. Mail an Jan')).toEqual(['Mail an Jan']);
   });
 
   it('keeps a line that holds only markers', () => {

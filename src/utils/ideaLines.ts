@@ -21,6 +21,11 @@ export interface IdeaLineWithSource extends IdeaLine {
 
 const LINE_BREAK = /\r\n|[\n\r\u2028\u2029]/;
 const BULLET = /^(?:[•◦▪▫‣⁃●○■·]|(?:[-*+–—]|\(?\d{1,3}[.)]|\(?[a-z]\))(?=\s|$))\s*/;
+/** The day of a German date looks like the number of a list item. */
+const GERMAN_DATE =
+  /^(?:[0-2]?\d|3[01])\. (?:Januar|Februar|März|April|Mai|Juni|Juli|August|September|Oktober|November|Dezember)(?!\p{L})/u;
+/** Text copied from a web page has lines that hold only zero-width characters. */
+const VISIBLE_CHARACTER = /[^\s\u200b-\u200f\u2060]/;
 const CHECKBOX = /^(?:\[[ xX✓✔]?\](?=\s|$)|[☐□☑☒✓✔✅⬜]\ufe0f?)\s*/;
 const CHECK_MARK = /[xX✓✔☑☒✅]/;
 const URGENCY_MARKER = /^!+$/;
@@ -39,7 +44,8 @@ function measureIndentWidth(line: string): number {
 }
 
 function removeListMarkers(line: string): { text: string; isChecked: boolean } {
-  const item = line.trim().replace(BULLET, '');
+  const trimmedLine = line.trim();
+  const item = GERMAN_DATE.test(trimmedLine) ? trimmedLine : trimmedLine.replace(BULLET, '');
   const checkbox = CHECKBOX.exec(item)?.[0] ?? '';
   return { text: item.slice(checkbox.length), isChecked: CHECK_MARK.test(checkbox) };
 }
@@ -74,7 +80,7 @@ export class IdeaLineReader {
   addLine(line: string): void {
     const lineIndex = this.lineCount++;
     const { text, isChecked } = removeListMarkers(line);
-    if (text === '') {
+    if (!VISIBLE_CHARACTER.test(text)) {
       return;
     }
     const indentWidth = measureIndentWidth(line);

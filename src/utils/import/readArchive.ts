@@ -12,6 +12,8 @@ import { listZipEntries, openZipEntry, type ZipEntry } from './zipReader';
 
 /** The metadata files that macOS adds to an archive. */
 const RESOURCE_FORK = /(?:^|\/)(?:__MACOSX\/|\._)/;
+/** Keep's list of label names, which a Takeout archive can hold without any note. */
+const KEEP_LABEL_LIST = /^Takeout\/[^/]+\/Labels\.txt$/;
 /** These mark a file of another product, such as the rest of a Takeout archive. */
 const FOREIGN_FILE_CODES: ImportErrorCode[] = ['unknownFormat', 'unknownColumns'];
 /** These apply to the whole archive, so they end the import. */
@@ -35,7 +37,11 @@ class ArchiveReader {
 
   classifyEntry(entry: ZipEntry): void {
     const extension = getExtension(entry.path);
-    if (RESOURCE_FORK.test(entry.path) || extension === 'html') {
+    if (
+      RESOURCE_FORK.test(entry.path) ||
+      KEEP_LABEL_LIST.test(entry.path) ||
+      extension === 'html'
+    ) {
       return;
     }
     if (extension === 'json') {
@@ -92,8 +98,8 @@ export function* readArchive(source: ByteSource, collector: RecordCollector): St
 
   const jsonEnd = reader.jsonEntries.length > 0 ? 1 : 0.05;
   yield* scaleProgress(reader.readEntries(reader.jsonEntries), 0.05, jsonEnd);
-  // This app's CSV files repeat its JSON file, and Simplenote's and Keep's text files repeat theirs.
-  if (reader.format !== 'brainDumpNotes') {
+  // Beside a supported JSON file, CSV and text files repeat it or belong to another Google product.
+  if (reader.format === null) {
     yield* scaleProgress(reader.readEntries(reader.csvEntries), jsonEnd, 1);
   }
   if (reader.format === null && reader.firstError === null) {

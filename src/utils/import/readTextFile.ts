@@ -17,6 +17,9 @@ export const CSV_EXTENSIONS = ['csv', 'tsv'];
 const MARKDOWN_EXTENSIONS = ['md', 'markdown'];
 export const LIST_EXTENSIONS = ['txt', 'text', ...MARKDOWN_EXTENSIONS];
 
+/** A line of a text list, such as "title, note", can look like a header with fewer columns. */
+const MIN_TEXT_TABLE_COLUMNS = 3;
+
 const JSON_START = /^\s*(?:\[\s*)?\{\s*"/;
 
 function readHead(file: InputFile): string {
@@ -73,6 +76,15 @@ function isKnownHeader(columnNames: string[]): boolean {
   return isTodoistHeader(columnNames) || detectOwnTable(columnNames) !== null;
 }
 
+/** A spreadsheet can save a table as .txt. In Markdown, a table is only a part of the text. */
+function findTableHeader(head: string, extension: string): CsvHeader | null {
+  if (MARKDOWN_EXTENSIONS.includes(extension)) {
+    return null;
+  }
+  const minColumnCount = CSV_EXTENSIONS.includes(extension) ? 1 : MIN_TEXT_TABLE_COLUMNS;
+  return findCsvHeader(head, (names) => names.length >= minColumnCount && isKnownHeader(names));
+}
+
 /** Detects the format of `file` from its extension and content, and adds its records. */
 export function* readTextFile(
   file: InputFile,
@@ -90,10 +102,7 @@ export function* readTextFile(
   if (JSON_START.test(head)) {
     return yield* readJsonFile(file, collector, findSibling);
   }
-  // A spreadsheet can save a table as .txt. In Markdown, a table is only a part of the text.
-  const header = MARKDOWN_EXTENSIONS.includes(extension)
-    ? null
-    : findCsvHeader(head, isKnownHeader);
+  const header = findTableHeader(head, extension);
   if (header) {
     return yield* readCsvFile(file, header, collector);
   }

@@ -81,6 +81,28 @@ describe('Google Keep', () => {
     );
   });
 
+  it('does not repeat a link that a list item holds', () => {
+    const url = 'https://a.example';
+    const overrides = { textContent: '', listContent: [{ text: url }], annotations: [{ url }] };
+
+    expect(parseNote(overrides).ideas[0]?.note).toBe(`[ ] ${url}`);
+  });
+
+  it('does not read the label list of an archive without notes as ideas', () => {
+    expect(() => parseImportFile('takeout-002.zip', buildTakeout([]))).toThrow(
+      expect.objectContaining({ code: 'noNotes' }),
+    );
+  });
+
+  it('ignores the tables of other products in the archive', () => {
+    const bytes = buildZip({
+      'Takeout/Keep/a.json': encodeJson(buildKeepNote()),
+      'Takeout/Saved/Places.csv': 'Title,Note,URL\nCafé,,https://a.example',
+    });
+
+    expect(parseImportFile('takeout.zip', bytes).ideas).toMatchObject([{ title: 'Fix bike' }]);
+  });
+
   it('completes an archived note', () => {
     expect(parseNote({ isArchived: true }).ideas).toMatchObject([{ status: 'completed' }]);
   });
@@ -163,6 +185,20 @@ describe('Todoist', () => {
       ['Pick a colour', 'Section: Küche\nPart of: Buy paint'],
       ['Sand the door', 'Section: Küche'],
     ]);
+  });
+
+  it('makes the text of a link the title and moves its URL to the note', () => {
+    const url = 'https://a.example/wiki/Bike_(vehicle)';
+
+    expect(parseText('Read.csv', `TYPE,CONTENT\ntask,Read [Bikes](${url})`).ideas).toMatchObject([
+      { title: 'Read Bikes', note: url },
+    ]);
+  });
+
+  it('keeps the description of a section as a thought', () => {
+    const result = parseText('Home.csv', 'TYPE,CONTENT,DESCRIPTION\nsection,Kitchen,By June');
+
+    expect(result.entries).toMatchObject([{ text: 'Kitchen\n\nBy June', ideaKey: null }]);
   });
 
   it('reports a priority that it cannot read', () => {
@@ -282,6 +318,14 @@ describe('a text list', () => {
     expect(parseText('list.md', '| Title | Note |\n- milk').ideas.at(-1)?.title).toBe('milk');
   });
 
+  it('keeps a line that looks like a short header', () => {
+    expect(parseText('list.txt', 'milk\ntitle, note\neggs').ideas).toHaveLength(3);
+  });
+
+  it('drops the closing marks of a heading', () => {
+    expect(parseText('list.md', '## Home ##\n- mop').ideas[0]?.categoryName).toBe('Home');
+  });
+
   it('keeps equal lines as separate ideas', () => {
     const [first, second] = parseText('list.txt', 'milk\nmilk').ideas;
 
@@ -307,6 +351,19 @@ describe('an edited ideas.csv', () => {
       ideas: [{ title: 'Milk', createdAt: null }],
       replacedValues: [{ label: 'Milk', field: 'created_at', value: '1/2/2027' }],
     });
+  });
+
+  it('reports a day that its month does not have', () => {
+    expect(parseText('ideas.csv', 'title,note,created_at\nMilk,,31.02.2027')).toMatchObject({
+      ideas: [{ createdAt: null }],
+      replacedValues: [{ value: '31.02.2027' }],
+    });
+  });
+
+  it('is read after a spreadsheet saved it as .txt', () => {
+    expect(parseText('ideas.txt', 'id\ttitle\tnote\n1\tMilk\toat').ideas).toMatchObject([
+      { title: 'Milk', note: 'oat' },
+    ]);
   });
 
   it.each(['Very urgent', 'VERY_URGENT.', ' very-urgent ', 'Sehr dringend'])(

@@ -52,10 +52,11 @@ function formatBody({ textContent, listContent, annotations }: KeepNote): string
   const checklist = (listContent ?? [])
     .filter((item) => item.text.trim() !== '')
     .map((item) => `${item.isChecked ? '[x]' : '[ ]'} ${item.text}`);
+  const text = joinParagraphs([textContent.trim(), checklist.join('\n')]);
   const links = (annotations ?? [])
-    .filter(({ url }) => !textContent.includes(url))
+    .filter(({ url }) => !text.includes(url))
     .map(({ title, url }) => `${title} ${url}`.trim());
-  return joinParagraphs([textContent.trim(), checklist.join('\n'), links.join('\n')]);
+  return joinParagraphs([text, links.join('\n')]);
 }
 
 /** Returns "" where the collector should take the title from the body's first line. */

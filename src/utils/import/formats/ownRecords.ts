@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit/predicate';
 import { z } from 'zod';
 
 import { MAX_LENGTHS } from '@domain/limits';
@@ -25,6 +26,9 @@ const SYNONYMS = new Map([
   ['dringend', 'urgent'],
   ['wenn_zeit_ist', 'when_time'],
   ['nicht_dringend', 'not_urgent'],
+  ['open', 'active'],
+  ['offen', 'active'],
+  ['aktiv', 'active'],
   ['done', 'completed'],
   ['erledigt', 'completed'],
 ]);
@@ -66,6 +70,10 @@ export function parseKey(text: OptionalText): string | null {
 export class OwnRecordReader {
   private readonly generateKey = createKeyGenerator('row');
   private readonly usedImportKeys = new Set<string>();
+  private readonly contentsById = {
+    ideas: new Map<string, string[]>(),
+    entries: new Map<string, string[]>(),
+  };
 
   constructor(private readonly collector: RecordCollector) {}
 
@@ -83,7 +91,7 @@ export class OwnRecordReader {
     const title = idea.title ?? '';
     const note = idea.note ?? '';
     this.collector.addIdea({
-      ...this.readIdentity(idea, [title, note]),
+      ...this.readIdentity('ideas', idea, [title, note]),
       ...this.readTimestamps(title, idea),
       title,
       note,
@@ -97,7 +105,7 @@ export class OwnRecordReader {
   addEntry(entry: z.output<typeof entrySchema>): void {
     const { text } = entry;
     this.collector.addEntry({
-      ...this.readIdentity(entry, [entry.ideaId ?? '', text]),
+      ...this.readIdentity('entries', entry, [entry.ideaId ?? '', text]),
       ...this.readTimestamps(text, entry),
       kind: this.readChoice(text, 'kind', entry.kind, ENTRY_KINDS) ?? 'thought',
       ideaKey: parseKey(entry.ideaId),
@@ -114,8 +122,13 @@ export class OwnRecordReader {
   }
 
   /** Keeps an earlier `importKey`, so a record is recognised after passing through notebooks. */
-  private readIdentity(record: Metadata, content: string[]): ImportedIdentity {
-    const key = parseKey(record.id) ?? this.generateKey(content);
+  private readIdentity(
+    collection: 'ideas' | 'entries',
+    record: Metadata,
+    content: string[],
+  ): ImportedIdentity {
+    const key =
+      this.claimId(this.contentsById[collection], record, content) ?? this.generateKey(content);
     const earlierKey = parseKey(record.importKey);
     // Two devices that import one file while offline create two records with one importKey.
     if (earlierKey === null || this.usedImportKeys.has(earlierKey)) {
@@ -123,6 +136,24 @@ export class OwnRecordReader {
     }
     this.usedImportKeys.add(earlierKey);
     return { key, importKey: earlierKey };
+  }
+
+  /** Returns null for a missing id, and for that of a row that was copied and then edited. */
+  private claimId(
+    contentsById: Map<string, string[]>,
+    record: Metadata,
+    content: string[],
+  ): string | null {
+    const id = parseKey(record.id);
+    if (id === null) {
+      return null;
+    }
+    const earlierContent = contentsById.get(id);
+    if (earlierContent) {
+      return isEqual(earlierContent, content) ? id : null;
+    }
+    contentsById.set(id, content);
+    return id;
   }
 
   private readTimestamp(label: string, field: string, text: OptionalText): number | null {

@@ -1,11 +1,13 @@
-import { IdeaLineReader, splitLines } from '../../ideaLines';
+import { IdeaLineReader } from '../../ideaLines';
 import { scaleProgress, visitInSteps, type Steps } from '../../steps';
 import { createKeyGenerator } from '../contentKeys';
 import { checkLimit } from '../importLimits';
 import { readTextChunks, type InputFile } from '../inputFile';
 import type { RecordCollector } from '../recordCollector';
 
+const LINE_BREAKS = /[\n\u2028\u2029]+/;
 const HEADING = /^#{1,6}[ \t]+(?=\S)/;
+const HEADING_END = /\s#+$/;
 /** A horizontal rule, a heading's underline or a code fence. */
 const DECORATION = /^(?:[-*_=]{3,}|(?:[-*_] ){2,}[-*_]|```\w*)$/;
 
@@ -20,18 +22,20 @@ function* readSections(file: InputFile): Steps<Section[]> {
   let earlierRecordCount = 0;
   let incompleteLine = '';
   for (const { text, progress, isLast } of readTextChunks(file)) {
-    const lines = splitLines(incompleteLine + text);
+    const lines = (incompleteLine + text).split(LINE_BREAKS);
     incompleteLine = isLast ? '' : lines.pop()!;
     checkLimit('recordLength', incompleteLine.length);
     for (const line of lines) {
       const { reader } = sections.at(-1)!;
       if (HEADING.test(line)) {
         earlierRecordCount += Math.max(1, reader.ideas.length);
-        sections.push({ heading: line.replace(HEADING, '').trim(), reader: new IdeaLineReader() });
+        const heading = line.replace(HEADING, '').trim().replace(HEADING_END, '');
+        sections.push({ heading, reader: new IdeaLineReader() });
       } else if (!DECORATION.test(line.trim())) {
         reader.addLine(line);
       }
       checkLimit('recordCount', earlierRecordCount + sections.at(-1)!.reader.ideas.length);
+      checkLimit('recordLength', reader.ideas.at(-1)?.note.length ?? 0);
       yield progress;
     }
   }

@@ -20,6 +20,8 @@ const URGENCIES_BY_PRIORITY = new Map<number, Urgency>([
 /** The project id in a backup, or the number that a browser adds to a repeated download. */
 const FILE_NAME_SUFFIX = /(?: \[\w+\])?(?: ?\(\d+\))?$/;
 const UNCOMPLETABLE_TASK_MARKER = /^\* /;
+/** Todoist's browser extension and share action save a page as a task in this form. */
+const MARKDOWN_LINK = /\[([^[\]]+)\]\((https?:\/\/(?:[^\s()]|\([^\s()]*\))+)\)/g;
 const FILE_REFERENCE_START = '[[file ';
 const FILE_REFERENCE_END = ']]';
 
@@ -47,6 +49,14 @@ function formatComment(content: string): string {
   }
 }
 
+/** Replaces each Markdown link with its text, since a title shows no formatting. */
+function extractLinks(content: string): { title: string; urls: string[] } {
+  return {
+    title: content.replace(MARKDOWN_LINK, '$1'),
+    urls: [...content.matchAll(MARKDOWN_LINK)].map((match) => match[2]!),
+  };
+}
+
 /** Reads the rows of one project's file in order, since a row depends on the rows above it. */
 export class TodoistReader {
   private readonly projectName: string;
@@ -70,8 +80,7 @@ export class TodoistReader {
     } else if (type === 'note') {
       this.addComment(formatComment(content), parseTimestamp(row.getCell('date')));
     } else if (type === 'section') {
-      this.sectionName = content;
-      this.openTasks.length = 0;
+      this.startSection(content, row.getCell('description').trim());
     } else if (type !== 'meta' && content !== '') {
       this.collector.skip('invalidRecord', content);
       // The comments below may belong to this row, so they must not join an earlier task.
@@ -79,18 +88,31 @@ export class TodoistReader {
     }
   }
 
-  private addTask(title: string, row: CsvRow): void {
+  private startSection(name: string, description: string): void {
+    this.sectionName = name;
+    this.openTasks.length = 0;
+    if (description !== '') {
+      this.addComment(joinParagraphs([name, description]), null);
+    }
+  }
+
+  private addTask(content: string, row: CsvRow): void {
+    const { title, urls } = extractLinks(content);
     const indent = Number(normaliseKeyword(row.getCell('indent'))) || 1;
     while ((this.openTasks.at(-1)?.indent ?? -Infinity) >= indent) {
       this.openTasks.pop();
     }
     const parentTitle = this.openTasks.at(-1)?.title ?? '';
     const description = row.getCell('description').trim();
-    const key = this.generateKey([this.projectName, parentTitle, title, description]);
+    const key = this.generateKey([this.projectName, parentTitle, content, description]);
     this.collector.addIdea({
       key,
       title,
-      note: joinParagraphs([description, title && this.formatDetails(row, parentTitle)]),
+      note: joinParagraphs([
+        urls.join('\n'),
+        description,
+        title && this.formatDetails(row, parentTitle),
+      ]),
       labels: [this.projectName],
       urgency: this.readUrgency(title, row.getCell('priority')),
     });
