@@ -41,6 +41,9 @@ export function ExportFooter({ isLocked, onExport }: ExportFooterProps): ReactNo
           action={{ label: retry, onPress: () => onExport(stage.kind) }}
         />
       )}
+      {stage.name === 'tooLarge' && (
+        <Banner icon="alert-circle-outline" color="danger" message={strings.backupTooLarge} />
+      )}
       {stage.name === 'shared' && stage.missingFileCount > 0 && (
         <Banner
           icon="file-alert-outline"

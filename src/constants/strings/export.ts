@@ -19,6 +19,7 @@ export const exportStrings = defineCatalog({
     preparing: 'Preparing your export',
     preparingBackup: 'Packing your backup',
     failed: 'Couldn’t export. Free up some storage and try again.',
+    backupTooLarge: 'A backup holds up to 4 GB of files. Remove some, or export without them.',
     describeMissingFiles: (count: number) =>
       selectPlural(
         count,
@@ -31,7 +32,7 @@ export const exportStrings = defineCatalog({
   de: {
     title: 'Exportieren',
     heading: 'Nimm deine Notizen mit',
-    introduction: 'Eine ZIP-Datei mit allen deinen Texten, für Tabellen und für andere Apps.',
+    introduction: 'Eine ZIP-Datei mit all deinen Texten, für Tabellen und für andere Apps.',
     exportAll: 'Alles exportieren',
     backupSection: 'Mit Fotos, Dokumenten und Audio',
     backup: 'Komplettes Backup',
@@ -46,6 +47,8 @@ export const exportStrings = defineCatalog({
     preparing: 'Export wird vorbereitet',
     preparingBackup: 'Backup wird gepackt',
     failed: 'Export fehlgeschlagen. Gib Speicherplatz frei und versuche es erneut.',
+    backupTooLarge:
+      'Ein Backup fasst bis zu 4 GB an Dateien. Entferne einige oder exportiere ohne sie.',
     describeMissingFiles: (count) =>
       selectPlural(
         count,

@@ -1,7 +1,10 @@
+import { sumBy } from 'es-toolkit/math';
+
 import type { Notebook } from '@/db/notebook';
 import type { CoreServices } from '@/services/coreServices';
 import type { FileSystem } from '@/services/files';
 import type { OutgoingFile } from '@/services/shareOut';
+import { MAX_ATTACHMENT_BYTES, MAX_ATTACHMENT_COUNT } from '@/utils/export/zipWriter';
 import type { Task } from '@/utils/task';
 
 import { deleteStoredFiles } from '../fileIngestion';
@@ -18,6 +21,20 @@ export interface ExportServices extends Pick<CoreServices, 'clock' | 'logger'> {
 export interface ExportFile extends OutgoingFile {
   /** The attachments that a backup lists without their file, which this device could not get. */
   missingFileCount: number;
+}
+
+export class BackupTooLargeError extends Error {
+  constructor(fileCount: number, byteCount: number) {
+    super(`${fileCount} files with ${byteCount} bytes do not fit in one ZIP archive`);
+    this.name = 'BackupTooLargeError';
+  }
+}
+
+function checkBackupSize(backupFiles: BackupFile[]): void {
+  const byteCount = sumBy(backupFiles, ({ attachment }) => attachment.sizeBytes);
+  if (byteCount > MAX_ATTACHMENT_BYTES || backupFiles.length > MAX_ATTACHMENT_COUNT) {
+    throw new BackupTooLargeError(backupFiles.length, byteCount);
+  }
 }
 
 async function collectBackupFiles(
@@ -47,7 +64,10 @@ async function collectBackupFiles(
   return backupFiles;
 }
 
-/** Writes an export of `notebook` to a temporary file. If it rejects, it leaves no file. */
+/**
+ * Writes an export of `notebook` to a temporary file. If it rejects, it leaves no file.
+ * @throws BackupTooLargeError
+ */
 export async function createExportFile(
   services: ExportServices,
   notebook: Notebook,
@@ -59,6 +79,7 @@ export async function createExportFile(
   const snapshot = createExportSnapshot(notebook, clock.now());
   const isBackup = kind === 'backup';
   const backupFiles = isBackup ? await collectBackupFiles(services, snapshot, task) : [];
+  checkBackupSize(backupFiles);
   const { fileName, mime } = describeExportFile(kind, snapshot.exportedAt);
   const uri = files.createTemporaryUri(fileName);
   try {

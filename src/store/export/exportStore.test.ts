@@ -144,6 +144,17 @@ describe('a full backup', () => {
     expect(files[`attachments/${attachment.id}-Quote.pdf`]).toEqual(FILE_BYTES);
   });
 
+  it('is refused if its files exceed what a ZIP archive can address', async () => {
+    const { device, attachment } = await createDeviceWithAttachment('Quote.pdf', true);
+    await device.write((transaction) =>
+      transaction.updateRecord('attachments', attachment.id, { sizeBytes: 2 ** 32 }),
+    );
+
+    await device.exportState.shareExport('backup');
+
+    expect(device.exportState.stage).toEqual({ name: 'tooLarge' });
+  });
+
   it('reports the files that are only on another device', async () => {
     const { device } = await createDeviceWithAttachment('Quote.pdf', false);
 

@@ -5,7 +5,7 @@ import { Task, TaskCancelledError } from '@/utils/task';
 
 import { deleteStoredFiles } from '../fileIngestion';
 import type { NotebookStore } from '../notebookStore';
-import { createExportFile, type ExportServices } from './createExportFile';
+import { BackupTooLargeError, createExportFile, type ExportServices } from './createExportFile';
 import type { ExportKind } from './writeExport';
 
 export type ExportStage =
@@ -13,6 +13,7 @@ export type ExportStage =
   | { name: 'writing'; kind: ExportKind; progress: number }
   | { name: 'sharing' }
   | { name: 'shared'; missingFileCount: number }
+  | { name: 'tooLarge' }
   | { name: 'failed'; kind: ExportKind };
 
 export interface ExportState {
@@ -60,7 +61,9 @@ export function createExportStore(
         await services.shareOut.shareFile(file);
         set({ stage: { name: 'shared', missingFileCount } });
       } catch (error) {
-        if (!(error instanceof TaskCancelledError)) {
+        if (error instanceof BackupTooLargeError) {
+          set({ stage: { name: 'tooLarge' } });
+        } else if (!(error instanceof TaskCancelledError)) {
           services.logger.logError(`Exporting "${kind}" failed`, error);
           set({ stage: { name: 'failed', kind } });
         }

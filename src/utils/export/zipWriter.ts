@@ -9,6 +9,13 @@ export type WriteChunk = (chunk: Uint8Array) => Promise<void>;
  */
 const COMPRESSION_LEVEL = 0;
 
+/**
+ * fflate writes no ZIP64, and silently damages an archive above 4 GiB or 65,535 files. These limits
+ * on the attachments leave room for the text files.
+ */
+export const MAX_ATTACHMENT_BYTES = 4_000_000_000;
+export const MAX_ATTACHMENT_COUNT = 65_000;
+
 /** Writes a ZIP archive as a stream, one file after the other. */
 export class ZipWriter {
   private readonly outputChunks: Uint8Array[] = [];

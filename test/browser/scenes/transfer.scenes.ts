@@ -74,6 +74,8 @@ defineScene(
     await capture('export-progress');
     await showStage({ name: 'failed', kind: 'backup' });
     await capture('export-failed');
+    await showStage({ name: 'tooLarge' });
+    await capture('export-too-large');
     await showStage({ name: 'shared', missingFileCount: 2 });
     await capture('export-missing-files');
     await showStage({ name: 'idle' });
