@@ -34,7 +34,7 @@ export function createStores(services: Services): Stores {
   const notebookStore = createNotebookStore(services);
   const toastStore = createToastStore();
   const syncStore = createSyncStore(services, { notebookStore, toastStore });
-  const { downloadAttachment } = syncStore.getState();
+  const { downloadAttachment, syncNow } = syncStore.getState();
   const stores: Stores = {
     notebookStore,
     toastStore,
@@ -42,7 +42,7 @@ export function createStores(services: Services): Stores {
     sessionStore: createSessionStore(services, notebookStore, syncStore),
     subscriptionStore: createSubscriptionStore(services, notebookStore, syncStore),
     exportStore: createExportStore({ ...services, downloadAttachment }, notebookStore),
-    importStore: createImportStore(services, notebookStore),
+    importStore: createImportStore({ ...services, syncNow }, notebookStore),
     shareInStore: createShareInStore(services, notebookStore),
     settingsStore: createSettingsStore(services),
     dialogStore: createDialogStore(),

@@ -78,6 +78,20 @@ describe('Import', () => {
     expect(app.getNotebook().getUsage()).toMatchObject({ activeIdeaCount: 5, thoughtCount: 2 });
   });
 
+  it('leaves out the ideas of a backup that exceed the free limit by default', async () => {
+    await renderImportOf('ideas.csv', strToU8('id,title\n1,a\n2,b\n3,c\n4,d\n5,e\n6,f'));
+
+    expect(await screen.findByRole('radio', { name: 'Leave the rest out' })).toBeChecked();
+  });
+
+  it('offers a guest to sign in before restoring a backup', async () => {
+    const app = await renderImportOf('ideas.csv', strToU8('id,title\n1,Milk'));
+
+    await pressButton('Sign in');
+
+    expect(app.getPathname()).toBe('/sign-in');
+  });
+
   it('names what the user chose to leave out', async () => {
     await renderImportOf('list.txt', buildTextList(7));
 

@@ -143,7 +143,8 @@ export class TransferDevice extends TestDevice {
   }
 
   private createImportStore() {
-    return createImportStore(this.services, this.stores.notebookStore);
+    const { syncNow } = this.syncState;
+    return createImportStore({ ...this.services, syncNow }, this.stores.notebookStore);
   }
 
   private createExportStore() {

@@ -1,3 +1,4 @@
+import { useRouter } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -9,11 +10,12 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SettingsGroup } from '@/components/ui/SettingsGroup';
 import { SettingsRow } from '@/components/ui/SettingsRow';
+import { accountStrings } from '@/constants/strings/account';
 import { importStrings } from '@/constants/strings/import';
 import { useStores } from '@/hooks/useAppContext';
 import { useCountText } from '@/hooks/useCountText';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useIsPremium } from '@/hooks/useNotebook';
+import { useIsPremium, useNotebook } from '@/hooks/useNotebook';
 import { useStrings } from '@/hooks/useStrings';
 import { sumCounts, type OverflowChoice } from '@/store/import/importPlan';
 import type { ImportPreview } from '@/store/import/importSession';
@@ -32,14 +34,19 @@ interface ImportPreviewViewProps {
 export function ImportPreviewView(props: ImportPreviewViewProps): ReactNode {
   const { fileName, preview, onPickFile } = props;
   const strings = useStrings(importStrings);
+  const { signIn } = useStrings(accountStrings);
+  const router = useRouter();
   const { formatNumber } = useFormatter();
   const describeCounts = useCountText();
   const { importStore } = useStores();
   const isPremium = useIsPremium();
-  const [choice, setChoice] = useState<OverflowChoice>('keepAsThoughts');
+  const ownerId = useNotebook((notebook) => notebook.ownerId);
+  const isRestore = preview.format === 'brainDumpNotes';
+  // An idea that becomes a thought loses its history for good, which a restore must not default to.
+  const [choice, setChoice] = useState<OverflowChoice>(isRestore ? 'leaveOut' : 'keepAsThoughts');
   const { addedCounts, skipGroups } = preview.reports[choice];
   const exceedsFreeLimits = sumCounts(preview.reports.leaveOut.leftOutCounts) > 0;
-  const isStale = preview.isPremium !== isPremium;
+  const isStale = preview.isPremium !== isPremium || preview.ownerId !== ownerId;
   const addedText = describeCounts({ ...addedCounts, category: 0 }) || describeCounts(addedCounts);
 
   useEffect(() => {
@@ -58,6 +65,13 @@ export function ImportPreviewView(props: ImportPreviewViewProps): ReactNode {
             description={fileName}
           />
         </SettingsGroup>
+        {isRestore && ownerId === null && addedText !== '' && (
+          <Banner
+            icon="account-outline"
+            message={strings.signInFirst}
+            action={{ label: signIn, onPress: () => router.navigate('/sign-in') }}
+          />
+        )}
         {sumCounts(preview.foundCounts) > 0 && (
           <View>
             <SectionHeader title={strings.foundSection} />

@@ -19,6 +19,7 @@ export const importStrings = defineCatalog({
     importing: 'Adding your notes',
     importingMessage: 'You can keep using the app meanwhile.',
     stop: 'Stop',
+    signInFirst: 'Are these notes in your account? Sign in first, or you’ll have them twice.',
     foundSection: 'In this file',
     describeMoreIdeas: (countText: string) => `and ${countText} more`,
     limitTitle: 'More than the free plan holds',
@@ -74,7 +75,7 @@ export const importStrings = defineCatalog({
   de: {
     title: 'Importieren',
     heading: 'Bring deine Notizen mit',
-    introduction: 'Du siehst, was in der Datei ist, bevor etwas hinzugefügt wird.',
+    introduction: 'Du siehst zuerst eine Vorschau.',
     sourceSection: 'Funktioniert mit',
     formats: {
       brainDumpNotes: { name: 'Brain Dump Notes', hint: 'Export oder Backup: ZIP, JSON oder CSV' },
@@ -89,6 +90,8 @@ export const importStrings = defineCatalog({
     importing: 'Notizen werden importiert',
     importingMessage: 'Du kannst die App inzwischen weiter nutzen.',
     stop: 'Anhalten',
+    signInFirst:
+      'Sind diese Notizen in deinem Konto? Melde dich erst an, sonst hast du sie doppelt.',
     foundSection: 'In dieser Datei',
     describeMoreIdeas: (countText) => `und ${countText} weitere`,
     limitTitle: 'Zu viel für den kostenlosen Tarif',

@@ -17,6 +17,8 @@ import { unpackAttachment } from './unpackAttachment';
 const BATCH_COST = 150;
 const FILE_COST = 25;
 const CODE_UNITS_PER_ROW = 2_000;
+/** Each sort copies whole groups, so one per batch would take quadratic time. */
+const MAX_SORT_COUNT = 100;
 
 export interface ImportTarget {
   services: IngestionServices;
@@ -79,6 +81,7 @@ export async function applyImport(
   const writer = new RecordWriter(plan, services.clock.now());
   const skippedFiles: SkippedRecord[] = [];
   let appliedCount = 0;
+  let sortedCount = 0;
   for (const batch of divideIntoBatches(plan.operations)) {
     await task.pause();
     const files = new Map<PackedAttachment, StoredFile>();
@@ -104,8 +107,11 @@ export async function applyImport(
       await deleteStoredFiles(services, [...files.values()]);
       throw error;
     }
-    notebook.sortIndexes();
     appliedCount += batch.length;
+    if (appliedCount - sortedCount >= plan.operations.length / MAX_SORT_COUNT) {
+      notebook.sortIndexes();
+      sortedCount = appliedCount;
+    }
     task.reportProgress(appliedCount / plan.operations.length);
   }
   return { addedCounts: writer.addedCounts, skippedFiles };

@@ -1,5 +1,6 @@
 import { selectIsPremium } from '@/db/selectors';
 import type { FileReader, SourceFile } from '@/services/files';
+import { selectLastSyncedAt } from '@/sync/syncState';
 import type { ImportedRecords, NoteLabels } from '@/utils/import/importedRecords';
 import { readImportFile } from '@/utils/import/parseImportFile';
 import type { Task } from '@/utils/task';
@@ -19,7 +20,14 @@ import { planImport } from './planImport';
 
 const SILENT = { isSilent: true };
 
+export interface ImportServices extends IngestionServices {
+  /** Resolves after one sync, or at once for a guest. It never rejects. */
+  syncNow(): Promise<void>;
+}
+
 export interface ImportPreview extends FileOverview {
+  /** The owner of the notebook that the reports were computed for. */
+  ownerId: string | null;
   /** Whether the reports were computed without the free limits. */
   isPremium: boolean;
   reports: Record<OverflowChoice, ImportReport>;
@@ -28,7 +36,7 @@ export interface ImportPreview extends FileOverview {
 /** One picked file from reading to import. It owns the picker's temporary copy until `close`. */
 export class ImportSession {
   private constructor(
-    private readonly services: IngestionServices,
+    private readonly services: ImportServices,
     private readonly notebookStore: NotebookStore,
     private readonly file: SourceFile,
     private readonly records: ImportedRecords,
@@ -36,7 +44,7 @@ export class ImportSession {
 
   /** @throws ImportError if the file cannot be imported. The temporary copy is then deleted. */
   static async open(
-    services: IngestionServices,
+    services: ImportServices,
     notebookStore: NotebookStore,
     { file, noteLabels }: { file: SourceFile; noteLabels: NoteLabels },
     task: Task,
@@ -58,17 +66,20 @@ export class ImportSession {
       const plan = await this.createPlan(choice, task);
       return task.run(createImportReport(plan, plan.skippedRecords), SILENT);
     };
+    await this.awaitFirstSync();
+    const { ownerId } = this.notebookStore.getState().notebook;
     const isPremium = this.checkIsPremium();
     const leaveOut = await createReport('leaveOut');
     const keepAsThoughts =
       leaveOut.leftOutCounts.idea > 0 ? await createReport('keepAsThoughts') : leaveOut;
     const overview = await task.run(createFileOverview(this.records), SILENT);
-    return { ...overview, isPremium, reports: { leaveOut, keepAsThoughts } };
+    return { ...overview, ownerId, isPremium, reports: { leaveOut, keepAsThoughts } };
   }
 
   /** Plans again, since the notebook may have changed after the preview. Safe to repeat. */
   async importRecords(choice: OverflowChoice, task: Task): Promise<ImportReport> {
     const { services } = this;
+    await this.awaitFirstSync();
     const { notebook, write } = this.notebookStore.getState();
     const plan = await this.createPlan(choice, task);
     const { addedCounts, skippedFiles } = await withReader(services, this.file, (reader) =>
@@ -80,6 +91,13 @@ export class ImportSession {
 
   close(): Promise<void> {
     return deleteStoredFiles(this.services, [{ localUri: this.file.uri }]);
+  }
+
+  /** A new device would otherwise import the records that it is about to download. */
+  private async awaitFirstSync(): Promise<void> {
+    if (selectLastSyncedAt(this.notebookStore.getState().notebook) === null) {
+      await this.services.syncNow();
+    }
   }
 
   private checkIsPremium(): boolean {

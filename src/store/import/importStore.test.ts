@@ -3,6 +3,7 @@ import { strToU8 } from 'fflate';
 import { noteLabels } from '@/constants/strings/noteLabels';
 import { updateCategory } from '@/db/categoryRepository';
 import { deleteIdeaWithEntries } from '@/db/ideaRepository';
+import { yieldToEventLoop } from '@/utils/scheduling';
 import { ERASED_CONTENT } from '@domain/records';
 import { buildAttachment, buildCategory, buildEntry, buildIdea } from '@test/builders';
 import { buildKeepNote, buildTakeout, buildTextList, encodeJson } from '@test/transfer/importFiles';
@@ -182,6 +183,33 @@ describe('importing', () => {
     });
   });
 
+  it('imports a spreadsheet row that was copied and edited as a new idea', async () => {
+    const device = await TransferDevice.create();
+
+    await device.importFile({ fileName: 'ideas.csv', bytes: strToU8('id,title\n1,Milk\n1,Eggs') });
+
+    expect(device.listLiveTitles()).toEqual(['Milk', 'Eggs']);
+  });
+
+  it('adds nothing that the first sync of a new device is about to download', async () => {
+    const oldDevice = await TransferDevice.create({ records: { ideas: [buildIdea()] } });
+    await oldDevice.signIn();
+    await oldDevice.sync();
+    const backup = await oldDevice.exportFile('backup');
+    const newDevice = new TransferDevice(oldDevice.server);
+    await newDevice.launch();
+    await newDevice.signIn();
+    const { remoteDatabase } = newDevice.services;
+    const fetchChanges = remoteDatabase.fetchChanges.bind(remoteDatabase);
+    remoteDatabase.fetchChanges = (query) => yieldToEventLoop().then(() => fetchChanges(query));
+    newDevice.syncState.start();
+
+    await newDevice.importFile(backup);
+
+    await newDevice.sync();
+    expect(newDevice.listLiveTitles()).toHaveLength(1);
+  });
+
   it('imports once when it is started twice', async () => {
     const device = await TransferDevice.create();
     await device.pickFile(createList('milk'));
@@ -320,13 +348,13 @@ describe('the free plan', () => {
     expect(report.addedCounts.idea).toBe(1);
   });
 
-  it('keeps the title and note of an idea that becomes a thought', async () => {
+  it('keeps the title, note and category of an idea that becomes a thought', async () => {
     const device = await createFreeDevice(5);
 
-    await device.importFile(createList('shop\n  milk'), 'keepAsThoughts');
+    await device.importFile(createList('shop #home\n  milk'), 'keepAsThoughts');
 
     expect(device.listLiveRecords('entries')).toMatchObject([
-      { kind: 'thought', text: 'shop\nmilk' },
+      { kind: 'thought', text: 'shop\nmilk\n#home' },
     ]);
   });
 

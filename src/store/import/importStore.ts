@@ -5,11 +5,10 @@ import type { NoteLabels } from '@/utils/import/importedRecords';
 import { ImportError } from '@/utils/import/importError';
 import { Task, TaskCancelledError } from '@/utils/task';
 
-import type { IngestionServices } from '../fileIngestion';
 import type { NotebookStore } from '../notebookStore';
 import type { OverflowChoice } from './importPlan';
 import type { ImportReport } from './importReport';
-import { ImportSession, type ImportPreview } from './importSession';
+import { ImportSession, type ImportPreview, type ImportServices } from './importSession';
 
 export type ImportStage =
   | { name: 'start' }
@@ -43,7 +42,7 @@ export interface ImportState {
 export type ImportStore = StoreApi<ImportState>;
 
 export function createImportStore(
-  services: IngestionServices & { pickers: Pickers },
+  services: ImportServices & { pickers: Pickers },
   notebookStore: NotebookStore,
 ): ImportStore {
   let session: ImportSession | null = null;

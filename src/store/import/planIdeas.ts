@@ -1,3 +1,5 @@
+import { compact } from 'es-toolkit/array';
+
 import { getCategoryNameKey } from '@/db/categoryRepository';
 import { selectCategory } from '@/db/selectors';
 import type { ImportedCategory, ImportedEntry, ImportedIdea } from '@/utils/import/importedRecords';
@@ -75,7 +77,8 @@ function planOverflowingIdea(
   idea: ImportedIdea,
   overflowEntryCount: number,
 ): void {
-  const texts = splitEntryText(`${idea.title}\n${idea.note}`.trimEnd());
+  const categoryLine = idea.categoryName && `#${idea.categoryName}`;
+  const texts = splitEntryText(compact([idea.title, idea.note, categoryLine]).join('\n'));
   if (
     draft.options.overflowChoice === 'keepAsThoughts' &&
     draft.hasRoom('thoughtCount', texts.length + overflowEntryCount)
