@@ -1,13 +1,17 @@
-import {
-  MaterialDesignIcons,
-  type MaterialDesignIconsIconName,
-} from '@react-native-vector-icons/material-design-icons';
+import { createIconSet } from '@react-native-vector-icons/common';
 import type { ReactNode } from 'react';
 
+import { ICON_CODE_POINTS } from '@/constants/icons';
 import { ICON_SIZES, type ColorName } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
-export type IconName = MaterialDesignIconsIconName;
+const MaterialDesignIcons = createIconSet(ICON_CODE_POINTS, {
+  postScriptName: 'MaterialDesignIcons',
+  fontFileName: 'MaterialDesignIcons.ttf',
+  fontSource: require('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf'),
+});
+
+export type IconName = keyof typeof ICON_CODE_POINTS;
 
 interface IconProps {
   name: IconName;
