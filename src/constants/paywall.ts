@@ -1,4 +1,4 @@
-import { USAGE_COUNTERS } from '@domain/usage';
+import { FREE_LIMITS, USAGE_COUNTERS, type UsageCounter } from '@domain/usage';
 
 const PREMIUM_FEATURES = [
   'attachments',
@@ -14,3 +14,7 @@ export const PAYWALL_REASONS = [...USAGE_COUNTERS, ...PREMIUM_FEATURES, 'upgrade
 
 export type PremiumFeature = (typeof PREMIUM_FEATURES)[number];
 export type PaywallReason = (typeof PAYWALL_REASONS)[number];
+
+export function isUsageCounter(reason: PaywallReason): reason is UsageCounter {
+  return reason in FREE_LIMITS;
+}

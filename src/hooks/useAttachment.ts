@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { attachmentStrings } from '@/constants/strings/attachments';
 import type { AttachmentRow } from '@/db/rows';
+import type { ViewerScope } from '@/store/viewerPictures';
 import { FileNotUploadedError } from '@/sync/media';
 
 import { useServices, useStores } from './useAppContext';
@@ -34,7 +35,10 @@ function getStatus(row: AttachmentRow, isTransferring: boolean): AttachmentStatu
   return row.uploadState === 'failed' ? 'uploadFailed' : null;
 }
 
-export function useAttachment(row: AttachmentRow): AttachmentControls {
+export function useAttachment(
+  row: AttachmentRow,
+  viewerScope: ViewerScope = 'entry',
+): AttachmentControls {
   const { files, logger } = useServices();
   const { syncStore } = useStores();
   const router = useRouter();
@@ -49,7 +53,7 @@ export function useAttachment(row: AttachmentRow): AttachmentControls {
   async function downloadAndOpen(): Promise<void> {
     const localUri = await syncStore.getState().downloadAttachment(record.id);
     if (record.type === 'image') {
-      router.navigate({ pathname: '/image-viewer', params: { id: record.id } });
+      router.navigate({ pathname: '/image-viewer', params: { id: record.id, scope: viewerScope } });
     } else if (record.type !== 'audio' && !(await files.openInViewer(localUri, record))) {
       showToast(strings.noViewer);
     }

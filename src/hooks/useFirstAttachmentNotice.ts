@@ -1,8 +1,11 @@
+import { compact } from 'es-toolkit/array';
+
 import { attachmentStrings } from '@/constants/strings/attachments';
+import { paywallStrings } from '@/constants/strings/paywall';
 import type { ValueKey } from '@/db/storageKeys';
 import { FREE_LIMITS } from '@domain/usage';
 
-import { useStores } from './useAppContext';
+import { useServices, useStores } from './useAppContext';
 import { useDialog } from './useDialog';
 import { useIsPremium } from './useNotebook';
 import { useRunWrite } from './useRunWrite';
@@ -15,8 +18,10 @@ const NOTICE_ACCEPTED_KEY: ValueKey<true> = 'attachmentNoticeAccepted';
  * accepted it once, it explains that opening attachments needs Premium.
  */
 export function useFirstAttachmentNotice(): () => Promise<boolean> {
+  const { billing } = useServices();
   const { notebookStore } = useStores();
   const strings = useStrings(attachmentStrings);
+  const { unavailable } = useStrings(paywallStrings);
   const isPremium = useIsPremium();
   const { confirm } = useDialog();
   const runWrite = useRunWrite();
@@ -28,7 +33,10 @@ export function useFirstAttachmentNotice(): () => Promise<boolean> {
     }
     const isAccepted = await confirm({
       title: strings.noticeTitle,
-      message: strings.noticeMessage(FREE_LIMITS.attachmentCount),
+      message: compact([
+        strings.noticeMessage(FREE_LIMITS.attachmentCount),
+        !billing && unavailable,
+      ]).join(' '),
       confirmLabel: strings.noticeConfirm,
     });
     if (isAccepted) {

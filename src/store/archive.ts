@@ -53,6 +53,16 @@ function listFiles(notebook: Notebook, tab: ArchiveTab): ArchiveFile[] {
   );
 }
 
+/** Requires history. Memoised. */
+export const selectArchiveFiles = createNotebookSelector(
+  ({ indexes }, tab: ArchiveTab) => [
+    tab,
+    indexes.attachments.get('live'),
+    indexes.allEntries.get('live'),
+  ],
+  listFiles,
+);
+
 function groupByMonth(sortedFiles: ArchiveFile[]): ArchiveMonth[] {
   const months: ArchiveMonth[] = [];
   for (const file of sortedFiles) {
@@ -72,14 +82,12 @@ function groupByMonth(sortedFiles: ArchiveFile[]): ArchiveMonth[] {
  * A file has the date of its entry. Requires history. Memoised.
  */
 export const selectArchiveItems = createNotebookSelector(
-  ({ indexes }, tab: ArchiveTab, columnCount: number) => [
-    tab,
+  (notebook, tab: ArchiveTab, columnCount: number) => [
+    selectArchiveFiles(notebook, tab),
     columnCount,
-    indexes.attachments.get('live'),
-    indexes.allEntries.get('live'),
   ],
   (notebook, tab, columnCount): ArchiveItem[] =>
-    groupByMonth(listFiles(notebook, tab)).flatMap(({ startsAt, files }) => [
+    groupByMonth(selectArchiveFiles(notebook, tab)).flatMap(({ startsAt, files }) => [
       { type: 'month', key: String(startsAt), startsAt, fileCount: files.length },
       ...chunk(files, columnCount).map((line): ArchiveItem => ({
         type: 'files',

@@ -2,7 +2,7 @@ import { Mutex } from 'es-toolkit/promise';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Notebook } from '@/db/notebook';
-import { ENTITLEMENT_KEY, selectIsPremium } from '@/db/selectors';
+import { ENTITLEMENT_KEY } from '@/db/selectors';
 import type { ValueKey } from '@/db/storageKeys';
 import type { Billing, Plan } from '@/services/billing';
 import { getServerErrorDetails, type ServerErrorReason } from '@/services/serverError';
@@ -129,7 +129,7 @@ export function createSubscriptionStore(
       logger.logError('Refreshing the entitlement failed', error);
       return 'serverUnreachable';
     }
-    if (selectIsPremium(notebook, clock.now())) {
+    if (selectSubscriptionStatus(notebook, clock.now()) === 'active') {
       return 'activated';
     }
     return plan.trialDays > 0 && notebook.getValue(ENTITLEMENT_KEY) ? 'trialUsed' : null;

@@ -50,6 +50,15 @@ describe('purchase', () => {
     expect(app.services.billing.purchaseCount).toBe(1);
   });
 
+  it('starts a paid plan during the grace period of a trial', async () => {
+    const app = await launchTrialUser();
+    app.services.clock.advance(TRIAL_MS + DAY_MS);
+
+    await app.purchase();
+
+    expect(app.getStatus()).toBe('active');
+  });
+
   it('charges nothing if the account has used the trial that the plan offers', async () => {
     const app = await launchTrialUser();
     app.services.clock.advance(30 * DAY_MS);

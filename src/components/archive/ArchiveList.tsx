@@ -69,7 +69,7 @@ export function ArchiveList({ tab }: { tab: ArchiveTab }): ReactNode {
     return (
       <View style={styles.photos}>
         {item.files.map(({ row }, columnIndex) => (
-          <AttachmentThumbnail key={columnIndex} row={row} size={photoSize} />
+          <AttachmentThumbnail key={columnIndex} row={row} size={photoSize} viewerScope="archive" />
         ))}
       </View>
     );

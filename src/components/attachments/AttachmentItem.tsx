@@ -10,6 +10,7 @@ import { useAttachment } from '@/hooks/useAttachment';
 import { useIsPremium } from '@/hooks/useNotebook';
 import { useStrings } from '@/hooks/useStrings';
 import { useTheme } from '@/hooks/useTheme';
+import type { ViewerScope } from '@/store/viewerPictures';
 
 import { AudioPlayer } from './AudioPlayer';
 import { FileRow } from './FileRow';
@@ -61,17 +62,21 @@ export function AttachmentItem({ row, color }: AttachmentItemProps): ReactNode {
   );
 }
 
+interface AttachmentThumbnailProps {
+  row: AttachmentRow;
+  size: number;
+  viewerScope?: ViewerScope;
+}
+
 /** A saved picture that opens in the viewer. Render it for Premium users only. */
 export function AttachmentThumbnail({
   row,
   size,
-}: {
-  row: AttachmentRow;
-  size: number;
-}): ReactNode {
+  viewerScope,
+}: AttachmentThumbnailProps): ReactNode {
   const strings = useStrings(attachmentStrings);
   const { colors } = useTheme();
-  const { status, open, retryUpload } = useAttachment(row);
+  const { status, open, retryUpload } = useAttachment(row, viewerScope);
   const { fileName } = row.record;
   return (
     <View>

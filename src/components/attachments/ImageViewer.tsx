@@ -12,29 +12,28 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { attachmentStrings } from '@/constants/strings/attachments';
 import { SIZES, SPACING } from '@/constants/theme';
-import type { Notebook } from '@/db/notebook';
-import type { AttachmentRow } from '@/db/rows';
 import { useServices } from '@/hooks/useAppContext';
 import { useNotebook } from '@/hooks/useNotebook';
 import { usePremiumGate } from '@/hooks/usePremiumGate';
 import { useStrings } from '@/hooks/useStrings';
+import { selectViewerPictures, type ViewerScope } from '@/store/viewerPictures';
 
 import { ZoomableImage } from './ZoomableImage';
 
-/** Returns the pictures on this device that belong to the same entry as `attachmentId`. */
-function selectSiblingPictures(notebook: Notebook, attachmentId: string): AttachmentRow[] {
-  const entryId = notebook.getRow('attachments', attachmentId)?.record.entryId;
-  const rows = entryId ? notebook.indexes.attachmentsByEntry.get(entryId) : [];
-  return rows.filter((row) => row.record.type === 'image' && row.localUri !== undefined);
+interface ImageViewerProps {
+  initialId: string;
+  scope: ViewerScope;
 }
 
-export function ImageViewer({ initialId }: { initialId: string }): ReactNode {
+export function ImageViewer({ initialId, scope }: ImageViewerProps): ReactNode {
   const strings = useStrings(attachmentStrings);
   const { files } = useServices();
   const { isPremium, openPaywall } = usePremiumGate();
   const [currentId, setCurrentId] = useState(initialId);
   const [failedId, setFailedId] = useState<string | null>(null);
-  const rows = useNotebook(useShallow((notebook) => selectSiblingPictures(notebook, initialId)));
+  const rows = useNotebook(
+    useShallow((notebook) => selectViewerPictures(notebook, initialId, scope)),
+  );
   const index = rows.findIndex(({ record }) => record.id === currentId);
   const row = rows[index];
 

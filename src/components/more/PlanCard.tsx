@@ -45,7 +45,7 @@ export function PlanCard(): ReactNode {
   const router = useRouter();
   const strings = useStrings(moreStrings);
   const { isPremium, openPaywall } = usePremiumGate();
-  const hasSubscribed = useSubscriptionStatus() !== 'free';
+  const status = useSubscriptionStatus();
 
   return (
     <SettingsGroup>
@@ -53,8 +53,8 @@ export function PlanCard(): ReactNode {
         icon="star-four-points"
         color="premium"
         label={strings.premium}
-        value={isPremium ? strings.premiumPlan : strings.freePlan}
-        onPress={() => (hasSubscribed ? router.navigate('/premium') : openPaywall('upgrade'))}
+        value={strings.planStatuses[status]}
+        onPress={() => (status === 'free' ? openPaywall('upgrade') : router.navigate('/premium'))}
       />
       {!isPremium && (
         <View style={styles.meters}>

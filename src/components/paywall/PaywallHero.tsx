@@ -3,16 +3,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Hero } from '@/components/ui/Hero';
-import type { PaywallReason } from '@/constants/paywall';
+import { isUsageCounter, type PaywallReason } from '@/constants/paywall';
 import { paywallStrings } from '@/constants/strings/paywall';
 import { SPACING } from '@/constants/theme';
 import { useNotebook } from '@/hooks/useNotebook';
 import { useStrings } from '@/hooks/useStrings';
-import { FREE_LIMITS, type UsageCounter } from '@domain/usage';
-
-function isUsageCounter(reason: PaywallReason): reason is UsageCounter {
-  return reason in FREE_LIMITS;
-}
+import { useEntitlement, useSubscriptionStatus } from '@/hooks/useSubscription';
+import { FREE_LIMITS } from '@domain/usage';
 
 interface PaywallHeroProps {
   reason: PaywallReason;
@@ -27,7 +24,14 @@ export function PaywallHero({ reason, draftTitle }: PaywallHeroProps): ReactNode
       ? strings.limitMessages[reason](notebook.getUsage()[reason], FREE_LIMITS[reason])
       : strings.featureMessages[reason],
   );
-  const message = compact([explanation, draftTitle && strings.draftKept(draftTitle)]).join(' ');
+  const hasEnded = useSubscriptionStatus() === 'ended';
+  const endNotice =
+    useEntitlement()?.source === 'trial' ? strings.trialEnded : strings.premiumEnded;
+  const message = compact([
+    hasEnded && endNotice,
+    explanation,
+    draftTitle && strings.draftKept(draftTitle),
+  ]).join(' ');
 
   return (
     <View style={styles.hero}>

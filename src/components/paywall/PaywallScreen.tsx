@@ -1,23 +1,30 @@
 import { useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Header } from '@/components/ui/Header';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
+import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import type { PaywallReason } from '@/constants/paywall';
+import { isUsageCounter, type PaywallReason } from '@/constants/paywall';
 import { useServices } from '@/hooks/useAppContext';
-import { useIsPremium, useNotebook } from '@/hooks/useNotebook';
+import { useNotebook } from '@/hooks/useNotebook';
 import { usePlans } from '@/hooks/usePlans';
 import { usePurchaseFlow } from '@/hooks/usePurchaseFlow';
+import { useSubscriptionStatus } from '@/hooks/useSubscription';
 import type { PlanId } from '@/services/billing';
 import { canKeepDraftAsThought } from '@/store/ideaDraftThoughts';
 
 import { BenefitList } from './BenefitList';
-import { PaywallFooter } from './PaywallFooter';
+import { FreeAlternative } from './FreeAlternative';
+import { PaywallActions } from './PaywallActions';
 import { PaywallHero } from './PaywallHero';
 import { PaywallSuccess } from './PaywallSuccess';
 import { PlanPicker } from './PlanPicker';
 import { RestoreButton } from './RestoreButton';
+
+/** The window height, at a `fontScale` of 1, from which the plans show above a fixed footer. */
+const FIXED_FOOTER_MIN_HEIGHT = 740;
 
 interface PaywallScreenProps {
   reason: PaywallReason;
@@ -26,8 +33,10 @@ interface PaywallScreenProps {
 
 export function PaywallScreen({ reason, draftTitle }: PaywallScreenProps): ReactNode {
   const { billing } = useServices();
-  const isPremium = useIsPremium();
-  const [wasPremiumOnOpening] = useState(isPremium);
+  const { height, fontScale } = useWindowDimensions();
+  // In the grace period Premium still works, and the user can already subscribe again.
+  const isActive = useSubscriptionStatus() === 'active';
+  const [wasActiveOnOpening] = useState(isActive);
   const [selectedPlanId, setSelectedPlanId] = useState<PlanId>('yearly');
   const offer = usePlans(billing);
   const flow = usePurchaseFlow(billing);
@@ -38,20 +47,33 @@ export function PaywallScreen({ reason, draftTitle }: PaywallScreenProps): React
       canKeepDraftAsThought(notebook, draftTitle),
   );
   const selectedPlan = offer.plans.find(({ id }) => id === selectedPlanId) ?? offer.plans[0];
+  const hasDraft = Boolean(draftTitle);
+  const hasFixedFooter = height >= FIXED_FOOTER_MIN_HEIGHT * fontScale;
 
-  if (isPremium) {
+  if (isActive) {
     return (
       <Screen>
-        <PaywallSuccess isNewSubscriber={!wasPremiumOnOpening} hasDraft={Boolean(draftTitle)} />
+        <PaywallSuccess isNewSubscriber={!wasActiveOnOpening} hasDraft={hasDraft} />
       </Screen>
     );
   }
+
+  const actions = (
+    <PaywallActions
+      offer={offer}
+      flow={flow}
+      plan={selectedPlan}
+      hasDraft={hasDraft}
+      offersThought={offersThought}
+    />
+  );
+
   return (
     <Screen>
       <Header leading="close">{billing && <RestoreButton flow={flow} />}</Header>
       <ScrollContent>
         <PaywallHero reason={reason} draftTitle={draftTitle} />
-        <BenefitList />
+        {hasFixedFooter && <BenefitList />}
         {offer.status === 'loading' && <LoadingState />}
         {selectedPlan && (
           <PlanPicker
@@ -60,8 +82,15 @@ export function PaywallScreen({ reason, draftTitle }: PaywallScreenProps): React
             onSelect={(planId) => !flow.runningAction && setSelectedPlanId(planId)}
           />
         )}
+        {!hasFixedFooter && (
+          <>
+            {actions}
+            <BenefitList />
+          </>
+        )}
+        {isUsageCounter(reason) && <FreeAlternative counter={reason} />}
       </ScrollContent>
-      <PaywallFooter offer={offer} flow={flow} plan={selectedPlan} offersThought={offersThought} />
+      {hasFixedFooter && <ScreenFooter>{actions}</ScreenFooter>}
     </Screen>
   );
 }

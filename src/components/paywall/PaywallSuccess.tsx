@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -8,8 +9,10 @@ import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { subscriptionStrings } from '@/constants/strings/subscription';
 import { SPACING } from '@/constants/theme';
+import { useFormatter } from '@/hooks/useFormatter';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useStrings } from '@/hooks/useStrings';
+import { useEntitlement } from '@/hooks/useSubscription';
 
 import { BenefitList } from './BenefitList';
 
@@ -21,7 +24,14 @@ interface PaywallSuccessProps {
 
 export function PaywallSuccess({ isNewSubscriber, hasDraft }: PaywallSuccessProps): ReactNode {
   const strings = useStrings(subscriptionStrings);
+  const { formatDate } = useFormatter();
   const goBack = useGoBack();
+  const entitlement = useEntitlement();
+  const trialEndsAt = entitlement?.source === 'trial' ? entitlement.expiresAt : null;
+  const message = compact([
+    strings.statusMessages.active,
+    trialEndsAt !== null && strings.trialRunsUntil(formatDate(trialEndsAt)),
+  ]).join(' ');
 
   return (
     <>
@@ -31,7 +41,7 @@ export function PaywallSuccess({ isNewSubscriber, hasDraft }: PaywallSuccessProp
           icon="check-decagram"
           color="success"
           title={isNewSubscriber ? strings.welcomeTitle : strings.statusTitles.active}
-          message={strings.statusMessages.active}
+          message={message}
         />
         <BenefitList />
       </ScrollContent>

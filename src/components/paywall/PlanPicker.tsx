@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { RadioCard } from '@/components/ui/RadioCard';
 import { Tag } from '@/components/ui/Tag';
 import { paywallStrings } from '@/constants/strings/paywall';
 import { SPACING } from '@/constants/theme';
+import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { useStrings } from '@/hooks/useStrings';
 import type { Plan, PlanId } from '@/services/billing';
 
@@ -27,22 +29,24 @@ interface PlanPickerProps {
 
 export function PlanPicker({ plans, selectedId, onSelect }: PlanPickerProps): ReactNode {
   const strings = useStrings(paywallStrings);
+  const isWide = useIsWideLayout();
+  const cards = plans.map((plan) => {
+    const saving = calculateSaving(plan, plans);
+    return (
+      <RadioCard
+        key={plan.id}
+        label={strings.planNames[plan.id]}
+        description={strings.prices[plan.id](plan.priceText)}
+        isSelected={plan.id === selectedId}
+        onPress={() => onSelect(plan.id)}
+        trailing={saving > 0 && <Tag color="success" label={strings.saving(saving)} />}
+      />
+    );
+  });
 
   return (
     <View role="radiogroup" style={styles.plans}>
-      {plans.map((plan) => {
-        const saving = calculateSaving(plan, plans);
-        return (
-          <RadioCard
-            key={plan.id}
-            label={strings.planNames[plan.id]}
-            description={strings.prices[plan.id](plan.priceText)}
-            isSelected={plan.id === selectedId}
-            onPress={() => onSelect(plan.id)}
-            trailing={saving > 0 && <Tag color="success" label={strings.saving(saving)} />}
-          />
-        );
-      })}
+      {isWide ? <ButtonRow>{cards}</ButtonRow> : cards}
     </View>
   );
 }

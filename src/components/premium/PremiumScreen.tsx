@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { BenefitList } from '@/components/paywall/BenefitList';
 import { OutcomeBanner } from '@/components/paywall/OutcomeBanner';
 import { RestoreButton } from '@/components/paywall/RestoreButton';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { Hero } from '@/components/ui/Hero';
@@ -11,10 +12,11 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { paywallStrings } from '@/constants/strings/paywall';
 import { subscriptionStrings } from '@/constants/strings/subscription';
 import { SPACING } from '@/constants/theme';
 import { useServices } from '@/hooks/useAppContext';
-import { usePremiumGate } from '@/hooks/usePremiumGate';
+import { useOpenPaywall } from '@/hooks/usePremiumGate';
 import { usePurchaseFlow } from '@/hooks/usePurchaseFlow';
 import { useStrings } from '@/hooks/useStrings';
 import { useEntitlement, useSubscriptionStatus } from '@/hooks/useSubscription';
@@ -31,7 +33,8 @@ const HERO_STYLES = {
 export function PremiumScreen(): ReactNode {
   const { billing } = useServices();
   const strings = useStrings(subscriptionStrings);
-  const { isPremium, openPaywall } = usePremiumGate();
+  const { unavailable } = useStrings(paywallStrings);
+  const openPaywall = useOpenPaywall();
   const entitlement = useEntitlement();
   const status = useSubscriptionStatus();
   const flow = usePurchaseFlow(billing);
@@ -56,8 +59,13 @@ export function PremiumScreen(): ReactNode {
       {(status !== 'active' || flow.outcome) && (
         <ScreenFooter>
           {flow.outcome && <OutcomeBanner outcome={flow.outcome} />}
-          {!isPremium && <Button label={strings.seePlans} onPress={() => openPaywall('upgrade')} />}
-          {billing && status !== 'active' && <RestoreButton flow={flow} />}
+          {!billing && <Banner icon="information-outline" color="neutral" message={unavailable} />}
+          {billing && status !== 'active' && (
+            <>
+              <Button label={strings.seePlans} onPress={() => openPaywall('upgrade')} />
+              <RestoreButton flow={flow} />
+            </>
+          )}
         </ScreenFooter>
       )}
     </Screen>

@@ -23,7 +23,7 @@ interface SubscriptionDetailsProps {
 }
 
 export function SubscriptionDetails({ entitlement, status }: SubscriptionDetailsProps): ReactNode {
-  const { logger, openUrl } = useServices();
+  const { billing, logger, openUrl } = useServices();
   const strings = useStrings(subscriptionStrings);
   const { linkFailed } = useStrings(commonStrings);
   const { formatDate } = useFormatter();
@@ -60,13 +60,15 @@ export function SubscriptionDetails({ entitlement, status }: SubscriptionDetails
           value={formatDate(expiresAt + PREMIUM_GRACE_PERIOD_MS)}
         />
       )}
-      <SettingsRow
-        icon="open-in-new"
-        color="neutral"
-        label={strings.manage}
-        description={strings.manageDescription}
-        onPress={openManagementPage}
-      />
+      {billing && (
+        <SettingsRow
+          icon="open-in-new"
+          color="neutral"
+          label={strings.manage}
+          description={strings.manageDescription}
+          onPress={openManagementPage}
+        />
+      )}
     </SettingsGroup>
   );
 }

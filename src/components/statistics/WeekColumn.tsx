@@ -55,15 +55,11 @@ export function WeekColumn({ week, maxCount, label }: WeekColumnProps): ReactNod
         <Bar count={capturedCount} maxCount={maxCount} color={SERIES_COLORS.captured} />
         <Bar count={completedCount} maxCount={maxCount} color={SERIES_COLORS.completed} />
       </View>
-      <Text
-        variant="caption"
-        color="textSecondary"
-        align="center"
-        numberOfLines={1}
-        style={styles.label}
-      >
-        {label}
-      </Text>
+      <View style={styles.label}>
+        <Text variant="caption" color="textSecondary" align="center" numberOfLines={1}>
+          {label}
+        </Text>
+      </View>
     </View>
   );
 }

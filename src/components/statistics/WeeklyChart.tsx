@@ -96,7 +96,7 @@ export function WeeklyChart({ firstCapturedAt }: { firstCapturedAt: number }): R
             onPress={() => setPageIndex(pageIndex + 1)}
           />
           <Text variant="caption" color="textSecondary" align="center" style={styles.period}>
-            {formatShortDate(startsAt)} – {formatDate(lastDay)}
+            {formatDate(startsAt)} – {formatDate(lastDay)}
           </Text>
           <IconButton
             icon="chevron-right"

@@ -3,8 +3,7 @@ import { defineCatalog } from './catalog';
 export const moreStrings = defineCatalog({
   en: {
     premium: 'Premium',
-    freePlan: 'Free plan',
-    premiumPlan: 'Active',
+    planStatuses: { free: 'Free plan', active: 'Active', gracePeriod: 'Ends soon', ended: 'Ended' },
     usage: {
       activeIdeaCount: 'Ideas',
       eventCount: 'Events',
@@ -44,8 +43,12 @@ export const moreStrings = defineCatalog({
   },
   de: {
     premium: 'Premium',
-    freePlan: 'Kostenlos',
-    premiumPlan: 'Aktiv',
+    planStatuses: {
+      free: 'Kostenlos',
+      active: 'Aktiv',
+      gracePeriod: 'Endet bald',
+      ended: 'Abgelaufen',
+    },
     usage: {
       activeIdeaCount: 'Ideen',
       eventCount: 'Ereignisse',

@@ -1,4 +1,4 @@
-import { defineCatalog } from './catalog';
+import { defineCatalog, selectPlural } from './catalog';
 
 function describeLimitInEnglish(items: string): (count: number, limit: number) => string {
   return (count, limit) =>
@@ -43,6 +43,13 @@ export const paywallStrings = defineCatalog({
       shareOut: 'Sending an idea to other apps is part of Premium.',
       export: 'Export is part of Premium.',
       upgrade: 'Premium lifts every limit and unlocks every feature.',
+    },
+    trialEnded: 'Your free trial has ended.',
+    premiumEnded: 'Premium has ended.',
+    describeFreeAlternative: {
+      complete: (count: number): string =>
+        `On the free plan, complete ${count} ${selectPlural(count, 'idea', 'ideas')} to make room.`,
+      delete: (count: number): string => `On the free plan, delete ${count} of them to make room.`,
     },
     draftKept: (title: string): string => `Your draft “${title}” is kept.`,
     benefits: {
@@ -92,6 +99,14 @@ export const paywallStrings = defineCatalog({
       shareOut: 'Mit Premium sendest du Ideen an andere Apps.',
       export: 'Der Export gehört zu Premium.',
       upgrade: 'Premium hebt alle Limits auf und schaltet alle Funktionen frei.',
+    },
+    trialEnded: 'Deine Testphase ist vorbei.',
+    premiumEnded: 'Premium ist abgelaufen.',
+    describeFreeAlternative: {
+      complete: (count: number): string =>
+        `Kostenlos geht es weiter, wenn du ${count} ${selectPlural(count, 'Idee', 'Ideen')} erledigst.`,
+      delete: (count: number): string =>
+        `Kostenlos geht es weiter, wenn du ${count} davon löschst.`,
     },
     draftKept: (title: string): string => `Dein Entwurf „${title}“ bleibt erhalten.`,
     benefits: {

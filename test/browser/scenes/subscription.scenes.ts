@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { range } from 'es-toolkit/math';
 
 import { commonStrings } from '@/constants/strings/common';
 import { ideaStrings } from '@/constants/strings/ideas';
@@ -6,6 +7,7 @@ import { signInStrings } from '@/constants/strings/signIn';
 import { subscriptionStrings } from '@/constants/strings/subscription';
 import type { Entitlement } from '@domain/entitlement';
 import { DAY_MS } from '@domain/limits';
+import { buildIdea } from '@test/builders';
 import type { FakeBilling, PurchaseBehavior } from '@test/fakes/fakeBilling';
 
 import { defineScene, SCENE_TIME } from '../defineScene';
@@ -88,6 +90,21 @@ defineScene('paywall-loading', {
   url: '/paywall?reason=archive',
   beforeStart: (services) => (services.billing!.getPlans = () => new Promise(() => {})),
 });
+
+defineScene('paywall-unavailable-at-limit', {
+  url: '/paywall?reason=activeIdeaCount&draftTitle=Renew%20passport',
+  sampleData: 'sample',
+  beforeStart: (services) => (services.billing = null),
+});
+
+defineScene(
+  'paywall-trial-ended',
+  {
+    url: '/paywall?reason=activeIdeaCount&draftTitle=Renew%20passport',
+    records: { ideas: range(40).map(() => buildIdea()) },
+  },
+  ({ preview }) => storeEntitlement(preview, 'trial', SCENE_TIME - 4 * DAY_MS),
+);
 
 defineScene('paywall-unavailable', {
   url: '/paywall?reason=shareOut',

@@ -4,11 +4,11 @@ import type { ReactNode } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { Text } from '@/components/ui/Text';
 import { commonStrings } from '@/constants/strings/common';
 import { paywallStrings } from '@/constants/strings/paywall';
 import { subscriptionStrings } from '@/constants/strings/subscription';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import type { PlanOffer } from '@/hooks/usePlans';
 import type { PurchaseFlow } from '@/hooks/usePurchaseFlow';
@@ -67,17 +67,25 @@ function PlanTerms({ plan }: { plan: Plan }): ReactNode {
   );
 }
 
-interface PaywallFooterProps {
+interface PaywallActionsProps {
   offer: PlanOffer;
   flow: PurchaseFlow;
   /** Undefined until the plans have loaded. */
   plan: Plan | undefined;
+  hasDraft: boolean;
   offersThought: boolean;
 }
 
-export function PaywallFooter({ offer, flow, plan, offersThought }: PaywallFooterProps): ReactNode {
+export function PaywallActions({
+  offer,
+  flow,
+  plan,
+  hasDraft,
+  offersThought,
+}: PaywallActionsProps): ReactNode {
   const strings = useStrings(subscriptionStrings);
   const isWide = useIsWideLayout();
+  const goBack = useGoBack();
   const hasUnverifiedReceipt = useHasUnverifiedReceipt();
 
   function getPurchaseLabel(): string {
@@ -88,7 +96,13 @@ export function PaywallFooter({ offer, flow, plan, offersThought }: PaywallFoote
   }
 
   const buttons = compact([
-    offer.status !== 'unavailable' && (
+    offer.status === 'unavailable' ? (
+      <Button
+        key="back"
+        label={hasDraft ? strings.backToDraft : strings.continueFree}
+        onPress={goBack}
+      />
+    ) : (
       <Button
         key="purchase"
         label={getPurchaseLabel()}
@@ -101,10 +115,10 @@ export function PaywallFooter({ offer, flow, plan, offersThought }: PaywallFoote
   ]);
 
   return (
-    <ScreenFooter>
+    <>
       <StatusBanner offer={offer} flow={flow} />
       {isWide ? <ButtonRow>{buttons}</ButtonRow> : buttons}
       {plan && <PlanTerms plan={plan} />}
-    </ScreenFooter>
+    </>
   );
 }

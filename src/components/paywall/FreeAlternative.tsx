@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+
+import { Banner } from '@/components/ui/Banner';
+import { paywallStrings } from '@/constants/strings/paywall';
+import { useNotebook } from '@/hooks/useNotebook';
+import { useStrings } from '@/hooks/useStrings';
+import { FREE_LIMITS, type UsageCounter } from '@domain/usage';
+
+/** Says how many records to complete or delete so that the free plan allows one more. */
+export function FreeAlternative({ counter }: { counter: UsageCounter }): ReactNode {
+  const { describeFreeAlternative } = useStrings(paywallStrings);
+  const count = useNotebook((notebook) => notebook.getUsage()[counter]);
+  const excessCount = count + 1 - FREE_LIMITS[counter];
+  const action = counter === 'activeIdeaCount' ? 'complete' : 'delete';
+
+  return (
+    excessCount > 0 && (
+      <Banner icon="lightbulb-outline" message={describeFreeAlternative[action](excessCount)} />
+    )
+  );
+}
