@@ -8,14 +8,13 @@ import { FREE_LIMITS, type UsageCounter } from '@domain/usage';
 
 /** Says how many records to complete or delete so that the free plan allows one more. */
 export function FreeAlternative({ counter }: { counter: UsageCounter }): ReactNode {
-  const { describeFreeAlternative } = useStrings(paywallStrings);
+  const { freeAlternatives } = useStrings(paywallStrings);
   const count = useNotebook((notebook) => notebook.getUsage()[counter]);
   const excessCount = count + 1 - FREE_LIMITS[counter];
-  const action = counter === 'activeIdeaCount' ? 'complete' : 'delete';
 
   return (
     excessCount > 0 && (
-      <Banner icon="lightbulb-outline" message={describeFreeAlternative[action](excessCount)} />
+      <Banner icon="lightbulb-outline" message={freeAlternatives[counter](excessCount)} />
     )
   );
 }

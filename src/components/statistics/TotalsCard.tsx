@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { statisticsStrings } from '@/constants/strings/statistics';
 import { SPACING, type AccentColor } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useStrings } from '@/hooks/useStrings';
 import type { CategoryColor } from '@domain/records';
 
@@ -23,6 +24,7 @@ interface Total {
 export function TotalsCard({ title, totals }: { title: string; totals: Total[] }): ReactNode {
   const strings = useStrings(statisticsStrings);
   const { formatNumber } = useFormatter();
+  const labelStyle = useHasLargeText() ? styles.labelAboveBar : styles.labelBesideBar;
   const maxCount = Math.max(...totals.map(({ count }) => count));
 
   return (
@@ -38,7 +40,7 @@ export function TotalsCard({ title, totals }: { title: string; totals: Total[] }
           aria-label={strings.describeTotal(label, count)}
           style={styles.row}
         >
-          <Text variant="secondary" numberOfLines={2} style={styles.label}>
+          <Text variant="secondary" numberOfLines={2} style={labelStyle}>
             {label}
           </Text>
           <View aria-hidden style={styles.bar}>
@@ -55,8 +57,9 @@ export function TotalsCard({ title, totals }: { title: string; totals: Total[] }
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  label: { width: '40%' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  labelBesideBar: { width: '40%' },
+  labelAboveBar: { width: '100%' },
   bar: { flex: 1 },
   count: { minWidth: '12%' },
 });

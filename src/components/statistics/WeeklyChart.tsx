@@ -23,7 +23,7 @@ const MAX_WEEK_COUNT = 12;
 /** Returns how many weeks fit the window at the user's text size. */
 function useWeekCount(): number {
   const { width, fontScale } = useWindowDimensions();
-  const chartWidth = width - 2 * (SPACING.lg + SPACING.md);
+  const chartWidth = Math.min(width, SIZES.contentMaxWidth) - 2 * (SPACING.lg + SPACING.md);
   const weekCount = Math.floor(chartWidth / (SIZES.chartColumn * fontScale));
   return clamp(weekCount, MIN_WEEK_COUNT, MAX_WEEK_COUNT);
 }
@@ -74,8 +74,10 @@ export function WeeklyChart({ firstCapturedAt }: { firstCapturedAt: number }): R
         <Text role="heading" variant="bodyMedium" style={styles.title}>
           {strings.eachWeek}
         </Text>
-        <LegendItem series="captured" />
-        <LegendItem series="completed" />
+        <View style={styles.legend}>
+          <LegendItem series="captured" />
+          <LegendItem series="completed" />
+        </View>
       </View>
       <View style={styles.columns}>
         {weeks.map((week) => (
@@ -114,6 +116,7 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.sm },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
   title: { flexGrow: 1 },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: SPACING.md },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   legendDot: { width: SIZES.dot, height: SIZES.dot, borderRadius: RADIUS.full },
   columns: { flexDirection: 'row' },

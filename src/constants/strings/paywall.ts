@@ -14,6 +14,24 @@ function describeLimitInGerman(items: string): (count: number, limit: number) =>
       : `Kostenlos sind ${limit} ${items} möglich, du hast ${count}.`;
 }
 
+function describeAlternativeInEnglish(
+  verb: string,
+  singular: string,
+  plural: string,
+): (count: number) => string {
+  return (count) =>
+    `On the free plan, ${verb} ${count} ${selectPlural(count, singular, plural)} to make room.`;
+}
+
+function describeAlternativeInGerman(
+  verb: string,
+  singular: string,
+  plural: string,
+): (count: number) => string {
+  return (count) =>
+    `Kostenlos geht es weiter, wenn du ${count} ${selectPlural(count, singular, plural)} ${verb}.`;
+}
+
 export const paywallStrings = defineCatalog({
   en: {
     titles: {
@@ -46,10 +64,11 @@ export const paywallStrings = defineCatalog({
     },
     trialEnded: 'Your free trial has ended.',
     premiumEnded: 'Premium has ended.',
-    describeFreeAlternative: {
-      complete: (count: number): string =>
-        `On the free plan, complete ${count} ${selectPlural(count, 'idea', 'ideas')} to make room.`,
-      delete: (count: number): string => `On the free plan, delete ${count} of them to make room.`,
+    freeAlternatives: {
+      activeIdeaCount: describeAlternativeInEnglish('complete', 'idea', 'ideas'),
+      eventCount: describeAlternativeInEnglish('delete', 'event', 'events'),
+      thoughtCount: describeAlternativeInEnglish('delete', 'thought', 'thoughts'),
+      attachmentCount: describeAlternativeInEnglish('remove', 'file', 'files'),
     },
     draftKept: (title: string): string => `Your draft “${title}” is kept.`,
     benefits: {
@@ -102,11 +121,11 @@ export const paywallStrings = defineCatalog({
     },
     trialEnded: 'Deine Testphase ist vorbei.',
     premiumEnded: 'Premium ist abgelaufen.',
-    describeFreeAlternative: {
-      complete: (count: number): string =>
-        `Kostenlos geht es weiter, wenn du ${count} ${selectPlural(count, 'Idee', 'Ideen')} erledigst.`,
-      delete: (count: number): string =>
-        `Kostenlos geht es weiter, wenn du ${count} davon löschst.`,
+    freeAlternatives: {
+      activeIdeaCount: describeAlternativeInGerman('erledigst', 'Idee', 'Ideen'),
+      eventCount: describeAlternativeInGerman('löschst', 'Ereignis', 'Ereignisse'),
+      thoughtCount: describeAlternativeInGerman('löschst', 'Gedanken', 'Gedanken'),
+      attachmentCount: describeAlternativeInGerman('entfernst', 'Anhang', 'Anhänge'),
     },
     draftKept: (title: string): string => `Dein Entwurf „${title}“ bleibt erhalten.`,
     benefits: {

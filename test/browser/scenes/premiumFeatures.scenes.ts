@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import { range } from 'es-toolkit/math';
 
 import { archiveStrings } from '@/constants/strings/archive';
@@ -13,6 +12,7 @@ import { buildAttachment, buildCategory, buildEntry, buildIdea } from '@test/bui
 
 import { defineScene, SCENE_TIME } from '../defineScene';
 import type { Preview } from '../fixtures';
+import { pressButton } from '../pageActions';
 
 const CATEGORIES = [
   buildCategory({ name: 'Home', color: 'green' }),
@@ -67,10 +67,6 @@ async function storePhotoFiles(preview: Preview) {
   }, files);
 }
 
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 defineScene(
   'statistics-earlier',
   {
@@ -79,9 +75,12 @@ defineScene(
     records: { categories: CATEGORIES, ideas: STATISTICS_IDEAS },
   },
   async ({ page, preview, capture }) => {
+    const strings = preview.getStrings(statisticsStrings);
     await capture('statistics');
+    await page.getByText(strings.byCategory).scrollIntoViewIfNeeded();
+    await capture('statistics-totals');
     const button = page.getByRole('button', {
-      name: preview.getStrings(statisticsStrings).earlierWeeks,
+      name: strings.earlierWeeks,
     });
     // A wide window shows all the weeks at once.
     if (await button.isVisible()) {

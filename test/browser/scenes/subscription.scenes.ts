@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import { range } from 'es-toolkit/math';
 
 import { commonStrings } from '@/constants/strings/common';
@@ -12,11 +11,8 @@ import type { FakeBilling, PurchaseBehavior } from '@test/fakes/fakeBilling';
 
 import { defineScene, SCENE_TIME } from '../defineScene';
 import type { Preview } from '../fixtures';
+import { pressButton } from '../pageActions';
 import { setOnline, signIn } from './accountActions';
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 function setPurchaseBehavior(preview: Preview, behavior: PurchaseBehavior) {
   return preview.evaluate(
