@@ -72,7 +72,7 @@ export const accountStrings = defineCatalog({
     conflictCopyCount: (count: number) =>
       `${count} andere ${selectPlural(count, 'Textfassung', 'Textfassungen')}`,
     signedOut: 'Abgemeldet',
-    signOutFailed: 'Das Abmelden hat nicht geklappt. Versuch es bitte erneut.',
+    signOutFailed: 'Das Abmelden hat nicht geklappt. Versuche es bitte erneut.',
     deleteAccount: 'Konto löschen',
     deleteTitle: 'Konto wirklich löschen?',
     deleteIntroduction: (email: string) =>
@@ -88,9 +88,9 @@ export const accountStrings = defineCatalog({
     deleteOffline: 'Du bist offline. Zum Löschen brauchst du eine Verbindung.',
     deleteExpired: 'Deine Sitzung ist abgelaufen. Melde dich zum Löschen erneut an.',
     deleteFailed:
-      'Das Löschen wurde nicht abgeschlossen. Prüfe die Verbindung und versuch es erneut.',
+      'Das Löschen wurde nicht abgeschlossen. Prüfe die Verbindung und versuche es erneut.',
     deleted: 'Dein Konto wurde gelöscht',
     deletedElsewhereMessage:
-      'Seine Notizen wurden auch von diesem Gerät entfernt. Du kannst ohne Konto weitermachen.',
+      'Die Notizen daraus wurden auch von diesem Gerät entfernt. Du kannst ohne Konto weitermachen.',
   },
 });

@@ -35,7 +35,7 @@ export const archiveStrings = defineCatalog({
     audio: {
       name: 'Audio',
       emptyTitle: 'Noch keine Aufnahmen',
-      emptyMessage: 'Hier findest du die Sprachmemos deiner Ereignisse und Gedanken.',
+      emptyMessage: 'Hier findest du die Sprachnotizen deiner Ereignisse und Gedanken.',
     },
     openEntry: { event: 'Ereignis öffnen', thought: 'Gedanken öffnen' },
   },

@@ -64,7 +64,7 @@ export const categoryStrings = defineCatalog({
     },
     ideaCount: (count: number): string => `${count} ${selectPlural(count, 'Idee', 'Ideen')}`,
     emptyTitle: 'Noch keine Kategorien',
-    emptyMessage: 'Ordne deine Ideen, wie du möchtest, und filtere die Liste mit einem Tippen.',
+    emptyMessage: 'Ordne deine Ideen, wie du möchtest, und filtere die Liste mit einem Fingertipp.',
     deleteTitle: (name: string): string => `„${name}“ löschen?`,
     deleteMessage: 'Die Ideen darin bleiben erhalten, ohne Kategorie.',
   },

@@ -122,7 +122,7 @@ export const importStrings = defineCatalog({
     },
     replacedSection: 'Mit Standardwert importiert',
     replacedValues: 'Unklare Angaben',
-    replacedValuesHint: 'Schreibe ein Datum als 2027-01-31, damit es erhalten bleibt.',
+    replacedValuesHint: 'Schreib ein Datum als 2027-01-31, damit es erhalten bleibt.',
     summaryTitle: 'Import abgeschlossen',
     describeLeftOut: (records) =>
       `Ohne Premium weggelassen: ${records}. Importiere die Datei erneut, sobald Platz ist.`,

@@ -64,7 +64,7 @@ export const moreStrings = defineCatalog({
     followsDevice: 'Folgt der Einstellung deines Geräts',
     about: 'Über die App',
     version: (version: string): string => `Version ${version}`,
-    privacy: 'Deine Privatsphäre',
+    privacy: 'Datenschutz',
     privacyStatements: {
       guest: {
         label: 'Kein Konto nötig',

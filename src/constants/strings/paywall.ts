@@ -100,7 +100,7 @@ export const paywallStrings = defineCatalog({
       voiceToText: 'Sprechen statt tippen',
       archive: 'Alle Fotos und Dateien an einem Ort',
       statistics: 'Sieh, was du schaffst',
-      shareOut: 'Teile die ganze Geschichte',
+      shareOut: 'Teile den ganzen Verlauf',
       export: 'Exportiere alles',
       upgrade: 'Platz für alles',
     },

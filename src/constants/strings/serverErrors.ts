@@ -22,25 +22,25 @@ export const serverErrorStrings = defineCatalog({
   },
   de: {
     byReason: {
-      unreachable: 'Der Server ist nicht erreichbar. Prüfe die Verbindung und versuch es erneut.',
+      unreachable: 'Der Server ist nicht erreichbar. Prüfe die Verbindung und versuche es erneut.',
       'wrong-credentials':
-        'Adresse und Passwort passen nicht zusammen. Versuch es erneut oder nutze einen Code.',
+        'Adresse und Passwort passen nicht zusammen. Versuche es erneut oder nutze einen Code.',
       'email-in-use':
         'Zu dieser Adresse gibt es schon ein Konto. Nutze dein Passwort oder einen Code.',
       'weak-password': 'Dieses Passwort ist zu leicht zu erraten. Wähle ein längeres.',
-      'wrong-code': 'Der Code stimmt nicht. Prüfe ihn und versuch es erneut.',
+      'wrong-code': 'Der Code stimmt nicht. Prüfe ihn und versuche es erneut.',
       'code-expired': 'Der Code ist abgelaufen. Fordere einen neuen an.',
       'too-many-attempts': 'Zu viele falsche Codes. Fordere einen neuen an.',
       'resend-too-soon': 'Wir haben gerade erst einen Code gesendet. Warte einen Moment.',
       'daily-code-limit':
-        'Heute gibt es keine weiteren Codes. Nutze Google oder ein Passwort, oder versuch es morgen.',
-      'caller-throttled': 'Zu viele Versuche. Warte ein paar Minuten und versuch es erneut.',
+        'Heute gibt es keine weiteren Codes. Nutze Google oder ein Passwort, oder versuche es morgen.',
+      'caller-throttled': 'Zu viele Versuche. Warte ein paar Minuten und versuche es erneut.',
       'email-not-sent':
-        'Die E-Mail ließ sich nicht senden. Prüfe die Adresse und versuch es erneut.',
+        'Die E-Mail ließ sich nicht senden. Prüfe die Adresse und versuche es erneut.',
       'account-disabled': 'Dieses Konto wurde gesperrt. Die Anmeldung ist nicht möglich.',
       'account-deleted': 'Dieses Konto wurde gelöscht. Melde dich erneut an, um neu zu beginnen.',
-      'signed-out': 'Deine Sitzung ist abgelaufen. Melde dich neu an und versuch es dann erneut.',
+      'signed-out': 'Deine Sitzung ist abgelaufen. Melde dich neu an und versuche es dann erneut.',
     },
-    unexpected: 'Etwas ist schiefgelaufen. Deine Notizen sind sicher. Versuch es bitte erneut.',
+    unexpected: 'Etwas ist schiefgelaufen. Deine Notizen sind sicher. Versuche es bitte erneut.',
   },
 });

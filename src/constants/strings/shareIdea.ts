@@ -40,7 +40,7 @@ export const shareIdeaStrings = defineCatalog({
       count === 0
         ? 'Noch keine Ereignisse'
         : `Mit ${count} ${selectPlural(count, 'Ereignis', 'Ereignissen')}`,
-    includeThoughts: 'Gedanken einschließen',
+    includeThoughts: 'Gedanken einbeziehen',
     describePrivateThoughts: (count: number): string =>
       `${count} ${selectPlural(count, 'Gedanke bleibt', 'Gedanken bleiben')} privat`,
     describeSharedThoughts: (count: number): string =>

@@ -45,7 +45,7 @@ export const shareInStrings = defineCatalog({
     textTooLongTitle: 'Der Text passt nicht',
     textTooLongMessage:
       'Mit dem geteilten Text wäre dieser Eintrag zu lang. Lege einen neuen Eintrag an oder entferne den Text.',
-    showAll: (count) => `Alle ${count} Dateien zeigen`,
+    showAll: (count) => `Alle ${count} Dateien anzeigen`,
     nothingToSave: 'Nichts zu speichern',
     howToShare: 'Teile ein Foto oder Dokument aus einer anderen App, dann erscheint es hier.',
     saved: (count) => selectPlural(count, 'Datei gespeichert', `${count} Dateien gespeichert`),

@@ -80,7 +80,7 @@ export const signInStrings = defineCatalog({
     signUp: 'Konto erstellen',
     haveAccount: 'Ich habe schon ein Konto',
     passwordHint: `Mindestens ${PASSWORD_LENGTH.min} Zeichen`,
-    codeTitle: 'Sieh in dein Postfach',
+    codeTitle: 'Schau in dein Postfach',
     confirmTitle: 'Bestätige deine Adresse',
     resetTitle: 'Wähle ein neues Passwort',
     codeSent: (email: string) =>

@@ -68,13 +68,14 @@ export const subscriptionStrings = defineCatalog({
     outcomes: {
       activated: 'Dein Kauf ist bestätigt. Premium ist aktiv.',
       cancelled: 'Kauf abgebrochen. Dir wurde nichts berechnet.',
-      purchaseFailed: 'Der Kauf hat nicht geklappt. Prüfe deine Zahlungsart und versuch es erneut.',
+      purchaseFailed:
+        'Der Kauf hat nicht geklappt. Prüfe deine Zahlungsart und versuche es erneut.',
       serverUnreachable:
-        'Der Server ist nicht erreichbar. Dir wurde nichts berechnet. Versuch es erneut.',
+        'Der Server ist nicht erreichbar. Dir wurde nichts berechnet. Versuche es erneut.',
       verificationPending:
         'Dein Kauf ist noch nicht bestätigt. Er geht nicht verloren: Wir versuchen es beim nächsten Öffnen erneut.',
       nothingToRestore: 'Zu diesem Store-Konto gibt es kein Abo.',
-      restoreFailed: 'Der Store ist nicht erreichbar. Prüfe die Verbindung und versuch es erneut.',
+      restoreFailed: 'Der Store ist nicht erreichbar. Prüfe die Verbindung und versuche es erneut.',
       receiptInvalid: 'Der Store hat diesen Kauf nicht bestätigt. Es hat sich nichts geändert.',
       receiptExpired: 'Dieses Abo ist abgelaufen. Wähle ein Abo, um neu zu starten.',
       receiptForeign: 'Dieses Abo gehört zu einem anderen Konto. Melde dich damit an.',
