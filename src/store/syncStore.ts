@@ -5,9 +5,10 @@ import { Notebook } from '@/db/notebook';
 import type { NetworkStatus } from '@/services/network';
 import { isRemoteError, RemoteError } from '@/services/remoteDatabase';
 import { promoteQueuedDrafts } from '@/sync/drafts';
-import { eraseRecords, listExpiredRecords, type RecordReference } from '@/sync/erasure';
+import { eraseRecords, type RecordReference } from '@/sync/erasure';
 import { copyGuestRows, finishGuestMerge } from '@/sync/guestMerge';
 import { downloadFile, removeErasedFiles } from '@/sync/media';
+import { listExpiredRecords } from '@/sync/retention';
 import { synchronize } from '@/sync/synchronize';
 import type { SyncEngineServices, SyncProgress, SyncRun } from '@/sync/syncRun';
 

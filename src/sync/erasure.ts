@@ -1,25 +1,14 @@
 import type { Notebook } from '@/db/notebook';
-import { applyLocalEdit, isRowPending, type Row } from '@/db/rows';
+import { applyLocalEdit } from '@/db/rows';
 import type { Transaction } from '@/db/transaction';
 import { forEachInTimeSlices } from '@/utils/scheduling';
-import { TRASH_RETENTION_MS } from '@domain/limits';
-import {
-  ERASED_CONTENT,
-  type CollectionName,
-  type RecordMetadata,
-  type RecordOf,
-} from '@domain/records';
+import { ERASED_CONTENT, type CollectionName, type RecordOf } from '@domain/records';
 
 import { storeInBatches } from './storeInBatches';
-import type { SyncRun } from './syncRun';
 
 export interface RecordReference {
   collection: CollectionName;
   id: string;
-}
-
-export function isPastRetention({ deletedAt }: RecordMetadata, now: number): boolean {
-  return deletedAt !== null && now - deletedAt >= TRASH_RETENTION_MS;
 }
 
 /**
@@ -85,42 +74,4 @@ export async function eraseRecords(
   await storeInBatches(notebook, allReferences, (transaction, { collection, id }) =>
     eraseRow(transaction, collection, id),
   );
-}
-
-/** Lists the deleted records whose retention period is over. Requires a loaded history. */
-export async function listExpiredRecords(
-  notebook: Notebook,
-  now: number,
-): Promise<RecordReference[]> {
-  const deletedRows: Record<CollectionName, readonly Row[]> = {
-    categories: notebook.listRows('categories').filter(({ record }) => !record.erased),
-    ideas: notebook.indexes.ideas.get('deleted'),
-    entries: notebook.indexes.entries.get('deleted'),
-    attachments: notebook.indexes.attachments.get('deleted'),
-  };
-  const references: RecordReference[] = [];
-  for (const collection of Object.keys(deletedRows) as CollectionName[]) {
-    await forEachInTimeSlices(deletedRows[collection], (row) => {
-      const awaitsPush = notebook.ownerId !== null && isRowPending(row);
-      if (isPastRetention(row.record, now) && !awaitsPush) {
-        references.push({ collection, id: row.record.id });
-      }
-    });
-  }
-  return references;
-}
-
-/**
- * An erasure reaches every device, so the server's clock must agree that the retention period is
- * over. Requires a loaded history.
- */
-export async function eraseExpiredAccountRecords(run: SyncRun): Promise<void> {
-  const { notebook, services } = run;
-  const deviceTime = services.clock.now();
-  if ((await listExpiredRecords(notebook, deviceTime)).length === 0) {
-    return;
-  }
-  run.throwIfStopped();
-  const now = Math.min(deviceTime, await services.remoteDatabase.fetchServerTime());
-  await eraseRecords(notebook, await listExpiredRecords(notebook, now));
 }

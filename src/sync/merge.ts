@@ -2,8 +2,8 @@ import { getLinkedFields, type Row } from '@/db/rows';
 import { ERASED_CONTENT, type CollectionName, type RecordOf } from '@domain/records';
 
 import { addConflictCopy } from './conflictCopies';
-import { isPastRetention } from './erasure';
 import { listFields, pickFields, TEXT_FIELDS, type FieldOf } from './fields';
+import { isPastRetention } from './retention';
 import { rebaseRow } from './rowState';
 
 /** Edits of these fields are no reason to keep a record that another device erased. */
@@ -125,7 +125,7 @@ export function mergeServerRecord<C extends CollectionName>(
   }
   const mergedRow = mergeFields(collection, row, serverRecord, now);
   if (hasContentEdit(row) && isPastRetention(mergedRow.record, now)) {
-    // Without a new retention period, the next launch would erase the edit unseen.
+    // Without a new retention period, the next run would erase the edit unseen.
     return rebaseRow(mergedRow, { ...mergedRow.record, deletedAt: now }, serverRecord);
   }
   return mergedRow;

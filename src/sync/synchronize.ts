@@ -1,10 +1,10 @@
 import { mergeEqualCategories } from '@/db/categoryRepository';
 
-import { eraseExpiredAccountRecords } from './erasure';
 import { removeErasedFiles, uploadFiles } from './media';
 import { deleteOrphanAttachments } from './orphanAttachments';
 import { pullChanges } from './pull';
 import { pushChanges } from './push';
+import { eraseExpiredAccountRecords, renewOldDeletions } from './retention';
 import type { SyncRun } from './syncRun';
 
 async function exchangeRecords(run: SyncRun): Promise<void> {
@@ -17,11 +17,14 @@ async function exchangeRecords(run: SyncRun): Promise<void> {
 export async function synchronize(run: SyncRun): Promise<void> {
   const { notebook } = run;
   await notebook.loadHistory();
+  await renewOldDeletions(run);
   await exchangeRecords(run);
 
   const pendingRowCount = notebook.getPendingRowCount();
   await notebook.transact(mergeEqualCategories);
   await deleteOrphanAttachments(run);
+  // An orphan takes its entry's `deletedAt`, which may have expired.
+  await renewOldDeletions(run);
   await eraseExpiredAccountRecords(run);
   await uploadFiles(run);
   if (notebook.getPendingRowCount() > pendingRowCount) {
