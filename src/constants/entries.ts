@@ -18,7 +18,7 @@ export const ATTACHMENT_TYPE_STYLES = {
 
 export const ENTRY_SIZES = {
   thumbnail: 64,
-  largeThumbnail: 88,
+  largeThumbnail: 96,
   timelineConnector: 2,
   waveformHeight: 28,
   waveformBar: 3,

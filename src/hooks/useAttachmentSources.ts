@@ -51,10 +51,18 @@ export function useAttachmentSources(editor: EntryDraftEditor): AttachmentSource
   const [isAddingFiles, setIsAddingFiles] = useState(false);
   const [refusals, setRefusals] = useState<FileRefusal[]>([]);
 
+  function showRefusals(newRefusals: FileRefusal[]): void {
+    setRefusals(newRefusals);
+    // The reasons follow the accepted files, which can push them out of view.
+    if (newRefusals.length > 0) {
+      showToast(strings.countRefused(newRefusals.length));
+    }
+  }
+
   async function addFiles(sources: SourceFile[]): Promise<void> {
     if (sources.length > 0) {
       setIsAddingFiles(true);
-      await runWrite(async () => setRefusals(await editor.addFiles(sources)));
+      await runWrite(async () => showRefusals(await editor.addFiles(sources)));
       setIsAddingFiles(false);
     }
   }
@@ -71,7 +79,7 @@ export function useAttachmentSources(editor: EntryDraftEditor): AttachmentSource
     const details = { durationMs, waveform, transcript };
     const fileName = `${strings.voiceNoteName} ${dayjs(clock.now()).format('YYYY-MM-DD HH.mm')}`;
     await runWrite(async () =>
-      setRefusals(await editor.addFiles([{ uri, mime, fileName }], details)),
+      showRefusals(await editor.addFiles([{ uri, mime, fileName }], details)),
     );
   }
 

@@ -73,6 +73,15 @@ describe('attaching', () => {
     expect(screen.getByText('Quote.pdf')).toBeOnTheScreen();
   });
 
+  it('announces a refusal in a toast, which a long draft cannot hide', async () => {
+    const app = await renderApp({ isPremium: true, initialUrl: NEW_EVENT_URL });
+    app.services.pickers.enqueue([{ ...PDF, fileName: 'Notes.zip', mime: 'application/zip' }]);
+
+    await pressButton('File');
+
+    expect(await screen.findByText('1 file was not attached')).toBeOnTheScreen();
+  });
+
   it('tells a free user about Premium before the first attachment only', async () => {
     const { pickers } = (await renderApp({ initialUrl: NEW_EVENT_URL })).services;
 

@@ -13,6 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { attachmentStrings } from '@/constants/strings/attachments';
 import { SIZES, SPACING } from '@/constants/theme';
 import { useServices } from '@/hooks/useAppContext';
+import { useIsShortLayout } from '@/hooks/useIsShortLayout';
 import { useNotebook } from '@/hooks/useNotebook';
 import { usePremiumGate } from '@/hooks/usePremiumGate';
 import { useStrings } from '@/hooks/useStrings';
@@ -29,6 +30,7 @@ export function ImageViewer({ initialId, scope }: ImageViewerProps): ReactNode {
   const strings = useStrings(attachmentStrings);
   const { files } = useServices();
   const { isPremium, openPaywall } = usePremiumGate();
+  const isShort = useIsShortLayout();
   const [currentId, setCurrentId] = useState(initialId);
   const [failedId, setFailedId] = useState<string | null>(null);
   const rows = useNotebook(
@@ -71,30 +73,35 @@ export function ImageViewer({ initialId, scope }: ImageViewerProps): ReactNode {
     );
   }
 
+  const pager = isPremium && row && rows.length > 1 && (
+    <View style={styles.pager}>
+      <IconButton
+        icon="chevron-left"
+        label={strings.previousImage}
+        disabled={index === 0}
+        onPress={() => showPicture(-1)}
+      />
+      <Text variant="secondaryMedium" color="textSecondary">
+        {strings.describeImageIndex(index + 1, rows.length)}
+      </Text>
+      <IconButton
+        icon="chevron-right"
+        label={strings.nextImage}
+        disabled={index === rows.length - 1}
+        onPress={() => showPicture(1)}
+      />
+    </View>
+  );
+
+  // In a short window, bars below the picture would take half of its height.
   return (
     <Screen>
-      <Header leading="close" title={row?.record.fileName} />
+      <Header leading="close" title={row?.record.fileName}>
+        {isShort && pager}
+      </Header>
       {content}
-      {isPremium && row && rows.length > 1 && (
-        <View style={styles.pager}>
-          <IconButton
-            icon="chevron-left"
-            label={strings.previousImage}
-            disabled={index === 0}
-            onPress={() => showPicture(-1)}
-          />
-          <Text variant="secondaryMedium" color="textSecondary">
-            {strings.describeImageIndex(index + 1, rows.length)}
-          </Text>
-          <IconButton
-            icon="chevron-right"
-            label={strings.nextImage}
-            disabled={index === rows.length - 1}
-            onPress={() => showPicture(1)}
-          />
-        </View>
-      )}
-      {isPremium && row && <PictureEntryLink entryId={row.record.entryId} />}
+      {!isShort && pager}
+      {!isShort && isPremium && row && <PictureEntryLink entryId={row.record.entryId} />}
     </Screen>
   );
 }

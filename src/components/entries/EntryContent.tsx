@@ -3,12 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AttachmentList } from '@/components/attachments/AttachmentList';
 import { SyncNotices } from '@/components/sync/SyncNotices';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { LinkedText } from '@/components/ui/LinkedText';
 import { MetaText } from '@/components/ui/MetaText';
-import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
@@ -18,7 +16,6 @@ import { entryStrings } from '@/constants/strings/entries';
 import { SPACING } from '@/constants/theme';
 import type { EntryRow } from '@/db/rows';
 import { useServices } from '@/hooks/useAppContext';
-import { useEntryActions } from '@/hooks/useEntryActions';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useNotebook } from '@/hooks/useNotebook';
 import { useStrings } from '@/hooks/useStrings';
@@ -37,57 +34,44 @@ export function EntryContent({ row, sourceIdeaId }: EntryContentProps): ReactNod
   const { keptOnDevice } = useStrings(attachmentStrings);
   const { formatDayHeading, formatTime } = useFormatter();
   const { id, kind, text, occurredAt } = row.record;
-  const { turnIntoIdea } = useEntryActions(row.record);
   const attachments = useNotebook((notebook) => notebook.indexes.attachmentsByEntry.get(id));
   const isKeptOnDevice = mediaStore === null && attachments.some(({ localUri }) => localUri);
 
   return (
-    <>
-      <ScrollContent>
-        <View style={styles.heading}>
-          <IconTile icon={ENTRY_KIND_ICONS[kind]} color={kind} />
-          <View style={styles.headingLabels}>
-            <Text role="heading" variant="sheetTitle">
-              {formatDayHeading(occurredAt)}
-            </Text>
-            <Text variant="secondary" color="textSecondary">
-              {`${strings[kind].name} · ${formatTime(occurredAt)}`}
-            </Text>
-          </View>
+    <ScrollContent>
+      <View style={styles.heading}>
+        <IconTile icon={ENTRY_KIND_ICONS[kind]} color={kind} />
+        <View style={styles.headingLabels}>
+          <Text role="heading" variant="sheetTitle">
+            {formatDayHeading(occurredAt)}
+          </Text>
+          <Text variant="secondary" color="textSecondary">
+            {`${strings[kind].name} · ${formatTime(occurredAt)}`}
+          </Text>
         </View>
-        {text !== '' && (
-          <Card style={styles.textCard}>
-            <LinkedText selectable text={text} />
-          </Card>
-        )}
-        <SyncNotices collection="entries" id={id} />
-        {attachments.length > 0 && (
-          <View>
-            <SectionHeader title={strings.attachments} count={attachments.length} />
-            <Card style={styles.attachments}>
-              <AttachmentList
-                rows={attachments}
-                color={kind}
-                thumbnailSize={ENTRY_SIZES.largeThumbnail}
-                showsTranscripts
-              />
-              {isKeptOnDevice && <MetaText icon="cellphone" text={keptOnDevice} />}
-            </Card>
-          </View>
-        )}
-        <EntryIdeaLink entry={row.record} sourceIdeaId={sourceIdeaId} />
-      </ScrollContent>
-      {kind === 'thought' && (
-        <ScreenFooter>
-          <Button
-            variant="tinted"
-            icon="lightbulb-on-outline"
-            label={strings.turnIntoIdea}
-            onPress={() => void turnIntoIdea()}
-          />
-        </ScreenFooter>
+      </View>
+      {text !== '' && (
+        <Card style={styles.textCard}>
+          <LinkedText selectable text={text} />
+        </Card>
       )}
-    </>
+      <SyncNotices collection="entries" id={id} />
+      {attachments.length > 0 && (
+        <View>
+          <SectionHeader title={strings.attachments} count={attachments.length} />
+          <Card style={styles.attachments}>
+            <AttachmentList
+              rows={attachments}
+              color={kind}
+              thumbnailSize={ENTRY_SIZES.largeThumbnail}
+              showsTranscripts
+            />
+            {isKeptOnDevice && <MetaText icon="cellphone" text={keptOnDevice} />}
+          </Card>
+        </View>
+      )}
+      <EntryIdeaLink entry={row.record} sourceIdeaId={sourceIdeaId} />
+    </ScrollContent>
   );
 }
 

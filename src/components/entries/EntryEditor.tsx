@@ -20,6 +20,7 @@ import { entryStrings } from '@/constants/strings/entries';
 import { fileStrings } from '@/constants/strings/files';
 import { selectIdea } from '@/db/selectors';
 import { useEntryEditor } from '@/hooks/useEntryEditor';
+import { useIsShortLayout } from '@/hooks/useIsShortLayout';
 import { useNotebook } from '@/hooks/useNotebook';
 import { useStrings } from '@/hooks/useStrings';
 import type { EntryTarget } from '@/store/entryDrafts';
@@ -47,6 +48,7 @@ export function EntryEditor({ target }: { target: EntryTarget }): ReactNode {
   const isRecording = useStore(recorder, (state) => state.isRecording);
   const isMicrophoneInUse = isRecording || dictation.isActive;
   const ideaTitle = useNotebook((notebook) => selectIdea(notebook, values.ideaId)?.title);
+  const isShort = useIsShortLayout();
   const kindStrings = strings[target.kind];
   const title = target.entryId ? kindStrings.edit : kindStrings.newTitle;
 
@@ -67,7 +69,13 @@ export function EntryEditor({ target }: { target: EntryTarget }): ReactNode {
     <Sheet
       title={title}
       headerAction={<DictateButton dictation={dictation} disabled={isRecording} />}
-      footer={<SheetActions onCancel={cancel} onConfirm={save} isLoading={isSaving} />}
+      footer={
+        <>
+          {/* In the footer, a long draft cannot scroll the stop button out of view. */}
+          {isRecording && <LiveRecordingBar recorder={recorder} />}
+          <SheetActions onCancel={cancel} onConfirm={save} isLoading={isSaving} />
+        </>
+      }
     >
       <DictationField
         dictation={dictation}
@@ -80,7 +88,7 @@ export function EntryEditor({ target }: { target: EntryTarget }): ReactNode {
         value={values.text}
         error={error && strings.errors[error]}
         onChangeText={(text) => setValues({ text })}
-        style={styles.textField}
+        style={[styles.textField, isShort && styles.shortTextField]}
       />
       <DateTimeChips value={values.occurredAt} onChange={(occurredAt) => setValues({ occurredAt })}>
         <Chip
@@ -102,12 +110,13 @@ export function EntryEditor({ target }: { target: EntryTarget }): ReactNode {
           message={describeRefusal(refusal)}
         />
       ))}
-      {isRecording && <LiveRecordingBar recorder={recorder} />}
       <DictationStatus dictation={dictation} />
-      <AttachmentSources
-        disabled={isMicrophoneInUse || isAddingFiles}
-        onSelect={sources.selectSource}
-      />
+      {!isRecording && (
+        <AttachmentSources
+          disabled={dictation.isActive || isAddingFiles}
+          onSelect={sources.selectSource}
+        />
+      )}
     </Sheet>
   );
 }
@@ -117,4 +126,5 @@ const styles = StyleSheet.create({
     minHeight: ENTRY_SIZES.textFieldMinHeight,
     maxHeight: ENTRY_SIZES.textFieldMaxHeight,
   },
+  shortTextField: { minHeight: ENTRY_SIZES.textFieldMinHeight / 2 },
 });

@@ -5,6 +5,7 @@ import { SettingsGroup } from '@/components/ui/SettingsGroup';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { entryStrings } from '@/constants/strings/entries';
 import { selectIdea } from '@/db/selectors';
+import { useEntryActions } from '@/hooks/useEntryActions';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useNotebook } from '@/hooks/useNotebook';
 import { useStrings } from '@/hooks/useStrings';
@@ -19,6 +20,7 @@ export function EntryIdeaLink({ entry, sourceIdeaId }: EntryIdeaLinkProps): Reac
   const router = useRouter();
   const goBack = useGoBack();
   const strings = useStrings(entryStrings);
+  const { turnIntoIdea } = useEntryActions(entry);
   const idea = useNotebook((notebook) => selectIdea(notebook, entry.ideaId));
 
   return (
@@ -39,6 +41,14 @@ export function EntryIdeaLink({ entry, sourceIdeaId }: EntryIdeaLinkProps): Reac
         label={idea ? strings.changeLink : strings.linkToIdea}
         onPress={() => router.navigate({ pathname: '/entry-link', params: { id: entry.id } })}
       />
+      {entry.kind === 'thought' && (
+        <SettingsRow
+          icon="lightbulb-on-outline"
+          color="thought"
+          label={strings.turnIntoIdea}
+          onPress={() => void turnIntoIdea()}
+        />
+      )}
     </SettingsGroup>
   );
 }

@@ -31,7 +31,9 @@ export function SharedFiles({ actions, refusals }: SharedFilesProps): ReactNode 
   const kindStrings = useStrings(entryStrings);
   const { describeRefusal } = useStrings(fileStrings);
   const [isExpanded, setIsExpanded] = useState(false);
-  const visibleFiles = isExpanded ? files : files.slice(0, COLLAPSED_FILE_COUNT);
+  // The button that expands the list is as tall as one more file.
+  const isCollapsed = !isExpanded && files.length > COLLAPSED_FILE_COUNT + 1;
+  const visibleFiles = isCollapsed ? files.slice(0, COLLAPSED_FILE_COUNT) : files;
 
   return (
     <View style={styles.container}>
@@ -52,7 +54,7 @@ export function SharedFiles({ actions, refusals }: SharedFilesProps): ReactNode 
           }
         />
       ))}
-      {visibleFiles.length < files.length && (
+      {isCollapsed && (
         <Button
           variant="text"
           label={strings.showAll(files.length)}

@@ -10,6 +10,8 @@ export const attachmentStrings = defineCatalog({
       record: 'Record',
     },
     adding: 'Adding files',
+    countRefused: (count: number) =>
+      selectPlural(count, '1 file was not attached', `${count} files were not attached`),
     pickFailed: 'That did not open. Please try again.',
     open: (fileName: string) => `Open ${fileName}`,
     openLocked: (fileName: string) => `Open ${fileName}, needs Premium`,
@@ -66,6 +68,12 @@ export const attachmentStrings = defineCatalog({
       record: 'Memo',
     },
     adding: 'Dateien werden hinzugefügt',
+    countRefused: (count) =>
+      selectPlural(
+        count,
+        '1 Datei wurde nicht angehängt',
+        `${count} Dateien wurden nicht angehängt`,
+      ),
     pickFailed: 'Das ließ sich nicht öffnen. Bitte versuche es noch einmal.',
     open: (fileName) => `${fileName} öffnen`,
     openLocked: (fileName) => `${fileName} öffnen, erfordert Premium`,

@@ -78,6 +78,7 @@ defineScene(
     await shareFiles(preview, [
       { fileName: 'Tenancy agreement, signed copy with all amendments.docx', sizeKilobytes: 84 },
       { fileName: 'Heating costs.xlsx', sizeKilobytes: 31 },
+      { fileName: 'Meter readings.pdf', sizeKilobytes: 48 },
       { fileName: 'Voicemail.m4a', sizeKilobytes: 420 },
       { fileName: 'Building plans.pdf', sizeKilobytes: 27 * 1024 },
       VIDEO,
