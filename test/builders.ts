@@ -61,3 +61,7 @@ export function buildAttachment(overrides: Partial<Attachment> = {}): Attachment
     ...overrides,
   };
 }
+
+export function buildActiveIdeas(count: number) {
+  return Array.from({ length: count }, (_, index) => buildIdea({ title: `Idea ${index + 1}` }));
+}

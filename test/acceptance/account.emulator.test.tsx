@@ -1,14 +1,14 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-
-import { addIdea, launchDevice, listIdeaTitles, wrapDevice } from '../account/devices';
-import { createEmulatorTestServices, fetchSentCode } from '../account/emulatorServices';
 import {
   addIdeaInEditor,
   fillField,
   openTab,
   pressButton,
   requestCodeFor,
-} from '../account/userActions';
+} from '@test/userActions';
+
+import { addIdea, launchDevice, listIdeaTitles, wrapDevice } from '../account/devices';
+import { createEmulatorTestServices, fetchSentCode } from '../account/emulatorServices';
 import { createTestAccount, type TestAccount } from '../backend/accounts';
 import { buildIdea } from '../builders';
 import { renderApp } from '../renderApp';

@@ -1,13 +1,10 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createSamplePdf } from '@dev/device/sampleFiles';
+import { pressButton } from '@test/userActions';
 
 import { buildEntry, buildIdea } from '../builders';
 import { renderApp } from '../renderApp';
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 it('acceptance check 7: a shared PDF is filed under an existing event', async () => {
   const event = buildEntry({ kind: 'event', text: 'The plumber came' });

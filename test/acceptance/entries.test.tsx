@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildIdea } from '@test/builders';
-import { addEntry, openTab, pressButton } from '@test/screens/entrySteps';
 import { renderApp } from '@test/renderApp';
+import { addEntry, openTab, pressButton } from '@test/userActions';
 
 test('acceptance check 3: an event and a thought join the history and their timelines', async () => {
   const idea = buildIdea({ title: 'Fix bike' });

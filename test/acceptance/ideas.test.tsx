@@ -1,27 +1,27 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { LIGHT_THEME } from '@/constants/theme';
-import { buildCategory, buildEntry, buildIdea } from '@test/builders';
+import { buildActiveIdeas, buildCategory, buildEntry, buildIdea } from '@test/builders';
 import { renderApp } from '@test/renderApp';
 import {
-  buildActiveIdeas,
   dismissSheet,
   enterQuery,
-  enterText,
-  press,
+  fillField,
+  pressButton,
+  pressControl,
   saveAndClose,
   waitForTextRemoval,
-} from '@test/screens/ideaSteps';
+} from '@test/userActions';
 
 test('acceptance check 1: a guest adds an urgent idea in a new category', async () => {
   await renderApp();
 
-  await press('Add an idea');
-  await enterText('Title', 'Fix bike');
-  await press('Urgent', 'radio');
-  await press('New category');
-  await enterText('Category name', 'Home');
-  await press('Add category');
+  await pressButton('Add an idea');
+  await fillField('Title', 'Fix bike');
+  await pressControl('Urgent', 'radio');
+  await pressButton('New category');
+  await fillField('Category name', 'Home');
+  await pressButton('Add category');
   await screen.findByRole('checkbox', { name: 'Home', checked: true });
   await saveAndClose();
 
@@ -33,17 +33,17 @@ test('acceptance check 1: a guest adds an urgent idea in a new category', async 
 test('acceptance check 2: a sixth idea opens the Paywall and saves once a slot is free', async () => {
   const app = await renderApp({ records: { ideas: buildActiveIdeas(5) } });
 
-  await press('New idea');
-  await enterText('Title', 'Renew passport');
-  await press('Save');
+  await pressButton('New idea');
+  await fillField('Title', 'Renew passport');
+  await pressButton('Save');
   expect(await screen.findByText(/5 active ideas.*“Renew passport” is kept/)).toBeOnTheScreen();
 
-  await press('Close');
+  await pressButton('Close');
   expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Renew passport');
   await dismissSheet();
-  await press('Complete Idea 1', 'checkbox');
+  await pressControl('Complete Idea 1', 'checkbox');
   await waitForTextRemoval('Idea 1');
-  await press('New idea');
+  await pressButton('New idea');
   await saveAndClose();
 
   expect(await screen.findByRole('button', { name: 'Renew passport' })).toBeOnTheScreen();
@@ -59,14 +59,14 @@ test('acceptance check 5: urgency and category filters combine and clear', async
   ];
   await renderApp({ records: { categories: [home], ideas } });
 
-  await press('Urgency');
-  await press('Not urgent', 'checkbox');
-  await press('Home', 'checkbox');
+  await pressButton('Urgency');
+  await pressControl('Not urgent', 'checkbox');
+  await pressControl('Home', 'checkbox');
   expect(screen.getByText('Paint the shed')).toBeOnTheScreen();
   expect(screen.queryByText('Fix bike')).toBeNull();
   expect(screen.queryByText('Learn Italian')).toBeNull();
 
-  await press('All', 'checkbox');
+  await pressControl('All', 'checkbox');
   for (const { title } of ideas) {
     expect(await screen.findByText(title)).toBeOnTheScreen();
   }

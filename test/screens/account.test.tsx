@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { ServerError } from '@/services/serverError';
 import { FAKE_EMAIL_CODE } from '@dev/account/fakeAccountServer';
 import { EMAIL_CODE_RESEND_INTERVAL_MS } from '@domain/callables';
+import { fillField, pressButton, requestCodeFor } from '@test/userActions';
 
 import {
   addIdea,
@@ -15,7 +16,6 @@ import {
   wrapDevice,
 } from '../account/devices';
 import { renderSignedInApp } from '../account/renderSignedInApp';
-import { fillField, pressButton, requestCodeFor } from '../account/userActions';
 import { renderApp } from '../renderApp';
 
 const NEW_EMAIL = 'new@example.com';

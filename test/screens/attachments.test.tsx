@@ -8,9 +8,9 @@ import type { FileContents } from '@dev/device/memoryFileSystem';
 import { createSampleAudio, createSamplePdf, createSamplePicture } from '@dev/device/sampleFiles';
 import { buildAttachment, buildEntry } from '@test/builders';
 import { createTestServices } from '@test/createTestServices';
-import { pressButton, saveEntry } from '@test/screens/entrySteps';
 import { renderApp, resizeWindow } from '@test/renderApp';
 import { seedNotebook } from '@test/seedNotebook';
+import { pressButton, saveAndClose } from '@test/userActions';
 
 type App = Awaited<ReturnType<typeof renderApp>>;
 
@@ -57,7 +57,7 @@ describe('attaching', () => {
 
     await pressButton(sourceLabel);
     await screen.findByRole('button', { name: `Remove ${file.fileName}` });
-    await saveEntry();
+    await saveAndClose();
 
     expect(app.services.pickers.openedPickers).toEqual([pickerName]);
     expect(listAttachments(app)).toMatchObject([{ record: { fileName: file.fileName } }]);
@@ -134,7 +134,7 @@ describe('removing a file', () => {
     const app = await openEntryWithFiles([PDF], false);
     await pressButton('Edit event');
     await pressButton('Remove Quote.pdf');
-    await saveEntry();
+    await saveAndClose();
     return app;
   }
 
@@ -215,7 +215,7 @@ describe('a recording of 40 s', () => {
   it('is saved with its waveform when Save is pressed during it', async () => {
     const app = await recordFor40Seconds();
 
-    await saveEntry();
+    await saveAndClose();
 
     expect(listAttachments(app)[0]?.record).toMatchObject({
       type: 'audio',

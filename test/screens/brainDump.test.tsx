@@ -3,11 +3,10 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { Notebook } from '@/db/notebook';
 import { selectCategory } from '@/db/selectors';
 import { selectDumpDraft } from '@/store/brainDump/dumpDrafts';
-import { buildCategory, buildEntry } from '@test/builders';
+import { buildActiveIdeas, buildCategory, buildEntry } from '@test/builders';
 import { renderApp } from '@test/renderApp';
 import type { SeedRecords } from '@test/seedNotebook';
-
-import { buildActiveIdeas, enterText, press } from './ideaSteps';
+import { fillField, pressButton, pressControl } from '@test/userActions';
 
 const FIELD_LABEL = 'Ideas, one a line';
 const FIFTEEN_LINES = [
@@ -36,7 +35,7 @@ async function openBrainDump(
 ) {
   const app = await renderApp(options);
   await fireEvent(await screen.findByRole('button', { name: 'New idea' }), 'longPress');
-  await enterText(FIELD_LABEL, text);
+  await fillField(FIELD_LABEL, text);
   return app;
 }
 
@@ -66,7 +65,7 @@ describe('saving', () => {
       records: { categories },
     });
 
-    await press('Save 15 ideas');
+    await pressButton('Save 15 ideas');
 
     await screen.findByText('15 ideas saved');
     expect(listIdeas(app.getNotebook())).toEqual(FIFTEEN_LINES.map(([, ...idea]) => idea));
@@ -75,8 +74,8 @@ describe('saving', () => {
   test('uses the urgency that a tap on the row chose', async () => {
     const app = await openBrainDump('milk\neggs');
 
-    await press('eggs, When you have time');
-    await press('Save 2 ideas');
+    await pressButton('eggs, When you have time');
+    await pressButton('Save 2 ideas');
 
     await waitForSheetToClose();
     expect(listIdeas(app.getNotebook())[1]).toEqual(['eggs', 'urgent', null]);
@@ -84,10 +83,10 @@ describe('saving', () => {
 
   test('removes the ideas and shows the text again on Undo', async () => {
     const app = await openBrainDump('- milk !\n- eggs');
-    await press('Save 2 ideas');
+    await pressButton('Save 2 ideas');
     await waitForSheetToClose();
 
-    await press('Undo');
+    await pressButton('Undo');
 
     await expectFieldText('- milk !\n- eggs');
     expect(listIdeas(app.getNotebook())).toEqual([]);
@@ -98,8 +97,8 @@ describe('on the free plan', () => {
   test('loses none of 15 lines when the rest become thoughts', async () => {
     const app = await openBrainDump(FIFTEEN_LINE_TEXT, { records: { categories } });
 
-    await press('Save 15 ideas');
-    await press('Keep 10 as thoughts');
+    await pressButton('Save 15 ideas');
+    await pressButton('Keep 10 as thoughts');
 
     await screen.findByText('5 ideas and 10 thoughts saved');
     const thoughts = app.getNotebook().indexes.entries.get('thought');
@@ -117,8 +116,8 @@ describe('on the free plan', () => {
   ])('keeps the rest in the draft after "%s"', async (choice, expectedPathname) => {
     const app = await openBrainDump('a\nb\nc', { records: { ideas: buildActiveIdeas(4) } });
 
-    await press('Save 3 ideas');
-    await press(choice);
+    await pressButton('Save 3 ideas');
+    await pressButton(choice);
 
     await waitFor(() => expect(app.getPathname()).toBe(expectedPathname));
     expect(selectDumpDraft(app.getNotebook()).text).toBe('b\nc');
@@ -128,7 +127,7 @@ describe('on the free plan', () => {
     const entries = Array.from({ length: 100 }, () => buildEntry({ kind: 'thought' }));
     await openBrainDump('a\nb', { records: { ideas: buildActiveIdeas(5), entries } });
 
-    await press('Save 2 ideas');
+    await pressButton('Save 2 ideas');
 
     expect(await screen.findByText(/Your thoughts are full too/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /as thoughts/ })).toBeNull();
@@ -139,7 +138,7 @@ describe('typing', () => {
   test('completes a marker with a suggested category', async () => {
     await openBrainDump('vet #he', { records: { categories } });
 
-    await press('Health');
+    await pressButton('Health');
 
     await expectFieldText('vet #Health ');
   });
@@ -162,10 +161,10 @@ describe('typing', () => {
 
   test('discards the draft on Cancel only after a confirmation', async () => {
     const app = await openBrainDump('milk');
-    await press('Cancel');
+    await pressButton('Cancel');
     expect(selectDumpDraft(app.getNotebook()).text).toBe('milk');
 
-    await press('Discard');
+    await pressButton('Discard');
 
     await waitForSheetToClose();
     expect(selectDumpDraft(app.getNotebook()).text).toBe('');
@@ -189,12 +188,12 @@ describe('opening', () => {
 
   test('moves every field of the Idea editor over', async () => {
     const app = await renderApp({ records: { categories }, initialUrl: '/idea-editor' });
-    await enterText('Title', 'Fix the tap');
-    await enterText('Note', 'Buy a washer');
-    await press('Not urgent', 'radio');
-    await press('Home', 'checkbox');
+    await fillField('Title', 'Fix the tap');
+    await fillField('Note', 'Buy a washer');
+    await pressControl('Not urgent', 'radio');
+    await pressControl('Home', 'checkbox');
 
-    await press('Brain dump');
+    await pressButton('Brain dump');
 
     await expectFieldText('Fix the tap #Home\n  Buy a washer');
     await screen.findByRole('button', { name: 'Fix the tap, Not urgent, Home' });
@@ -203,9 +202,9 @@ describe('opening', () => {
 
   test('is offered when several lines are pasted into the title', async () => {
     await renderApp({ initialUrl: '/idea-editor' });
-    await enterText('Title', 'milk\n  oat\neggs');
+    await fillField('Title', 'milk\n  oat\neggs');
 
-    await press('Make 2 ideas');
+    await pressButton('Make 2 ideas');
 
     await expectFieldText('milk\n  oat\neggs');
   });
@@ -216,7 +215,7 @@ describe('opening', () => {
     await waitForSheetToClose();
     await act(() => app.services.shareIn.simulateShare({ files: [], text: 'milk\neggs' }));
 
-    await press('Make 2 ideas');
+    await pressButton('Make 2 ideas');
 
     await expectFieldText('tea\nmilk\neggs');
   });

@@ -5,14 +5,11 @@ import { Platform } from 'react-native';
 import { selectSharedFiles } from '@/store/shareInStore';
 import { createSamplePdf } from '@dev/device/sampleFiles';
 import { FREE_LIMITS } from '@domain/usage';
+import { pressButton } from '@test/userActions';
 
 import { buildAttachment, buildEntry, buildIdea } from '../builders';
 import { createTestServices } from '../createTestServices';
 import { renderApp } from '../renderApp';
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 describe('the calendar', () => {
   const idea = buildIdea({ title: 'Fix bike' });

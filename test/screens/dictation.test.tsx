@@ -3,8 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { findLatestNewIdeaDraft } from '@/store/ideaDrafts';
 import { createTestServices, type TestServices } from '@test/createTestServices';
 import { renderApp } from '@test/renderApp';
-
-import { dismissSheet, press, saveAndClose } from './ideaSteps';
+import { dismissSheet, pressButton, saveAndClose } from '@test/userActions';
 
 const ENTRY_EDITOR_URL = '/entry-editor?kind=thought';
 const EDITORS = [
@@ -19,7 +18,7 @@ function openAsSubscriber(initialUrl: string, services = createTestServices()) {
 
 async function startDictation(initialUrl: string) {
   const app = await openAsSubscriber(initialUrl);
-  await press('Dictate');
+  await pressButton('Dictate');
   await screen.findByRole('button', { name: 'Stop dictating' });
   return app;
 }
@@ -42,7 +41,7 @@ describe.each(EDITORS)('in $url', ({ url, fieldLabel }) => {
   test('shows a free user the lock and the Paywall', async () => {
     const { services } = await renderApp({ initialUrl: url });
 
-    await press('Dictate, part of Premium');
+    await pressButton('Dictate, part of Premium');
 
     expect(await screen.findByText('Live voice-to-text is part of Premium.')).toBeOnTheScreen();
     expect(services.speechRecognizer.startedOptions).toEqual([]);
@@ -52,7 +51,7 @@ describe.each(EDITORS)('in $url', ({ url, fieldLabel }) => {
     const { services } = await startDictation(url);
     await emitResult(services, 'Call the vet');
 
-    await press('Stop dictating');
+    await pressButton('Stop dictating');
 
     expect((await screen.findByLabelText(fieldLabel)).props.value).toBe('Call the vet');
   });
@@ -61,7 +60,7 @@ describe.each(EDITORS)('in $url', ({ url, fieldLabel }) => {
     const { services } = await openAsSubscriber(url);
     services.permissions.setStatus('speech', 'denied');
 
-    await press('Dictate');
+    await pressButton('Dictate');
 
     expect(await screen.findByText('Dictation has no access')).toBeOnTheScreen();
   });
@@ -90,7 +89,7 @@ describe('in the brain dump', () => {
     const { services } = await openAsSubscriber('/brain-dump');
     services.speechRecognizer.support.isAvailable = false;
 
-    await press('Dictate');
+    await pressButton('Dictate');
 
     expect(await screen.findByText(/^This device has no speech recognition/)).toBeOnTheScreen();
   });
@@ -103,7 +102,7 @@ describe('in the Idea editor', () => {
     await emitResult(services, 'Ask about the booster.', false);
     const endSession = delaySessionEnd(services);
 
-    await press('Save');
+    await pressButton('Save');
     await endSession();
 
     await waitFor(() =>
@@ -150,7 +149,7 @@ describe('in the Entry editor', () => {
 
   test('cannot dictate while recording', async () => {
     const { services } = await openAsSubscriber(ENTRY_EDITOR_URL);
-    await press('Record');
+    await pressButton('Record');
     await screen.findByRole('button', { name: 'Stop recording' });
 
     await fireEvent.press(screen.getByRole('button', { name: 'Dictate' }));
@@ -164,7 +163,7 @@ describe('the speech service', () => {
   async function requestOffDeviceDictation() {
     const app = await openAsSubscriber('/brain-dump');
     app.services.speechRecognizer.support.isOnDevice = false;
-    await press('Dictate');
+    await pressButton('Dictate');
     return app;
   }
 
@@ -177,19 +176,19 @@ describe('the speech service', () => {
   test('receives no audio if the user declines', async () => {
     const { services } = await requestOffDeviceDictation();
 
-    await press('Not now');
+    await pressButton('Not now');
 
     expect(services.speechRecognizer.startedOptions).toEqual([]);
   });
 
   test('is not asked about again after a restart', async () => {
     const app = await requestOffDeviceDictation();
-    await press('Allow and dictate');
-    await press('Stop dictating');
+    await pressButton('Allow and dictate');
+    await pressButton('Stop dictating');
     await app.unmount();
 
     await openAsSubscriber('/brain-dump', app.services);
-    await press('Dictate');
+    await pressButton('Dictate');
 
     expect(await screen.findByRole('button', { name: 'Stop dictating' })).toBeOnTheScreen();
   });

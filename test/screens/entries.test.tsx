@@ -6,14 +6,14 @@ import { DAY_MS } from '@domain/limits';
 import { FREE_LIMITS } from '@domain/usage';
 import { buildAttachment, buildEntry, buildIdea } from '@test/builders';
 import { createTestServices } from '@test/createTestServices';
+import { renderApp } from '@test/renderApp';
 import {
   enterEntryText,
   openTab,
   pressButton,
-  saveEntry,
+  saveAndClose,
   waitForEditorToClose,
-} from '@test/screens/entrySteps';
-import { renderApp } from '@test/renderApp';
+} from '@test/userActions';
 
 type App = Awaited<ReturnType<typeof renderApp>>;
 
@@ -62,7 +62,7 @@ describe('the entry editor', () => {
     await fireEvent.changeText(screen.getByLabelText('Date'), '2026-03-05');
     await pressButton(/^Time,/);
     await fireEvent.changeText(screen.getByLabelText('Time'), '09:30');
-    await saveEntry();
+    await saveAndClose();
 
     const occurredAt = new Date(listEvents(app)[0]!.occurredAt);
     expect(occurredAt.setSeconds(0, 0)).toBe(new Date(2026, 2, 5, 9, 30).getTime());
@@ -76,7 +76,7 @@ describe('the entry editor', () => {
     await enterSearch('Search ideas', 'boiler');
     await waitFor(() => expect(screen.getAllByRole('radio')).toHaveLength(1));
     await fireEvent.press(screen.getByRole('radio'));
-    await saveEntry();
+    await saveAndClose();
 
     expect(listEvents(app)).toMatchObject([{ text: 'No hot water', ideaId: boiler.id }]);
   });
@@ -112,7 +112,7 @@ describe('the entry editor', () => {
     await screen.findByText(/Couldn’t save/);
 
     app.services.storage.stopFailing();
-    await saveEntry();
+    await saveAndClose();
 
     expect(listEvents(app)).toMatchObject([{ text: 'Called' }]);
   });
@@ -184,7 +184,7 @@ describe('Entry detail', () => {
 
     await pressButton('Edit event');
     await enterEntryText('Called the shop twice');
-    await saveEntry();
+    await saveAndClose();
 
     expect(await screen.findByText('Called the shop twice')).toBeOnTheScreen();
   });

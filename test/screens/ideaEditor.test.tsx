@@ -1,18 +1,17 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Notebook } from '@/db/notebook';
-import { buildCategory, buildIdea } from '@test/builders';
+import { buildActiveIdeas, buildCategory, buildIdea } from '@test/builders';
 import { renderApp, resizeWindow } from '@test/renderApp';
 import type { SeedRecords } from '@test/seedNotebook';
-
 import {
-  buildActiveIdeas,
   dismissSheet,
-  enterText,
-  press,
+  fillField,
+  pressButton,
+  pressControl,
   saveAndClose,
   waitForEditorToClose,
-} from './ideaSteps';
+} from '@test/userActions';
 
 function listRecords<C extends 'ideas' | 'categories'>(notebook: Notebook, collection: C) {
   return notebook
@@ -23,14 +22,14 @@ function listRecords<C extends 'ideas' | 'categories'>(notebook: Notebook, colle
 
 async function openEditor(options: { records?: SeedRecords } = {}) {
   const app = await renderApp(options);
-  await press('New idea');
+  await pressButton('New idea');
   return app;
 }
 
 describe('saving', () => {
   test('saves with the return key', async () => {
     await openEditor();
-    await enterText('Title', 'Fix bike');
+    await fillField('Title', 'Fix bike');
 
     await fireEvent(screen.getByLabelText('Title'), 'submitEditing');
 
@@ -39,7 +38,7 @@ describe('saving', () => {
 
   test('saves once when submitted twice in a row', async () => {
     const app = await openEditor();
-    await enterText('Title', 'Fix bike');
+    await fillField('Title', 'Fix bike');
     const { onSubmitEditing: submit } = screen.getByLabelText('Title').props;
 
     await act(() => {
@@ -54,10 +53,10 @@ describe('saving', () => {
   test('starts in the filtered category', async () => {
     const home = buildCategory();
     const app = await renderApp({ records: { categories: [home], ideas: [buildIdea()] } });
-    await press('Home', 'checkbox');
+    await pressControl('Home', 'checkbox');
 
-    await press('New idea');
-    await enterText('Title', 'Paint the shed');
+    await pressButton('New idea');
+    await fillField('Title', 'Paint the shed');
     await saveAndClose();
 
     expect(listRecords(app.getNotebook(), 'ideas').at(-1)?.categoryId).toBe(home.id);
@@ -65,11 +64,11 @@ describe('saving', () => {
 
   test('clears filters that would hide the new idea', async () => {
     await renderApp({ records: { ideas: [buildIdea()] } });
-    await press('Urgency');
-    await press('Very urgent', 'checkbox');
+    await pressButton('Urgency');
+    await pressControl('Very urgent', 'checkbox');
 
-    await press('New idea');
-    await enterText('Title', 'Paint the shed');
+    await pressButton('New idea');
+    await fillField('Title', 'Paint the shed');
     await saveAndClose();
 
     expect(await screen.findByRole('button', { name: 'Paint the shed' })).toBeOnTheScreen();
@@ -79,8 +78,8 @@ describe('saving', () => {
     const ideas = buildActiveIdeas(7);
     await renderApp({ records: { ideas }, initialUrl: `/idea/${ideas[0]!.id}` });
 
-    await press('Edit idea');
-    await enterText('Note', 'Ask for a quote');
+    await pressButton('Edit idea');
+    await fillField('Note', 'Ask for a quote');
     await saveAndClose();
 
     expect(await screen.findByText('Ask for a quote')).toBeOnTheScreen();
@@ -88,10 +87,10 @@ describe('saving', () => {
 
   test('shows a storage failure and saves the same text on the next attempt', async () => {
     const app = await openEditor();
-    await enterText('Title', 'Fix bike');
+    await fillField('Title', 'Fix bike');
     app.services.storage.failWrites();
 
-    await press('Save');
+    await pressButton('Save');
     await screen.findByText(/Couldn’t save/);
     app.services.storage.stopFailing();
     await saveAndClose();
@@ -103,10 +102,10 @@ describe('saving', () => {
 describe('text limits', () => {
   test('refuses a blank title inline and keeps the note', async () => {
     await openEditor();
-    await enterText('Title', '   ');
-    await enterText('Note', 'Chain and brakes');
+    await fillField('Title', '   ');
+    await fillField('Note', 'Chain and brakes');
 
-    await press('Save');
+    await pressButton('Save');
 
     expect(await screen.findByText('Give your idea a title.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Chain and brakes');
@@ -114,7 +113,7 @@ describe('text limits', () => {
 
   test('moves an emoji that crosses the title limit to the note', async () => {
     const app = await openEditor();
-    await enterText('Title', `${'a'.repeat(119)}🚲`);
+    await fillField('Title', `${'a'.repeat(119)}🚲`);
 
     await saveAndClose();
 
@@ -125,7 +124,7 @@ describe('text limits', () => {
   test('moves the further lines of a paste from the title to the note', async () => {
     await openEditor();
 
-    await enterText('Title', 'Shopping\neggs\nmilk');
+    await fillField('Title', 'Shopping\neggs\nmilk');
 
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Shopping');
     expect(screen.getByLabelText('Note').props.value).toBe('eggs\nmilk');
@@ -133,10 +132,10 @@ describe('text limits', () => {
 
   test('refuses an over-long note inline without cutting it', async () => {
     const app = await openEditor();
-    await enterText('Title', 'Fix bike');
-    await enterText('Note', 'n'.repeat(10_001));
+    await fillField('Title', 'Fix bike');
+    await fillField('Note', 'n'.repeat(10_001));
 
-    await press('Save');
+    await pressButton('Save');
 
     expect(await screen.findByText(/holds up to 10,000 characters/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Note').props.value).toHaveLength(10_001);
@@ -145,13 +144,13 @@ describe('text limits', () => {
 
   test('lets an input method compose past the end of a category name', async () => {
     const app = await openEditor();
-    await press('New category');
+    await pressButton('New category');
 
-    await enterText('Category name', `${'家'.repeat(39)}jia`);
+    await fillField('Category name', `${'家'.repeat(39)}jia`);
     await screen.findByText('A name holds up to 40 characters.');
     expect(screen.getByLabelText('Category name')).not.toHaveProp('maxLength');
-    await enterText('Category name', '家'.repeat(40));
-    await press('Add category');
+    await fillField('Category name', '家'.repeat(40));
+    await pressButton('Add category');
 
     await waitFor(() =>
       expect(listRecords(app.getNotebook(), 'categories')).toMatchObject([
@@ -164,13 +163,13 @@ describe('text limits', () => {
 describe('drafts', () => {
   test('keeps the text, urgency and category through a restart', async () => {
     const app = await openEditor({ records: { categories: [buildCategory()] } });
-    await press('Very urgent', 'radio');
-    await press('Home', 'checkbox');
-    await enterText('Title', 'eggs');
+    await pressControl('Very urgent', 'radio');
+    await pressControl('Home', 'checkbox');
+    await fillField('Title', 'eggs');
 
     await app.unmount();
     await renderApp({ services: app.services });
-    await press('New idea');
+    await pressButton('New idea');
 
     expect(await screen.findByLabelText('Title')).toHaveDisplayValue('eggs');
     expect(screen.getByRole('radio', { name: 'Very urgent' })).toBeChecked();
@@ -179,17 +178,17 @@ describe('drafts', () => {
 
   test('keeps the text when the sheet is dismissed right after typing', async () => {
     await openEditor();
-    await enterText('Title', 'eggs');
+    await fillField('Title', 'eggs');
 
     await dismissSheet();
-    await press('New idea');
+    await pressButton('New idea');
 
     expect(await screen.findByLabelText('Title')).toHaveDisplayValue('eggs');
   });
 
   test('keeps the text when the window unfolds', async () => {
     await openEditor();
-    await enterText('Title', 'eggs');
+    await fillField('Title', 'eggs');
 
     await resizeWindow(800);
 
@@ -198,22 +197,22 @@ describe('drafts', () => {
 
   test('stays open when the user declines to discard', async () => {
     await openEditor();
-    await enterText('Title', 'eggs');
+    await fillField('Title', 'eggs');
 
-    await press('Cancel');
-    await press('Keep editing');
+    await pressButton('Cancel');
+    await pressButton('Keep editing');
 
     expect(await screen.findByLabelText('Title')).toHaveDisplayValue('eggs');
   });
 
   test('starts empty after a draft is discarded', async () => {
     await openEditor();
-    await enterText('Title', 'eggs');
+    await fillField('Title', 'eggs');
 
-    await press('Cancel');
-    await press('Discard');
+    await pressButton('Cancel');
+    await pressButton('Discard');
     await waitForEditorToClose();
-    await press('New idea');
+    await pressButton('New idea');
 
     expect(await screen.findByLabelText('Title')).toHaveDisplayValue('');
   });
@@ -223,7 +222,7 @@ describe('drafts', () => {
     await screen.findByLabelText('Title');
 
     await dismissSheet();
-    await press('New idea');
+    await pressButton('New idea');
 
     expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Shared');
   });
@@ -232,10 +231,10 @@ describe('drafts', () => {
 describe('categories', () => {
   test('picks the existing category when a new name differs only in case and spaces', async () => {
     const app = await openEditor({ records: { categories: [buildCategory({ name: 'Home' })] } });
-    await press('New category');
+    await pressButton('New category');
 
-    await enterText('Category name', 'home ');
-    await press('Add category');
+    await fillField('Category name', 'home ');
+    await pressButton('Add category');
 
     expect(await screen.findByRole('checkbox', { name: 'Home', checked: true })).toBeOnTheScreen();
     expect(listRecords(app.getNotebook(), 'categories')).toHaveLength(1);
@@ -246,8 +245,8 @@ describe('categories', () => {
     const ideas = categories.map(({ id }) => buildIdea({ categoryId: id }));
     await renderApp({ records: { categories, ideas }, initialUrl: '/categories' });
 
-    await press('House');
-    await enterText('Category name', 'Home');
+    await pressButton('House');
+    await fillField('Category name', 'Home');
     await saveAndClose();
 
     expect(await screen.findByText('2 ideas')).toBeOnTheScreen();
@@ -257,9 +256,9 @@ describe('categories', () => {
   test('creates a category in the chosen colour', async () => {
     const app = await renderApp({ initialUrl: '/categories' });
 
-    await press('Add a category');
-    await enterText('Category name', 'Garden');
-    await press('Teal', 'radio');
+    await pressButton('Add a category');
+    await fillField('Category name', 'Garden');
+    await pressControl('Teal', 'radio');
     await saveAndClose();
 
     const expectedCategory = { name: 'Garden', color: 'teal' };
@@ -271,8 +270,8 @@ describe('categories', () => {
     const records = { categories: [home], ideas: [buildIdea({ categoryId: home.id })] };
     await renderApp({ records, initialUrl: `/category-editor?id=${home.id}` });
 
-    await press('Delete category');
-    await press('Delete');
+    await pressButton('Delete category');
+    await pressButton('Delete');
     await waitForEditorToClose();
 
     expect(await screen.findByText('Uncategorised')).toBeOnTheScreen();

@@ -5,18 +5,17 @@ import { DARK_THEME, LIGHT_THEME } from '@/constants/theme';
 import { deleteIdea } from '@/db/ideaRepository';
 import { selectUndoRecordIds } from '@/store/toastStore';
 import * as search from '@/utils/search';
-import { buildEntry, buildIdea } from '@test/builders';
+import { buildActiveIdeas, buildEntry, buildIdea } from '@test/builders';
 import { createTestServices } from '@test/createTestServices';
 import { renderApp, resizeWindow } from '@test/renderApp';
 import { seedNotebook } from '@test/seedNotebook';
-
 import {
-  buildActiveIdeas,
   enterQuery,
-  press,
+  pressButton,
+  pressControl,
   triggerRowAction,
   waitForTextRemoval,
-} from './ideaSteps';
+} from '@test/userActions';
 
 const idea = buildIdea({ title: 'Fix bike' });
 const completedIdea = buildIdea({ title: 'Pay rent', status: 'completed', completedAt: 1 });
@@ -32,9 +31,9 @@ describe('completing', () => {
 
   test('undoes a completion even above the free limit', async () => {
     const app = await renderApp({ records: { ideas: buildActiveIdeas(7) } });
-    await press('Complete Idea 1', 'checkbox');
+    await pressControl('Complete Idea 1', 'checkbox');
 
-    await press('Undo');
+    await pressButton('Undo');
 
     await waitFor(() => expect(app.getNotebook().getUsage().activeIdeaCount).toBe(7));
   });
@@ -43,7 +42,7 @@ describe('completing', () => {
     const ideas = [completedIdea, ...buildActiveIdeas(40)];
     await renderApp({ records: { ideas }, initialUrl: `/idea/${completedIdea.id}` });
 
-    await press('Reopen');
+    await pressButton('Reopen');
 
     expect(await screen.findByText(/holds 5 active ideas, and you have 40/)).toBeOnTheScreen();
   });
@@ -52,7 +51,7 @@ describe('completing', () => {
     const app = await renderApp({ records: { ideas: [idea] } });
     app.services.storage.failWrites();
 
-    await press('Complete Fix bike', 'checkbox');
+    await pressControl('Complete Fix bike', 'checkbox');
 
     expect(await screen.findByText(/Couldn’t save/)).toBeOnTheScreen();
     expect(screen.getByRole('checkbox', { name: 'Complete Fix bike' })).not.toBeChecked();
@@ -84,7 +83,7 @@ describe('deleting', () => {
     await triggerRowAction('Fix bike', 'delete');
     await waitForTextRemoval('Fix bike');
 
-    await press('Undo');
+    await pressButton('Undo');
 
     expect(await screen.findByText('Fix bike')).toBeOnTheScreen();
   });
@@ -96,7 +95,7 @@ describe('deleting', () => {
     const app = await renderApp({ records: { ideas: [idea], entries: [entry] } });
 
     await triggerRowAction('Fix bike', 'delete');
-    await press(choice);
+    await pressButton(choice);
 
     await waitForTextRemoval('Fix bike');
     expect(app.getNotebook().getUsage().eventCount).toBe(expectedEventCount);
@@ -106,7 +105,7 @@ describe('deleting', () => {
     const app = await renderApp({ records: { ideas: [idea], entries: [entry] } });
 
     await triggerRowAction('Fix bike', 'delete');
-    await press('Delete idea and entries');
+    await pressButton('Delete idea and entries');
 
     await screen.findByText('Idea deleted');
     expect(selectUndoRecordIds(app.stores.toastStore.getState())).toEqual([entry.id, idea.id]);
@@ -114,9 +113,9 @@ describe('deleting', () => {
 
   test('returns to the list after deleting from the detail', async () => {
     const app = await renderApp({ records: { ideas: [idea] } });
-    await press('Fix bike');
+    await pressButton('Fix bike');
 
-    await press('Delete idea');
+    await pressButton('Delete idea');
 
     await screen.findByText('Nothing on your mind yet');
     expect(app.getPathname()).toBe('/');
@@ -124,10 +123,10 @@ describe('deleting', () => {
 
   test('offers to restore the idea in the detail pane when another device deletes it', async () => {
     const app = await renderApp({ records: { ideas: [idea] }, windowWidth: 800 });
-    await press('Fix bike');
+    await pressButton('Fix bike');
 
     await act(() => app.getNotebook().transact((transaction) => deleteIdea(transaction, idea.id)));
-    await press('Restore');
+    await pressButton('Restore');
 
     expect(await screen.findByRole('heading', { name: 'Fix bike' })).toBeOnTheScreen();
   });
@@ -154,7 +153,7 @@ describe('search', () => {
     await renderApp({ records: { ideas: [idea, completedIdea] } });
     await enterQuery('rent');
 
-    await press('Show all');
+    await pressButton('Show all');
 
     expect(await screen.findByRole('button', { name: 'Pay rent' })).toBeOnTheScreen();
   });
@@ -172,7 +171,7 @@ describe('detail', () => {
 
   test('moves the selection to its own screen when the window folds', async () => {
     const app = await renderApp({ records: { ideas: [idea] }, windowWidth: 800 });
-    await press('Fix bike');
+    await pressButton('Fix bike');
 
     await resizeWindow(390);
 
@@ -181,7 +180,7 @@ describe('detail', () => {
 
   test('moves the open idea beside the list when the window unfolds', async () => {
     const app = await renderApp({ records: { ideas: [idea] } });
-    await press('Fix bike');
+    await pressButton('Fix bike');
     await screen.findByRole('heading', { name: 'Fix bike' });
 
     await resizeWindow(800);
@@ -200,7 +199,7 @@ describe('start-up', () => {
     await screen.findByText('Couldn’t open your notes');
 
     services.storage.stopFailing();
-    await press('Try again');
+    await pressButton('Try again');
 
     expect(await screen.findByText('Fix bike')).toBeOnTheScreen();
   });
@@ -212,7 +211,7 @@ describe('start-up', () => {
 
     await renderApp({ services });
     await screen.findByText('1 item couldn’t be read');
-    await press('OK');
+    await pressButton('OK');
 
     expect(await screen.findByText('Fix bike')).toBeOnTheScreen();
   });
@@ -228,7 +227,7 @@ describe('start-up', () => {
     jest.spyOn(console, 'error').mockImplementation(() => {});
 
     await act(() => router.push('/about'));
-    await press('Try again');
+    await pressButton('Try again');
 
     expect(await screen.findByText('Fix bike')).toBeOnTheScreen();
   });
@@ -236,7 +235,7 @@ describe('start-up', () => {
   test('leads from an unknown link to the Ideas list', async () => {
     await renderApp({ initialUrl: '/unknown' });
 
-    await press('Go to Ideas');
+    await pressButton('Go to Ideas');
 
     expect(await screen.findByText('Nothing on your mind yet')).toBeOnTheScreen();
   });
@@ -251,7 +250,7 @@ describe('More', () => {
 
   test('keeps the dark appearance through a restart', async () => {
     const app = await renderApp({ initialUrl: '/appearance' });
-    await press('Dark', 'radio');
+    await pressControl('Dark', 'radio');
 
     await app.unmount();
     await renderApp({ services: app.services });
@@ -263,7 +262,7 @@ describe('More', () => {
   test('switches to German at once', async () => {
     await renderApp({ initialUrl: '/language' });
 
-    await press('Deutsch', 'radio');
+    await pressControl('Deutsch', 'radio');
 
     expect(await screen.findByRole('heading', { name: 'Sprache' })).toBeOnTheScreen();
   });
@@ -277,7 +276,7 @@ describe('Paywall', () => {
     await screen.findByText(/Couldn’t load the plans/);
 
     services.billing.isReachable = true;
-    await press('Try again');
+    await pressButton('Try again');
 
     expect(await screen.findByText('$19.99 a year')).toBeOnTheScreen();
     expect(screen.getByText('$2.99 a month')).toBeOnTheScreen();

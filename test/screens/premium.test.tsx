@@ -8,6 +8,7 @@ import { ServerError } from '@/services/serverError';
 import { findLatestNewIdeaDraft } from '@/store/ideaDrafts';
 import { DAY_MS } from '@domain/limits';
 import { FREE_LIMITS } from '@domain/usage';
+import { pressButton } from '@test/userActions';
 
 import { buildAttachment, buildCategory, buildEntry, buildIdea } from '../builders';
 import { createTestServices } from '../createTestServices';
@@ -50,10 +51,6 @@ const FEATURES = [
 
 function findButton(name: string | RegExp) {
   return screen.findByRole('button', { name });
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await findButton(name));
 }
 
 function waitForPathname(app: { getPathname(): string }, pathname: string) {

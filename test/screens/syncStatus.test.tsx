@@ -4,6 +4,7 @@ import { range } from 'es-toolkit/math';
 import { deleteIdea } from '@/db/ideaRepository';
 import type { CollectionName, RecordOf } from '@domain/records';
 import { FREE_LIMITS } from '@domain/usage';
+import { fillField, openTab, pressButton } from '@test/userActions';
 
 import {
   addIdea,
@@ -13,7 +14,6 @@ import {
   type Device,
 } from '../account/devices';
 import { renderSignedInApp } from '../account/renderSignedInApp';
-import { fillField, openTab, pressButton } from '../account/userActions';
 import { buildAttachment, buildEntry } from '../builders';
 import { renderApp } from '../renderApp';
 

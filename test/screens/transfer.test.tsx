@@ -1,4 +1,5 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { pressButton } from '@test/userActions';
 import { strToU8 } from 'fflate';
 
 import { buildIdea } from '../builders';
@@ -7,10 +8,6 @@ import { renderApp } from '../renderApp';
 import { buildTextList } from '../transfer/importFiles';
 
 const records = { ideas: [buildIdea()] };
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function renderImportOf(fileName: string, bytes: Uint8Array) {
   const app = await renderApp({ initialUrl: '/more' });

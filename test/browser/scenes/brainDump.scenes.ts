@@ -10,6 +10,7 @@ import { buildEntry, buildIdea } from '@test/builders';
 
 import { defineScene } from '../defineScene';
 import type { Preview } from '../fixtures';
+import { pressButton } from '../pageActions';
 
 const PREMIUM_SAMPLE = { sampleData: 'sample', isPremium: true } as const;
 const LINES = [
@@ -18,10 +19,6 @@ const LINES = [
   'podcast about night trains',
   'pay the gas bill !',
 ].join('\n');
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
 
 function getField(page: Page, preview: Preview) {
   return page.getByLabel(preview.getStrings(brainDumpStrings).textLabel);

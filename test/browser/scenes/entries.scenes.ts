@@ -14,12 +14,13 @@ import { buildAttachment, buildEntry, buildIdea } from '@test/builders';
 
 import { defineScene, SCENE_TIME } from '../defineScene';
 import type { Preview } from '../fixtures';
+import { pressButton } from '../pageActions';
 
 const FREE_SAMPLE = { sampleData: 'sample' } as const;
 const PREMIUM_SAMPLE = { sampleData: 'sample', isPremium: true } as const;
 
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name }).last().click();
+function openEntry(page: Page, textStart: string) {
+  return page.getByRole('button', { name: textStart }).last().click();
 }
 
 async function pickFiles(page: Page, sourceLabel: string, files: FileContents[]) {
@@ -59,7 +60,7 @@ defineScene('image-viewer', { ...PREMIUM_SAMPLE, url: '/events' }, async (scene)
     }),
   );
   await capture('events');
-  await pressButton(page, 'No hot water');
+  await openEntry(page, 'No hot water');
   await capture('event-detail');
   await pressButton(page, preview.getStrings(attachmentStrings).open('Gauge.png'));
   await capture('image-viewer-fitted');
@@ -69,7 +70,7 @@ defineScene('image-viewer', { ...PREMIUM_SAMPLE, url: '/events' }, async (scene)
 defineScene('thought-link', { ...PREMIUM_SAMPLE, url: '/thoughts' }, async (scene) => {
   const { page, preview, capture } = scene;
   await capture('thoughts');
-  await pressButton(page, 'Can I ask');
+  await openEntry(page, 'Can I ask');
   await page.getByRole('slider').last().click();
   await capture('thought-detail');
   await pressButton(page, preview.getStrings(entryStrings).changeLink);
@@ -78,7 +79,7 @@ defineScene('thought-link', { ...PREMIUM_SAMPLE, url: '/thoughts' }, async (scen
 defineScene('entry-deleted-undo', { ...FREE_SAMPLE, url: '/events' }, async (scene) => {
   const { page, preview, capture } = scene;
   await capture('events-free');
-  await pressButton(page, 'No hot water');
+  await openEntry(page, 'No hot water');
   await capture('event-detail-free');
   await pressButton(page, preview.getStrings(entryStrings).event.delete);
 });
@@ -129,6 +130,7 @@ defineScene('events-draft', { isPremium: true, url: '/events' }, async (scene) =
   await pressButton(page, remove('Voicemail.wav'));
   await capture('entry-editor-removal');
   await pressButton(page, removeConfirm);
+  await preview.evaluate(({ stores }) => stores.toastStore.getState().hideToast());
   await page.goBack();
 });
 

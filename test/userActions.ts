@@ -1,25 +1,31 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildIdea } from '@test/builders';
-
 type Role = 'button' | 'checkbox' | 'radio' | 'tab';
 
-export function buildActiveIdeas(count: number) {
-  return Array.from({ length: count }, (_, index) => buildIdea({ title: `Idea ${index + 1}` }));
-}
-
 /** Presses the topmost control with `name`, since a sheet leaves the screen below it mounted. */
-export async function press(name: string, role: Role = 'button') {
+export async function pressControl(name: string | RegExp, role: Role) {
   const controls = await screen.findAllByRole(role, { name });
   await fireEvent.press(controls.at(-1)!);
 }
 
-export async function enterText(label: string, text: string) {
+export function pressButton(name: string | RegExp) {
+  return pressControl(name, 'button');
+}
+
+export function openTab(name: string) {
+  return pressControl(name, 'tab');
+}
+
+export async function fillField(label: string, text: string) {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
 export function enterQuery(query: string) {
-  return enterText('Search ideas, events and thoughts', query);
+  return fillField('Search ideas, events and thoughts', query);
+}
+
+export function enterEntryText(text: string) {
+  return fillField('Text', text);
 }
 
 export function waitForTextRemoval(text: string) {
@@ -37,7 +43,7 @@ export async function dismissSheet() {
 }
 
 export async function saveAndClose() {
-  await press('Save');
+  await pressButton('Save');
   await waitForEditorToClose();
 }
 
@@ -45,4 +51,25 @@ export async function saveAndClose() {
 export async function triggerRowAction(title: string, actionName: 'toggleCompleted' | 'delete') {
   const row = await screen.findByRole('button', { name: title });
   await fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName } });
+}
+
+export async function addIdeaInEditor(title: string) {
+  await pressButton('New idea');
+  await fillField('Title', title);
+  await pressButton('Save');
+  await screen.findByRole('button', { name: title });
+}
+
+/** Opens the editor with the button named `buttonName`, and saves an entry with `text`. */
+export async function addEntry(buttonName: string, text: string) {
+  await pressButton(buttonName);
+  await enterEntryText(text);
+  await saveAndClose();
+}
+
+/** Starts on the first sign-in screen. */
+export async function requestCodeFor(email: string) {
+  await fillField('E-mail address', email);
+  await pressButton('E-mail me a code');
+  await screen.findByText('Check your e-mail');
 }
