@@ -22,6 +22,11 @@ function listCategories(transaction: Transaction): Category[] {
     .filter((category) => !category.deleted);
 }
 
+function findCategoryByName(categories: Category[], name: string): Category | undefined {
+  const nameKey = getCategoryNameKey(name);
+  return categories.find((category) => getCategoryNameKey(category.name) === nameKey);
+}
+
 /** Returns the live category named `name`, creating it if there is none. */
 export function ensureCategory(
   transaction: Transaction,
@@ -29,12 +34,8 @@ export function ensureCategory(
   color?: CategoryColor,
 ): Category {
   const categories = listCategories(transaction);
-  const nameKey = getCategoryNameKey(name);
-  const existingCategory = categories.find(
-    (category) => getCategoryNameKey(category.name) === nameKey,
-  );
   return (
-    existingCategory ??
+    findCategoryByName(categories, name) ??
     transaction.createRecord('categories', {
       name: name.trim(),
       color: color ?? CATEGORY_COLORS[categories.length % CATEGORY_COLORS.length]!,
@@ -61,12 +62,15 @@ export function mergeEqualCategories(transaction: Transaction): void {
   }
 }
 
-/** Renaming a category to the name of another one merges the two. */
+/** Renaming a category to the name of another one merges the two, with the other's colour. */
 export function updateCategory(
   transaction: Transaction,
   id: string,
-  { name, color }: Pick<Category, 'name' | 'color'>,
+  fields: Pick<Category, 'name' | 'color'>,
 ): void {
+  const otherCategories = listCategories(transaction).filter((category) => category.id !== id);
+  // Either record can survive the merge, so both get the same name and colour.
+  const { name, color } = findCategoryByName(otherCategories, fields.name) ?? fields;
   transaction.updateRecord('categories', id, { name: name.trim(), color });
   mergeEqualCategories(transaction);
 }

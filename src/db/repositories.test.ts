@@ -44,6 +44,21 @@ describe('categories', () => {
     expect(selectCategory(notebook, house.id)).toBe(selectCategory(notebook, home.id));
   });
 
+  it.each([
+    ['a', 'b'],
+    ['b', 'a'],
+  ])('keeps the name and colour of category %s when %s is merged into it', async (id, otherId) => {
+    const target = buildCategory({ id, name: 'Home', color: 'green' });
+    const source = buildCategory({ id: otherId, name: 'House', color: 'red' });
+    const notebook = await seedNotebook(services, { categories: [target, source] });
+
+    await notebook.transact((transaction) =>
+      updateCategory(transaction, source.id, { name: 'home', color: 'red' }),
+    );
+
+    expect(selectCategory(notebook, source.id)).toMatchObject({ name: 'Home', color: 'green' });
+  });
+
   it('resolves a deleted category to null', async () => {
     const notebook = await seedNotebook(services, { categories: [home] });
 
