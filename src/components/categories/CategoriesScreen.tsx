@@ -14,13 +14,15 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { categoryStrings } from '@/constants/strings/categories';
 import { SIZES, SPACING } from '@/constants/theme';
+import { useFormatter } from '@/hooks/useFormatter';
 import { useNotebook } from '@/hooks/useNotebook';
 import { useStrings } from '@/hooks/useStrings';
 import { selectCategorySummaries, type CategorySummary } from '@/store/categoryList';
 
 function CategoryRow({ category, ideaCount }: CategorySummary): ReactNode {
   const router = useRouter();
-  const countText = useStrings(categoryStrings).ideaCount(ideaCount);
+  const { formatNumber } = useFormatter();
+  const countText = useStrings(categoryStrings).ideaCount(ideaCount, formatNumber(ideaCount));
 
   return (
     <PressableCard

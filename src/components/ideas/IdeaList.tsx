@@ -9,6 +9,7 @@ import { Banner } from '@/components/ui/Banner';
 import { ideaStrings } from '@/constants/strings/ideas';
 import { SIZES, SPACING } from '@/constants/theme';
 import type { Notebook } from '@/db/notebook';
+import { useFormatter } from '@/hooks/useFormatter';
 import { useIdeaFilters } from '@/hooks/useIdeaFilters';
 import { useNotebook } from '@/hooks/useNotebook';
 import { useRowAnimation } from '@/hooks/useRowAnimation';
@@ -59,6 +60,7 @@ export function IdeaList({
 }: IdeaListProps): ReactNode {
   const router = useRouter();
   const strings = useStrings(ideaStrings);
+  const { formatNumber } = useFormatter();
   const { filters: typedFilters, updateFilters } = useIdeaFilters();
   const [query] = useDebounce(typedFilters.query.trim(), SEARCH_DEBOUNCE_MS, { leading: true });
   const filters = { ...typedFilters, query };
@@ -108,7 +110,7 @@ export function IdeaList({
   const hiddenMatchesBanner = (
     <Banner
       icon="filter-outline"
-      message={strings.hiddenMatches(hiddenMatchCount)}
+      message={strings.hiddenMatches(hiddenMatchCount, formatNumber(hiddenMatchCount))}
       action={{ label: strings.showAll, onPress: showHiddenMatches }}
     />
   );

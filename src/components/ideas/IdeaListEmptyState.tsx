@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ideaStrings } from '@/constants/strings/ideas';
 import { useStores } from '@/hooks/useAppContext';
+import { useFormatter } from '@/hooks/useFormatter';
 import { useNotebook } from '@/hooks/useNotebook';
 import { useStrings } from '@/hooks/useStrings';
 import { isSearching, type IdeaFilters } from '@/store/ideaList';
@@ -23,6 +24,7 @@ export function IdeaListEmptyState({
   onAddIdea,
 }: IdeaListEmptyStateProps): ReactNode {
   const strings = useStrings(ideaStrings);
+  const { formatNumber } = useFormatter();
   const { updateFilters } = useStores().ideaFilterStore.getState();
   const hasCompletedIdeas = useNotebook(({ indexes }) => indexes.ideas.get('completed').length > 0);
 
@@ -36,7 +38,9 @@ export function IdeaListEmptyState({
           color="neutral"
           title={strings.noResultsTitle}
           message={
-            hasHiddenMatches ? strings.hiddenMatches(hiddenMatchCount) : strings.noResultsMessage
+            hasHiddenMatches
+              ? strings.hiddenMatches(hiddenMatchCount, formatNumber(hiddenMatchCount))
+              : strings.noResultsMessage
           }
         >
           {hasHiddenMatches && (

@@ -29,7 +29,8 @@ export const categoryStrings = defineCatalog({
       brown: 'Brown',
       gray: 'Grey',
     },
-    ideaCount: (count: number): string => `${count} ${selectPlural(count, 'idea', 'ideas')}`,
+    ideaCount: (count: number, countText: string): string =>
+      `${countText} ${selectPlural(count, 'idea', 'ideas')}`,
     emptyTitle: 'No categories yet',
     emptyMessage: 'Group your ideas in your own way, then filter the list with one tap.',
     deleteTitle: (name: string): string => `Delete “${name}”?`,
@@ -62,7 +63,8 @@ export const categoryStrings = defineCatalog({
       brown: 'Braun',
       gray: 'Grau',
     },
-    ideaCount: (count: number): string => `${count} ${selectPlural(count, 'Idee', 'Ideen')}`,
+    ideaCount: (count: number, countText: string): string =>
+      `${countText} ${selectPlural(count, 'Idee', 'Ideen')}`,
     emptyTitle: 'Noch keine Kategorien',
     emptyMessage: 'Ordne deine Ideen, wie du möchtest, und filtere die Liste mit einem Fingertipp.',
     deleteTitle: (name: string): string => `„${name}“ löschen?`,

@@ -19,8 +19,8 @@ export const ideaStrings = defineCatalog({
     noFilterResultsTitle: 'No ideas here',
     noFilterResultsMessage: 'No idea matches these filters.',
     clearFilters: 'Clear filters',
-    hiddenMatches: (count: number): string =>
-      `${count} ${selectPlural(count, 'match is', 'matches are')} completed or filtered out.`,
+    hiddenMatches: (count: number, countText: string): string =>
+      `${countText} ${selectPlural(count, 'match is', 'matches are')} completed or filtered out.`,
     showAll: 'Show all',
     selectTitle: 'Choose an idea',
     selectMessage: 'It opens here, with its note and history.',
@@ -71,8 +71,8 @@ export const ideaStrings = defineCatalog({
     noFilterResultsTitle: 'Hier gibt es keine Ideen',
     noFilterResultsMessage: 'Keine Idee passt zu diesen Filtern.',
     clearFilters: 'Filter zurücksetzen',
-    hiddenMatches: (count: number): string =>
-      `${count} Treffer ${selectPlural(count, 'ist', 'sind')} erledigt oder ausgefiltert.`,
+    hiddenMatches: (count: number, countText: string): string =>
+      `${countText} Treffer ${selectPlural(count, 'ist', 'sind')} erledigt oder ausgefiltert.`,
     showAll: 'Alle anzeigen',
     selectTitle: 'Wähle eine Idee',
     selectMessage: 'Sie öffnet sich hier, mit Notiz und Verlauf.',
