@@ -130,6 +130,6 @@ const styles = StyleSheet.create({
   label: { flexShrink: 1, color: DEV_MENU_COLORS.text, fontSize: 16 },
   selectedLabel: { color: DEV_MENU_COLORS.background },
   choices: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
-  choiceLabel: { flexGrow: 1 },
+  choiceLabel: { width: '100%' },
   error: { color: DEV_MENU_COLORS.error, fontSize: 13, paddingTop: 4 },
 });

@@ -12,6 +12,7 @@ import { DevMenuHost } from '../menu/DevMenuHost';
 import { writePlanOverride } from '../planOverride';
 import { loadLargeNotebook, loadSampleNotebook } from '../sampleData/loadNotebooks';
 import { storeSampleRecords } from '../sampleData/sampleRecords';
+import { cancelPressAfterDrag } from './cancelPressAfterDrag';
 import type { PreviewSetup } from './previewSetup';
 import { simulateFontScale } from './simulateFontScale';
 
@@ -54,6 +55,7 @@ export async function startPreview(): Promise<void> {
     const offsetMs = setup.startTime - Date.now();
     services.clock.now = () => Date.now() + offsetMs;
   }
+  cancelPressAfterDrag();
   if (setup.fontScale !== undefined) {
     simulateFontScale(setup.fontScale);
   }

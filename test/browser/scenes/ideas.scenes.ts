@@ -39,6 +39,8 @@ defineScene('ideas-no-results', { sampleData: 'sample' }, async ({ page, preview
   const searchField = page.getByRole('searchbox');
   await searchField.fill('bike');
   await capture('ideas-search');
+  await searchField.fill('tenants');
+  await capture('ideas-search-in-note');
   await searchField.fill('book');
   await capture('ideas-search-hidden-matches');
   await searchField.fill('');
