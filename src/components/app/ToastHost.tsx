@@ -12,6 +12,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { commonStrings } from '@/constants/strings/common';
 import { ANIMATION_DURATION_MS, RADIUS, SIZES, SPACING } from '@/constants/theme';
 import { useStores } from '@/hooks/useAppContext';
+import { useIsShortLayout } from '@/hooks/useIsShortLayout';
 import { useIsWideLayout, useListPaneWidth } from '@/hooks/useIsWideLayout';
 import { useStrings } from '@/hooks/useStrings';
 import { useTheme } from '@/hooks/useTheme';
@@ -28,11 +29,12 @@ function ToastFrame({ children }: { children: ReactNode }): ReactNode {
   const [group, tab]: string[] = useSegments();
   const isAboveSheet = group === '(modals)';
   const hasAddButton = group === '(tabs)' && tab !== 'more';
+  const barHeight = useIsShortLayout() && hasAddButton ? SIZES.touchTarget : SIZES.tabBar;
   const left = insets.left + SPACING.lg;
   const width = paneWidth - 2 * SPACING.lg - (hasAddButton ? SIZES.addButton + SPACING.md : 0);
   const verticalPosition = isAboveSheet
     ? { top: insets.top + SPACING.sm }
-    : { bottom: insets.bottom + SIZES.tabBar + SPACING.lg + SPACING.xs };
+    : { bottom: insets.bottom + barHeight + SPACING.lg + SPACING.xs };
 
   return (
     <KeyboardStickyView
