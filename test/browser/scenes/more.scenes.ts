@@ -40,6 +40,13 @@ defineScene('paywall-plans-failed', {
 
 defineScene('route-not-found', { url: '/unknown' });
 
+defineScene('rendering-failure', {
+  url: '/about',
+  expectedError: /Cannot convert a Symbol|Rendering failed/,
+  // About puts the version into a template literal, which throws for a symbol.
+  beforeStart: (services) => Object.defineProperty(services, 'appVersion', { value: Symbol() }),
+});
+
 defineScene('notebook-load-failure', {
   expectedError: /failed/,
   beforeStart: ({ storage }) => {
