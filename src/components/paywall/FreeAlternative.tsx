@@ -14,7 +14,11 @@ export function FreeAlternative({ counter }: { counter: UsageCounter }): ReactNo
 
   return (
     excessCount > 0 && (
-      <Banner icon="lightbulb-outline" message={freeAlternatives[counter](excessCount)} />
+      <Banner
+        icon="lightbulb-outline"
+        color="neutral"
+        message={freeAlternatives[counter](excessCount)}
+      />
     )
   );
 }

@@ -8,6 +8,7 @@ import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { isUsageCounter, type PaywallReason } from '@/constants/paywall';
 import { useServices } from '@/hooks/useAppContext';
+import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { useNotebook } from '@/hooks/useNotebook';
 import { usePlans } from '@/hooks/usePlans';
 import { usePurchaseFlow } from '@/hooks/usePurchaseFlow';
@@ -23,8 +24,14 @@ import { PaywallSuccess } from './PaywallSuccess';
 import { PlanPicker } from './PlanPicker';
 import { RestoreButton } from './RestoreButton';
 
-/** The window height, at a `fontScale` of 1, from which the plans show above a fixed footer. */
-const FIXED_FOOTER_MIN_HEIGHT = 740;
+/** The window heights, at a `fontScale` of 1, from which both plans fit above a fixed footer. */
+const FIXED_FOOTER_MIN_HEIGHTS = { narrow: 840, wide: 700 };
+
+function useHasFixedFooter(): boolean {
+  const { height, fontScale } = useWindowDimensions();
+  const minHeight = FIXED_FOOTER_MIN_HEIGHTS[useIsWideLayout() ? 'wide' : 'narrow'];
+  return height >= minHeight * fontScale;
+}
 
 interface PaywallScreenProps {
   reason: PaywallReason;
@@ -33,7 +40,7 @@ interface PaywallScreenProps {
 
 export function PaywallScreen({ reason, draftTitle }: PaywallScreenProps): ReactNode {
   const { billing } = useServices();
-  const { height, fontScale } = useWindowDimensions();
+  const hasFixedFooter = useHasFixedFooter();
   // In the grace period Premium still works, and the user can already subscribe again.
   const isActive = useSubscriptionStatus() === 'active';
   const [wasActiveOnOpening] = useState(isActive);
@@ -48,7 +55,6 @@ export function PaywallScreen({ reason, draftTitle }: PaywallScreenProps): React
   );
   const selectedPlan = offer.plans.find(({ id }) => id === selectedPlanId) ?? offer.plans[0];
   const hasDraft = Boolean(draftTitle);
-  const hasFixedFooter = height >= FIXED_FOOTER_MIN_HEIGHT * fontScale;
 
   if (isActive) {
     return (

@@ -46,7 +46,7 @@ function LegendItem({ series }: { series: keyof typeof SERIES_COLORS }): ReactNo
 export function WeeklyChart({ firstCapturedAt }: { firstCapturedAt: number }): ReactNode {
   const { clock } = useServices();
   const strings = useStrings(statisticsStrings);
-  const { formatDate, formatShortDate, getStartOfWeek } = useFormatter();
+  const { formatShortDate, getStartOfWeek } = useFormatter();
   const [pageIndex, setPageIndex] = useState(0);
   const weekCount = useWeekCount();
   const weeks = useNotebook((notebook) => {
@@ -98,7 +98,7 @@ export function WeeklyChart({ firstCapturedAt }: { firstCapturedAt: number }): R
             onPress={() => setPageIndex(pageIndex + 1)}
           />
           <Text variant="caption" color="textSecondary" align="center" style={styles.period}>
-            {formatDate(startsAt)} – {formatDate(lastDay)}
+            {formatShortDate(startsAt)} – {formatShortDate(lastDay)} {dayjs(lastDay).year()}
           </Text>
           <IconButton
             icon="chevron-right"
