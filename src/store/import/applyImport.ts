@@ -1,6 +1,5 @@
 import type { StoredFile } from '@/db/entryRepository';
 import type { Notebook } from '@/db/notebook';
-import type { NotebookContents } from '@/db/notebookContents';
 import { markPendingFiles } from '@/sync/pendingFiles';
 import type { SkippedRecord } from '@/utils/import/importedRecords';
 import type { ByteSource } from '@/utils/import/inputFile';
