@@ -49,3 +49,17 @@ describe('an urgency chosen in the preview', () => {
     expect(listNotUrgentTitles(extractedDraft)).toEqual(['eggs']);
   });
 });
+
+describe('concatenateDumpDrafts', () => {
+  it('does not turn a list that is indented as a whole into the note of the earlier draft', () => {
+    const pastedDraft = createDumpDraft('\t• milk\n\t\toat\n\t• eggs');
+
+    const draft = concatenateDumpDrafts(createDumpDraft('call the vet'), pastedDraft);
+
+    expect(listDumpRows(draft)).toMatchObject([
+      { title: 'call the vet', note: '' },
+      { title: 'milk', note: 'oat' },
+      { title: 'eggs', note: '' },
+    ]);
+  });
+});

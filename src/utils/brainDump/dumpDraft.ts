@@ -82,7 +82,13 @@ export function replaceDumpText(draft: DumpDraft, text: string): DumpDraft {
   return { text, urgencyChoices };
 }
 
-/** Returns the lines of `first` followed by those of `second`. */
+/** Removes the indentation of the first non-blank line from every line that starts with it. */
+function removeLeadingIndentation(text: string): string {
+  const indentation = /^[ \t]*(?=\S)/m.exec(text)?.[0] ?? '';
+  return text.replace(new RegExp(`^${indentation}`, 'gm'), '');
+}
+
+/** Returns the lines of `first` followed by those of `second`, whose first line stays a title. */
 export function concatenateDumpDrafts(first: DumpDraft, second: DumpDraft): DumpDraft {
   const head = first.text.trimEnd();
   if (head === '') {
@@ -90,7 +96,7 @@ export function concatenateDumpDrafts(first: DumpDraft, second: DumpDraft): Dump
   }
   const lineCount = splitLines(head).length;
   return {
-    text: `${head}\n${second.text}`,
+    text: `${head}\n${removeLeadingIndentation(second.text)}`,
     urgencyChoices: [
       ...first.urgencyChoices.filter(({ lineIndex }) => lineIndex < lineCount),
       ...second.urgencyChoices.map((choice) => ({
