@@ -7,6 +7,7 @@ import type { ValueKey } from '@/db/storageKeys';
 import type { Transaction } from '@/db/transaction';
 import { findFormErrors } from '@/utils/formErrors';
 import { createCategoryFormSchema } from '@/utils/ideaSchemas';
+import { pickChanges } from '@/utils/pickChanges';
 import { CATEGORY_COLORS, type Category } from '@domain/records';
 
 import { useStores } from './useAppContext';
@@ -19,7 +20,8 @@ import { useStrings } from './useStrings';
 
 type CategoryFormValues = Pick<Category, 'name' | 'color'>;
 
-export function getCategoryDraftKey(id: string | undefined): ValueKey<CategoryFormValues> {
+/** A draft holds only the changed fields, so an untouched field keeps a value that is pulled. */
+export function getCategoryDraftKey(id: string | undefined): ValueKey<Partial<CategoryFormValues>> {
   return `draft/category/${id ?? 'new'}`;
 }
 
@@ -36,18 +38,17 @@ export function useCategoryForm(category: Category | null): DraftForm<CategoryFo
     name: category?.name ?? '',
     color: category?.color ?? nextColor,
   });
-  const [openingValues] = useState(draft ?? initialValues);
+  const [openingValues] = useState({ ...initialValues, ...draft });
 
-  function storeCategory(transaction: Transaction, { name, color }: CategoryFormValues): void {
+  function storeCategory(transaction: Transaction, values: CategoryFormValues): void {
     const current = selectLiveRecord(transaction, 'categories', category?.id ?? null);
     if (current) {
-      // An untouched field keeps a value that was pulled while the editor was open.
       updateCategory(transaction, current.id, {
-        name: name === initialValues.name ? current.name : name,
-        color: color === initialValues.color ? current.color : color,
+        ...current,
+        ...pickChanges(initialValues, values),
       });
     } else {
-      ensureCategory(transaction, name, color);
+      ensureCategory(transaction, values.name, values.color);
     }
     transaction.setValue(draftKey, null);
   }
@@ -56,7 +57,7 @@ export function useCategoryForm(category: Category | null): DraftForm<CategoryFo
     initialValues,
     values: openingValues,
     validate: (values) => findFormErrors(schema, values),
-    storeDraft: (values) => saveDraft(draftKey, values),
+    storeDraft: (values) => saveDraft(draftKey, values && pickChanges(initialValues, values)),
     save: (values) =>
       runWrite(() =>
         notebookStore.getState().write((transaction) => storeCategory(transaction, values)),

@@ -195,8 +195,8 @@ describe('saving an edit', () => {
 
   it('deletes the removed attachments only', async () => {
     const removed = buildAttachment({ entryId: entry.id });
-    const kept = buildAttachment({ entryId: entry.id, fileName: 'Kept.pdf' });
-    const records = { entries: [entry], attachments: [removed, kept] };
+    const remainingAttachment = buildAttachment({ entryId: entry.id, fileName: 'Kept.pdf' });
+    const records = { entries: [entry], attachments: [removed, remainingAttachment] };
     const { editor, listFileNames } = await openEditor(target, records);
     await editor.removeAttachment(removed.id);
 

@@ -1,5 +1,5 @@
 import { maxBy } from 'es-toolkit/array';
-import { pick, pickBy } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object';
 
 import { ensureCategory } from '@/db/categoryRepository';
 import { restoreRecord } from '@/db/entryRepository';
@@ -9,6 +9,7 @@ import { selectCategory, selectIdea } from '@/db/selectors';
 import type { ValueKey } from '@/db/storageKeys';
 import type { Transaction } from '@/db/transaction';
 import { keepPulledText } from '@/sync/conflictCopies';
+import { pickChanges } from '@/utils/pickChanges';
 import { moveTitleOverflowToNote } from '@/utils/textLimits';
 import { DEFAULT_URGENCY, type Idea } from '@domain/records';
 
@@ -41,10 +42,6 @@ const EMPTY_VALUES: IdeaFormValues = {
   urgency: DEFAULT_URGENCY,
   newCategoryName: '',
 };
-
-function pickChanges<Values extends object>(initial: Values, values: Values): Partial<Values> {
-  return pickBy(values, (value, field) => value !== initial[field as keyof Values]);
-}
 
 export function findLatestNewIdeaDraft(
   notebook: NotebookContents,

@@ -240,6 +240,27 @@ describe('categories', () => {
     expect(listRecords(app.getNotebook(), 'categories')).toHaveLength(1);
   });
 
+  test('keeps a colour that changed while a rename was a draft', async () => {
+    const category = buildCategory({ name: 'House', color: 'green' });
+    const app = await renderApp({ records: { categories: [category] }, initialUrl: '/categories' });
+    await pressButton('House');
+    await fillField('Category name', 'Flat');
+    await app
+      .getNotebook()
+      .transact((transaction) =>
+        transaction.updateRecord('categories', category.id, { color: 'red' }),
+      );
+    await app.unmount();
+    const restartedApp = await renderApp({ services: app.services, initialUrl: '/categories' });
+
+    await pressButton('House');
+    await saveAndClose();
+
+    expect(listRecords(restartedApp.getNotebook(), 'categories')).toMatchObject([
+      { name: 'Flat', color: 'red' },
+    ]);
+  });
+
   test('merges a category that is renamed to the name of another', async () => {
     const categories = [buildCategory({ name: 'Home' }), buildCategory({ name: 'House' })];
     const ideas = categories.map(({ id }) => buildIdea({ categoryId: id }));
