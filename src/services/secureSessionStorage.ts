@@ -3,6 +3,8 @@ import { range } from 'es-toolkit/math';
 import { Mutex } from 'es-toolkit/promise';
 import * as SecureStore from 'expo-secure-store';
 
+import { runExclusively } from '@/utils/runExclusively';
+
 import type { KeyValueDatabase } from './storage';
 
 /** At most 2,000 bytes of UTF-8. Some iOS versions refuse a value above 2 KB. */
@@ -80,7 +82,7 @@ export class SecureSessionStorage {
   constructor(private readonly deviceDatabase: KeyValueDatabase) {}
 
   getItem(key: string): Promise<string | null> {
-    return this.runExclusively(async () => {
+    return runExclusively(this.mutex, async () => {
       const markers = await this.deviceDatabase.getMany([getMarkerKey(key)]);
       if (!markers[getMarkerKey(key)]) {
         await removeValue(key);
@@ -91,22 +93,13 @@ export class SecureSessionStorage {
   }
 
   setItem(key: string, value: string): Promise<void> {
-    return this.runExclusively(async () => {
+    return runExclusively(this.mutex, async () => {
       await writeValue(key, value);
       await this.deviceDatabase.setMany({ [getMarkerKey(key)]: 'true' });
     });
   }
 
   removeItem(key: string): Promise<void> {
-    return this.runExclusively(() => removeValue(key));
-  }
-
-  private async runExclusively<Result>(operation: () => Promise<Result>): Promise<Result> {
-    await this.mutex.acquire();
-    try {
-      return await operation();
-    } finally {
-      this.mutex.release();
-    }
+    return runExclusively(this.mutex, () => removeValue(key));
   }
 }

@@ -4,6 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AuthService, AuthUser } from '@/services/auth';
 import { getServerErrorDetails, type ServerErrorReason } from '@/services/serverError';
 import { countDeviceOnlyData, type DeviceOnlyCounts } from '@/sync/deviceOnlyData';
+import { runExclusively } from '@/utils/runExclusively';
 import type { CallableRequestOf } from '@domain/callables';
 
 import { AccountLifecycle, type SessionServices } from './accountLifecycle';
@@ -68,15 +69,6 @@ export function createSessionStore(
   const mutex = new Mutex();
   let isServerCheckRunning = false;
 
-  async function runExclusively<Result>(operation: () => Promise<Result>): Promise<Result> {
-    await mutex.acquire();
-    try {
-      return await operation();
-    } finally {
-      mutex.release();
-    }
-  }
-
   function logUnexpectedError(error: unknown): void {
     if (!EXPECTED_REASONS.includes(getServerErrorDetails(error).reason)) {
       logger.logError('Updating the session failed', error);
@@ -104,11 +96,11 @@ export function createSessionStore(
   /** The SDK reports revocation and deletion alike, so only the marker justifies a wipe. */
   async function checkWithServer(uid: string): Promise<void> {
     await auth.refreshSession().catch(logUnexpectedError);
-    await runExclusively(applyStoredSession);
+    await runExclusively(mutex, applyStoredSession);
     if (!(await accountApi.isAccountDeleted(uid))) {
       return;
     }
-    await runExclusively(async () => {
+    await runExclusively(mutex, async () => {
       if (lifecycle.getOwnerId() !== uid) {
         return;
       }
@@ -125,7 +117,7 @@ export function createSessionStore(
     if (notebookStore.getState().status !== 'ready') {
       return;
     }
-    await runExclusively(applyStoredSession).catch(logUnexpectedError);
+    await runExclusively(mutex, applyStoredSession).catch(logUnexpectedError);
     const uid = lifecycle.getOwnerId();
     if (uid !== null && network.isOnline() && !isServerCheckRunning) {
       isServerCheckRunning = true;
@@ -135,7 +127,7 @@ export function createSessionStore(
   }
 
   function signIn(authenticate: () => Promise<AuthUser>): Promise<AuthUser> {
-    return runExclusively(async () => {
+    return runExclusively(mutex, async () => {
       const user = await authenticate();
       try {
         await applyStoredSession();
@@ -166,7 +158,7 @@ export function createSessionStore(
     signUp: (email, password) => signIn(() => signUpOrResume(auth, email, password)),
 
     discardUnverifiedSession: () =>
-      runExclusively(async () => {
+      runExclusively(mutex, async () => {
         if ((await auth.getUser())?.isEmailVerified === false) {
           await auth.signOut();
         }
@@ -177,10 +169,10 @@ export function createSessionStore(
       return countDeviceOnlyData(notebookStore.getState().notebook);
     },
 
-    signOut: () => runExclusively(() => leaveAccount({ isDeleted: false })),
+    signOut: () => runExclusively(mutex, () => leaveAccount({ isDeleted: false })),
 
     deleteAccount: () =>
-      runExclusively(async () => {
+      runExclusively(mutex, async () => {
         await syncStore.getState().stop();
         try {
           await accountApi.deleteAccount();

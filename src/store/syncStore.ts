@@ -11,6 +11,7 @@ import { downloadFile, removeErasedFiles } from '@/sync/media';
 import { listExpiredRecords } from '@/sync/retention';
 import { synchronize } from '@/sync/synchronize';
 import type { SyncEngineServices, SyncProgress, SyncRun } from '@/sync/syncRun';
+import { runExclusively } from '@/utils/runExclusively';
 
 import type { NotebookStore } from './notebookStore';
 import { selectUndoRecordIds, type ToastStore } from './toastStore';
@@ -73,15 +74,6 @@ export function createSyncStore(
   const isActive = (binding: Binding): boolean =>
     binding === activeBinding && binding.notebook === getNotebook();
   const notifyRefusal = (): void => refusalListeners.forEach((listener) => listener());
-
-  async function runExclusively(task: () => Promise<void>): Promise<void> {
-    await mutex.acquire();
-    try {
-      await task();
-    } finally {
-      mutex.release();
-    }
-  }
 
   return createStore<SyncStoreState>((set, get) => {
     function setTransferring(id: string, isTransferring: boolean): void {
@@ -157,7 +149,7 @@ export function createSyncStore(
       transferringAttachmentIds: new Set(),
 
       openAccountNotebook: (uid) =>
-        runExclusively(async () => {
+        runExclusively(mutex, async () => {
           const previous = getNotebook();
           if (previous.ownerId === uid) {
             return;
@@ -187,11 +179,11 @@ export function createSyncStore(
       stop() {
         activeBinding = null;
         set({ status: 'stopped', progress: null });
-        return runExclusively(async () => {});
+        return runExclusively(mutex, async () => {});
       },
 
       syncNow() {
-        queuedRun ??= runExclusively(runQueuedSync);
+        queuedRun ??= runExclusively(mutex, runQueuedSync);
         return queuedRun;
       },
 

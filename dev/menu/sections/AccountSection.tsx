@@ -37,7 +37,7 @@ export default function AccountSection(): ReactElement {
         <DevButton
           key={email}
           closesMenu
-          label={`Sign in as ${label} (${email})`}
+          label={`Sign in as the ${label} test user`}
           onPress={() => sessionStore.getState().signInWithPassword(email, password)}
         />
       ))}
