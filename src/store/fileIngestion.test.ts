@@ -4,13 +4,13 @@ import type { CompressionOptions } from '@/services/imageCompressor';
 import type { FileContents } from '@dev/device/memoryFileSystem';
 import { createSamplePdf } from '@dev/device/sampleFiles';
 import { MAX_FILE_SIZE_BYTES, MAX_LENGTHS } from '@domain/limits';
-import { createTestServices } from '@test/createTestServices';
+import { createTestServices, type TestServices } from '@test/createTestServices';
 
 import { ingestFiles } from './fileIngestion';
 
 const MEGABYTE = 1024 * 1024;
 
-let services: ReturnType<typeof createTestServices>;
+let services: TestServices;
 
 beforeEach(() => {
   services = createTestServices();

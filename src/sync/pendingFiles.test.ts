@@ -2,11 +2,11 @@ import { Notebook } from '@/db/notebook';
 import { EntryDraftEditor } from '@/store/entryDraftEditor';
 import { createNotebookStore } from '@/store/notebookStore';
 import { createSamplePdf } from '@dev/device/sampleFiles';
-import { createTestServices } from '@test/createTestServices';
+import { createTestServices, type TestServices } from '@test/createTestServices';
 
 import { deleteAbandonedFiles, PENDING_FILE_TIMEOUT_MS } from './pendingFiles';
 
-let services: ReturnType<typeof createTestServices>;
+let services: TestServices;
 let editor: EntryDraftEditor;
 
 beforeEach(async () => {

@@ -8,7 +8,7 @@ import { FREE_LIMITS } from '@domain/usage';
 import { pressButton } from '@test/userActions';
 
 import { buildAttachment, buildEntry, buildIdea } from '../builders';
-import { createTestServices } from '../createTestServices';
+import { createTestServices, type TestServices } from '../createTestServices';
 import { renderApp } from '../renderApp';
 
 describe('the calendar', () => {
@@ -126,7 +126,7 @@ describe('share-in', () => {
   const invoice = createSamplePdf('Invoice.pdf');
   const video = { bytes: new Uint8Array(8), fileName: 'Leak.mov', mime: 'video/quicktime' };
 
-  type App = Awaited<ReturnType<typeof renderApp<ReturnType<typeof createTestServices>>>>;
+  type App = Awaited<ReturnType<typeof renderApp<TestServices>>>;
 
   async function share(
     app: App,
