@@ -17,3 +17,8 @@ export function appendToIdea({ title, note }: TitleAndNote, segment: string): Ti
     ? moveTitleOverflowToNote({ title: removeFullStop(segment), note })
     : { title, note: appendText(note, segment) };
 }
+
+/** Returns null if `entryText` contains `transcript`, as it does after an unedited dictation. */
+export function getDistinctTranscript(transcript: string | null, entryText: string): string | null {
+  return transcript === null || entryText.includes(transcript) ? null : transcript;
+}

@@ -6,15 +6,27 @@ import { Text } from '@/components/ui/Text';
 import { SPACING, type AccentColor } from '@/constants/theme';
 import type { AttachmentRow } from '@/db/rows';
 import { useIsPremium } from '@/hooks/useNotebook';
+import { getDistinctTranscript } from '@/utils/dictatedText';
 
 import { AttachmentItem, AttachmentThumbnail } from './AttachmentItem';
 import { ThumbnailGrid } from './Thumbnail';
+
+function Transcript({ text }: { text: string | null }): ReactNode {
+  return (
+    text !== null && (
+      <Text selectable variant="secondary" color="textSecondary" style={styles.transcript}>
+        {text}
+      </Text>
+    )
+  );
+}
 
 interface AttachmentListProps {
   rows: readonly AttachmentRow[];
   color: AccentColor;
   thumbnailSize: number;
-  showsTranscripts?: boolean;
+  /** If set, each transcript that this text lacks shows below its voice note. */
+  entryText?: string;
 }
 
 /** Thumbnails first, then the other attachments. It belongs on a `surface` background. */
@@ -22,7 +34,7 @@ export function AttachmentList({
   rows,
   color,
   thumbnailSize,
-  showsTranscripts,
+  entryText,
 }: AttachmentListProps): ReactNode {
   const isPremium = useIsPremium();
   const [pictures, others] = partition(
@@ -41,10 +53,8 @@ export function AttachmentList({
       {others.map((row) => (
         <View key={row.record.id}>
           <AttachmentItem row={row} color={color} />
-          {showsTranscripts && Boolean(row.record.transcript) && (
-            <Text selectable variant="secondary" color="textSecondary" style={styles.transcript}>
-              {row.record.transcript}
-            </Text>
+          {entryText !== undefined && (
+            <Transcript text={getDistinctTranscript(row.record.transcript, entryText)} />
           )}
         </View>
       ))}

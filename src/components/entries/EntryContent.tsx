@@ -64,7 +64,7 @@ export function EntryContent({ row, sourceIdeaId }: EntryContentProps): ReactNod
               rows={attachments}
               color={kind}
               thumbnailSize={ENTRY_SIZES.largeThumbnail}
-              showsTranscripts
+              entryText={text}
             />
             {isKeptOnDevice && <MetaText icon="cellphone" text={keptOnDevice} />}
           </Card>

@@ -6,6 +6,7 @@ import { entryStrings } from '@/constants/strings/entries';
 import { shareIdeaStrings } from '@/constants/strings/shareIdea';
 import type { NotebookContents } from '@/db/notebookContents';
 import { selectCategory } from '@/db/selectors';
+import { getDistinctTranscript } from '@/utils/dictatedText';
 import type { Formatter } from '@/utils/formatter';
 import type { IdeaReport } from '@/utils/ideaReport/ideaReport';
 import type { Idea } from '@domain/records';
@@ -50,7 +51,10 @@ export function buildIdeaReport(
         kindName: entryStrings[language][kind].name,
         date: `${formatDate(occurredAt)}, ${formatTime(occurredAt)}`,
         text,
-        attachments: attachmentsByEntry.get(id).map(({ record }) => record),
+        attachments: attachmentsByEntry.get(id).map(({ record }) => ({
+          ...record,
+          transcript: getDistinctTranscript(record.transcript, text),
+        })),
       }))
       .reverse(),
     labels: {

@@ -85,6 +85,26 @@ describe('shareReportText', () => {
     expect(services.shareOut.sharedTexts[0]!.text).toContain('Thought\nToo expensive');
   });
 
+  it.each([
+    ['leaves out a transcript that the text contains', EVENT.text, 'Attachment: Memo.wav'],
+    ['keeps a transcript that the text lacks', 'Ring them', 'Attachment: Memo.wav\nRing them'],
+  ])('%s', async (_description, transcript, expectedLines) => {
+    const voiceNote = buildAttachment({
+      entryId: EVENT.id,
+      type: 'audio',
+      fileName: 'Memo.wav',
+      transcript,
+    });
+    const { services, report } = await arrangeReport({
+      entries: [EVENT],
+      attachments: [voiceNote],
+    });
+
+    await shareReportText(services, report);
+
+    expect(services.shareOut.sharedTexts[0]!.text.split(`${EVENT.text}\n`)[1]).toBe(expectedLines);
+  });
+
   it('shares a text above the length limit as a file', async () => {
     const entries = range(11).map(() => buildEntry({ ideaId: IDEA.id, text: 'a'.repeat(10_000) }));
     const { services, report } = await arrangeReport({ entries });
@@ -126,7 +146,12 @@ describe('createReportPdf', () => {
         entries: [{ ...EVENT, text }],
         attachments: [
           { ...buildPhoto(), fileName: text },
-          buildAttachment({ entryId: EVENT.id, type: 'audio', fileName: text, transcript: text }),
+          buildAttachment({
+            entryId: EVENT.id,
+            type: 'audio',
+            fileName: text,
+            transcript: `Spoken ${text}`,
+          }),
         ],
       },
       { idea: { ...IDEA, title: text, note: text, categoryId: category.id } },
