@@ -52,7 +52,7 @@ async function prepareAttempt<C extends CollectionName>(
   run: SyncRun,
   collection: C,
   id: string,
-  server: { document: RemoteDocument | null; usage: Usage },
+  server: { document: RemoteDocument | null; usage: Usage; time: number },
   withholdsCountedFields: boolean,
 ): Promise<Attempt<C>> {
   const serverRecord = server.document
@@ -60,12 +60,14 @@ async function prepareAttempt<C extends CollectionName>(
     : undefined;
   const row = await run.notebook.transact((transaction) => {
     const localRow = transaction.requireRow(collection, id);
+    // The merge can start a new retention period, which a clock that is behind would shorten.
+    const now = Math.max(transaction.now, server.time);
     const mergedRow = serverRecord
       ? mergeServerRecord(
           collection,
           markGuestTextAsEdited(collection, localRow),
           serverRecord,
-          transaction.now,
+          now,
         )
       : localRow;
     transaction.putRow(collection, addSentValues(mergedRow));
@@ -103,6 +105,7 @@ async function attemptPush<C extends CollectionName>(
   const { notebook, ownerId, services } = run;
   const { sentValues } = notebook.getRow(collection, id)!;
   let attempt: Attempt<C> | undefined;
+  const time = await services.remoteDatabase.fetchServerTime();
   run.throwIfStopped();
   try {
     await services.remoteDatabase.writeRecord({
@@ -110,7 +113,8 @@ async function attemptPush<C extends CollectionName>(
       collection,
       id,
       async prepare(document, usage) {
-        attempt = await prepareAttempt(run, collection, id, { document, usage }, !!reachedLimit);
+        const server = { document, usage, time };
+        attempt = await prepareAttempt(run, collection, id, server, !!reachedLimit);
         return attempt.write;
       },
     });

@@ -30,6 +30,18 @@ describe('a deletion from a clock that is a year behind', () => {
   });
 });
 
+it('keeps an edit to an erased idea that comes from a clock that is a year behind', async () => {
+  const { phone, tablet, id } = await shareIdea();
+  await phone.write((transaction) => deleteIdea(transaction, id));
+  await phone.syncState.eraseRecords([{ collection: 'ideas', id }]);
+  tablet.services.clock.advance(-YEAR_MS);
+  await tablet.editIdea(id, { note: 'unpushed' });
+
+  await syncInOrder(phone, tablet, phone);
+
+  expect(phone.getIdea(id)).toMatchObject({ erased: false, note: 'unpushed' });
+});
+
 it('keeps a file that was added offline to an entry that has expired since', async () => {
   const { phone, tablet, server, entryId } = await shareAttachment();
   await phone.write((transaction) => deleteEntry(transaction, entryId));
