@@ -14,7 +14,14 @@ jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native
 // jest-expo replaces the Fetch API with one that needs a native module. The emulators need Node's.
 const { fetch, Headers, Request, Response, AbortController, AbortSignal } =
   runInThisContext('globalThis');
-Object.assign(globalThis, { fetch, Headers, Request, Response, AbortController, AbortSignal });
+Object.assign(globalThis, { Headers, Request, Response, AbortController, AbortSignal });
+
+// A long render delays Node's keep-alive timer, so it could reuse a socket that the server closed.
+globalThis.fetch = (url, options) => {
+  const headers = new Headers(options?.headers);
+  headers.set('Connection', 'close');
+  return fetch(url, { ...options, headers });
+};
 
 configure({ asyncUtilTimeout: 10_000 });
 
