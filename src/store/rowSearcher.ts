@@ -9,16 +9,20 @@ interface Matches<Row> {
 }
 
 function narrowMatches<Row>(candidates: Matches<Row>, foldedQuery: string): Matches<Row> {
-  const rows: Row[] = [];
-  const foldedTexts: string[] = [];
-  const { rows: candidateRows, foldedTexts: candidateTexts } = candidates;
-  for (let index = 0; index < candidateTexts.length; index += 1) {
-    const foldedText = candidateTexts[index]!;
+  // Compacting copies in place avoids a `push` call per match, which is slow without a JIT.
+  const rows = candidates.rows.slice();
+  const foldedTexts = candidates.foldedTexts.slice();
+  let matchCount = 0;
+  for (let index = 0; index < foldedTexts.length; index += 1) {
+    const foldedText = foldedTexts[index]!;
     if (foldedText.includes(foldedQuery)) {
-      rows.push(candidateRows[index]!);
-      foldedTexts.push(foldedText);
+      rows[matchCount] = rows[index]!;
+      foldedTexts[matchCount] = foldedText;
+      matchCount += 1;
     }
   }
+  rows.length = matchCount;
+  foldedTexts.length = matchCount;
   return { foldedQuery, rows, foldedTexts };
 }
 
