@@ -1,17 +1,17 @@
 import { Platform } from 'react-native';
 
-import { createCoreServices } from '@/services/createCoreServices';
-import { createHaptics } from '@/services/createHaptics';
-import { createLocaleService } from '@/services/createLocaleService';
-import { createSystemAppearance } from '@/services/createSystemAppearance';
 import type { DeviceServices } from '@/services/deviceServices';
+import { createCoreServices } from '@/services/native/createCoreServices';
+import { createHaptics } from '@/services/native/createHaptics';
+import { createLocaleService } from '@/services/native/createLocaleService';
+import { createSystemAppearance } from '@/services/native/createSystemAppearance';
 import type { Services } from '@/services/services';
 import { FakeBilling } from '@test/fakes/fakeBilling';
 import { createFakeSubscriptionServices } from '@test/fakes/fakeSubscriptionServer';
 import { FakeHaptics, FakeSystemAppearance } from '@test/fakes/interfaceServices';
 
-import { createFakeAccountServices } from './account/createFakeAccountServices';
 import { createEmulatorServices } from './account/createEmulatorServices';
+import { createFakeAccountServices } from './account/createFakeAccountServices';
 import { addDeviceOverrides } from './device/deviceOverrides';
 import { addPlanOverride } from './planOverride';
 import { createFakeSyncServices } from './sync/createFakeSyncServices';

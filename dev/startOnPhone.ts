@@ -1,4 +1,4 @@
-import { createCoreServices } from '@/services/createCoreServices';
+import { createCoreServices } from '@/services/native/createCoreServices';
 import { createDeviceServices } from '@/services/native/createDeviceServices';
 import { startApp } from '@/startApp';
 

@@ -1,8 +1,8 @@
 import { Notebook } from '@/db/notebook';
 import { selectCategory, selectIsPremium } from '@/db/selectors';
 import { createStores } from '@/store/createStores';
-import { getEntryDraftKey } from '@/store/entryDrafts';
-import { findLatestNewIdeaDraft } from '@/store/ideaDrafts';
+import { getEntryDraftKey } from '@/store/entries/entryDrafts';
+import { findLatestNewIdeaDraft } from '@/store/ideas/ideaDrafts';
 import { selectSyncState } from '@/sync/syncState';
 import { COLLECTION_NAMES } from '@domain/records';
 import { RECORD_SCHEMAS } from '@domain/schemas';

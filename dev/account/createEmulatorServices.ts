@@ -7,7 +7,7 @@ import {
   type FirebaseServices,
 } from '@/services/firebase/createFirebaseServices';
 import { createSecurePersistence } from '@/services/firebase/securePersistence';
-import { createNetInfoNetwork } from '@/services/netInfoNetwork';
+import { createNetInfoNetwork } from '@/services/native/netInfoNetwork';
 import type { Storage } from '@/services/storage';
 
 import { createEmulatorClient } from './createEmulatorClient';

@@ -1,8 +1,8 @@
 import { commonStrings } from '@/constants/strings/common';
+import { useOpenPaywall } from '@/hooks/premium/usePremiumGate';
 import { FreeLimitError } from '@/store/notebookStore';
 
 import { useServices, useStores } from './useAppContext';
-import { useOpenPaywall } from './usePremiumGate';
 import { useStrings } from './useStrings';
 
 type RunWrite = (

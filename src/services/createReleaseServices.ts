@@ -1,16 +1,16 @@
 import { nativeApplicationVersion, nativeBuildVersion } from 'expo-application';
 import { Platform } from 'react-native';
 
-import { createAuthSessionGoogleSignIn } from './authSessionGoogleSignIn';
-import { createCoreServices } from './createCoreServices';
-import { createHaptics } from './createHaptics';
-import { createLocaleService } from './createLocaleService';
-import { createSystemAppearance } from './createSystemAppearance';
 import { createFirebaseServices } from './firebase/createFirebaseServices';
 import { createFirebaseClient } from './firebase/firebaseClient';
 import { createSecurePersistence } from './firebase/securePersistence';
+import { createAuthSessionGoogleSignIn } from './native/authSessionGoogleSignIn';
+import { createCoreServices } from './native/createCoreServices';
 import { createDeviceServices } from './native/createDeviceServices';
-import { createNetInfoNetwork } from './netInfoNetwork';
+import { createHaptics } from './native/createHaptics';
+import { createLocaleService } from './native/createLocaleService';
+import { createSystemAppearance } from './native/createSystemAppearance';
+import { createNetInfoNetwork } from './native/netInfoNetwork';
 import { readReleaseSettings } from './releaseSettings';
 import type { Services } from './services';
 

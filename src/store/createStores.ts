@@ -1,17 +1,17 @@
 import type { Services } from '@/services/services';
+import { clearAccountState } from '@/store/account/clearAccountState';
+import { createSessionStore, type SessionStore } from '@/store/account/sessionStore';
+import { createPlaybackStore, type PlaybackStore } from '@/store/attachments/playbackStore';
+import { createIdeaFilterStore, type IdeaFilterStore } from '@/store/ideas/ideaFilterStore';
+import { createSubscriptionStore, type SubscriptionStore } from '@/store/premium/subscriptionStore';
+import { createShareInStore, type ShareInStore } from '@/store/shareIn/shareInStore';
+import { createSyncStore, type SyncStore } from '@/store/sync/syncStore';
 
-import { clearAccountState } from './clearAccountState';
 import { createDialogStore, type DialogStore } from './dialogStore';
 import { createExportStore, type ExportStore } from './export/exportStore';
-import { createIdeaFilterStore, type IdeaFilterStore } from './ideaFilterStore';
 import { createImportStore, type ImportStore } from './import/importStore';
 import { createNotebookStore, type NotebookStore } from './notebookStore';
-import { createSessionStore, type SessionStore } from './sessionStore';
-import { createPlaybackStore, type PlaybackStore } from './playbackStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
-import { createShareInStore, type ShareInStore } from './shareInStore';
-import { createSubscriptionStore, type SubscriptionStore } from './subscriptionStore';
-import { createSyncStore, type SyncStore } from './syncStore';
 import { createToastStore, type ToastStore } from './toastStore';
 
 export interface Stores {

@@ -1,5 +1,5 @@
 import { Notebook } from '@/db/notebook';
-import { EntryDraftEditor } from '@/store/entryDraftEditor';
+import { EntryDraftEditor } from '@/store/entries/entryDraftEditor';
 import { createNotebookStore } from '@/store/notebookStore';
 import { createSamplePdf } from '@dev/device/sampleFiles';
 import { createTestServices, type TestServices } from '@test/createTestServices';

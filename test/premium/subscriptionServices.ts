@@ -1,7 +1,7 @@
 import type { Billing, PlanId } from '@/services/billing';
 import type { Services } from '@/services/services';
 import { createStores } from '@/store/createStores';
-import { selectSubscriptionStatus } from '@/store/subscriptionStatus';
+import { selectSubscriptionStatus } from '@/store/premium/subscriptionStatus';
 
 import { createFakeBackend, EMAIL, PASSWORD } from '../account/devices';
 import { createFakeSubscriptionServices } from '../fakes/fakeSubscriptionServer';

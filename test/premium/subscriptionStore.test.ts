@@ -1,5 +1,8 @@
 import { ServerError } from '@/services/serverError';
-import { EXPIRY_CHECK_INTERVAL_MS, watchSubscriptionExpiry } from '@/store/subscriptionStatus';
+import {
+  EXPIRY_CHECK_INTERVAL_MS,
+  watchSubscriptionExpiry,
+} from '@/store/premium/subscriptionStatus';
 import { PREMIUM_GRACE_PERIOD_MS, type Entitlement } from '@domain/entitlement';
 import { DAY_MS } from '@domain/limits';
 

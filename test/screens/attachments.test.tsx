@@ -2,8 +2,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { createAttachment } from '@/db/entryRepository';
-import { selectEntryDrafts } from '@/store/entryDrafts';
-import { ingestFiles } from '@/store/fileIngestion';
+import { ingestFiles } from '@/store/attachments/fileIngestion';
+import { selectEntryDrafts } from '@/store/entries/entryDrafts';
 import type { FileContents } from '@dev/device/memoryFileSystem';
 import { createSampleAudio, createSamplePdf, createSamplePicture } from '@dev/device/sampleFiles';
 import { buildAttachment, buildEntry } from '@test/builders';

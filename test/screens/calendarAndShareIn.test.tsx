@@ -2,7 +2,7 @@ import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/rea
 import { router } from 'expo-router';
 import { Platform } from 'react-native';
 
-import { selectSharedFiles } from '@/store/shareInStore';
+import { selectSharedFiles } from '@/store/shareIn/shareInStore';
 import { createSamplePdf } from '@dev/device/sampleFiles';
 import { FREE_LIMITS } from '@domain/usage';
 import { pressButton } from '@test/userActions';

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { findLatestNewIdeaDraft } from '@/store/ideaDrafts';
+import { findLatestNewIdeaDraft } from '@/store/ideas/ideaDrafts';
 import { createTestServices, type TestServices } from '@test/createTestServices';
 import { renderApp } from '@test/renderApp';
 import { dismissSheet, pressButton, saveAndClose } from '@test/userActions';

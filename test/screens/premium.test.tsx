@@ -5,7 +5,7 @@ import { subscriptionStrings } from '@/constants/strings/subscription';
 import { ENTITLEMENT_KEY } from '@/db/selectors';
 import { writeFile } from '@/services/files';
 import { ServerError } from '@/services/serverError';
-import { findLatestNewIdeaDraft } from '@/store/ideaDrafts';
+import { findLatestNewIdeaDraft } from '@/store/ideas/ideaDrafts';
 import { DAY_MS } from '@domain/limits';
 import { FREE_LIMITS } from '@domain/usage';
 import { pressButton } from '@test/userActions';

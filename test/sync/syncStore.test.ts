@@ -1,5 +1,9 @@
 import { deleteIdea } from '@/db/ideaRepository';
-import { subscribeSyncTriggers, SYNC_INTERVAL_MS, WRITE_SYNC_DELAY_MS } from '@/store/syncTriggers';
+import {
+  subscribeSyncTriggers,
+  SYNC_INTERVAL_MS,
+  WRITE_SYNC_DELAY_MS,
+} from '@/store/sync/syncTriggers';
 import type { SyncProgress } from '@/sync/syncRun';
 import { selectLastSyncedAt } from '@/sync/syncState';
 

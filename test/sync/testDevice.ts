@@ -6,7 +6,7 @@ import { writeFile } from '@/services/files';
 import { RemoteError } from '@/services/remoteDatabase';
 import type { Services } from '@/services/services';
 import { createNotebookStore } from '@/store/notebookStore';
-import { createSyncStore } from '@/store/syncStore';
+import { createSyncStore } from '@/store/sync/syncStore';
 import { createToastStore } from '@/store/toastStore';
 import { MemoryFileSystem } from '@dev/device/memoryFileSystem';
 import { FakeMediaStore } from '@dev/sync/fakeMediaStore';

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { CategoryEditor } from '@/components/categories/CategoryEditor';
 import { NotFoundSheet } from '@/components/ui/NotFoundSheet';
 import { categoryStrings } from '@/constants/strings/categories';
-import { useCategory } from '@/hooks/useCategories';
+import { useCategory } from '@/hooks/categories/useCategories';
 import { useStrings } from '@/hooks/useStrings';
 
 /** `id` edits a category. Without it, the editor creates one. */

@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
 
 import { IdeaPicker } from '@/components/entries/IdeaPicker';
+import { useEntryTargetParams } from '@/hooks/entries/useOpenEntryEditor';
 import { useServices, useStores } from '@/hooks/useAppContext';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useNotebook } from '@/hooks/useNotebook';
-import { useEntryTargetParams } from '@/hooks/useOpenEntryEditor';
 import { useRunWrite } from '@/hooks/useRunWrite';
-import { EntryDraftEditor } from '@/store/entryDraftEditor';
-import { selectDraftValues } from '@/store/entryDrafts';
+import { EntryDraftEditor } from '@/store/entries/entryDraftEditor';
+import { selectDraftValues } from '@/store/entries/entryDrafts';
 
 /** Changes the idea in the draft of the entry editor below this sheet. */
 export default function EntryDraftLinkRoute(): ReactNode {

@@ -4,10 +4,10 @@ import { EntryEditor } from '@/components/entries/EntryEditor';
 import { HistoryGate } from '@/components/entries/HistoryGate';
 import { Sheet } from '@/components/ui/Sheet';
 import { entryStrings } from '@/constants/strings/entries';
+import { useEntryTargetParams } from '@/hooks/entries/useOpenEntryEditor';
 import { useNotebook } from '@/hooks/useNotebook';
-import { useEntryTargetParams } from '@/hooks/useOpenEntryEditor';
 import { useStrings } from '@/hooks/useStrings';
-import { getEntryDraftKey } from '@/store/entryDrafts';
+import { getEntryDraftKey } from '@/store/entries/entryDrafts';
 
 export default function EntryEditorRoute(): ReactNode {
   const target = useEntryTargetParams();

@@ -6,7 +6,7 @@ import { NotFoundSheet } from '@/components/ui/NotFoundSheet';
 import { ideaStrings } from '@/constants/strings/ideas';
 import { useServices, useStores } from '@/hooks/useAppContext';
 import { useStrings } from '@/hooks/useStrings';
-import { startIdeaEdit, startNewIdea } from '@/store/ideaDrafts';
+import { startIdeaEdit, startNewIdea } from '@/store/ideas/ideaDrafts';
 
 /** `id` edits an idea. A new one starts in `categoryId`, or from `text` if opened with `push`. */
 export default function IdeaEditorRoute(): ReactNode {

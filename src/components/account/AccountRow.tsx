@@ -1,12 +1,12 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { SYNC_SUMMARY_STYLES, useSyncSummary } from '@/components/sync/useSyncSummary';
 import { SettingsGroup } from '@/components/ui/SettingsGroup';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { accountStrings } from '@/constants/strings/account';
 import { syncStrings } from '@/constants/strings/sync';
-import { useAccountEmail } from '@/hooks/useSession';
+import { useAccountEmail } from '@/hooks/account/useSession';
+import { SYNC_SUMMARY_STYLES, useSyncSummary } from '@/hooks/sync/useSyncSummary';
 import { useStrings } from '@/hooks/useStrings';
 
 /** The first card of the More screen. */

@@ -9,13 +9,13 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { accountStrings } from '@/constants/strings/account';
 import { SPACING } from '@/constants/theme';
+import { useAccountEmail } from '@/hooks/account/useSession';
+import { useSignOut } from '@/hooks/account/useSignOut';
 import { useIsPremium } from '@/hooks/useNotebook';
-import { useAccountEmail } from '@/hooks/useSession';
 import { useStrings } from '@/hooks/useStrings';
 
 import { GuestAccountState } from './GuestAccountState';
 import { SyncSection } from './SyncSection';
-import { useSignOut } from './useSignOut';
 
 function AccountDetails({ email }: { email: string }): ReactNode {
   const strings = useStrings(accountStrings);

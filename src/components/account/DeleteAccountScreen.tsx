@@ -14,9 +14,9 @@ import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { accountStrings } from '@/constants/strings/account';
 import { SPACING } from '@/constants/theme';
+import { useServerForm } from '@/hooks/account/useServerForm';
+import { useAccountEmail, useIsOnline, useSessionStatus } from '@/hooks/account/useSession';
 import { useStores } from '@/hooks/useAppContext';
-import { useServerForm } from '@/hooks/useServerForm';
-import { useAccountEmail, useIsOnline, useSessionStatus } from '@/hooks/useSession';
 import { useStrings } from '@/hooks/useStrings';
 import { useToast } from '@/hooks/useToast';
 

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { SyncProgressPanel } from '@/components/sync/SyncProgressPanel';
-import { SYNC_SUMMARY_STYLES, useSyncSummary } from '@/components/sync/useSyncSummary';
 import { Button } from '@/components/ui/Button';
 import { SettingsGroup } from '@/components/ui/SettingsGroup';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { accountStrings } from '@/constants/strings/account';
 import { syncStrings } from '@/constants/strings/sync';
 import { SPACING } from '@/constants/theme';
+import { SYNC_SUMMARY_STYLES, useSyncSummary } from '@/hooks/sync/useSyncSummary';
 import { useStores } from '@/hooks/useAppContext';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useNotebook } from '@/hooks/useNotebook';

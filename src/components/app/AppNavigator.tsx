@@ -9,7 +9,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { useAppEffects } from '@/hooks/useAppEffects';
+import { useAppEffects } from '@/hooks/app/useAppEffects';
 import { useTheme } from '@/hooks/useTheme';
 
 import { DialogHost } from './DialogHost';

@@ -6,8 +6,8 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { LoadingState } from '@/components/ui/LoadingState';
-import { useAppStartup } from '@/hooks/useAppStartup';
-import { useSystemSettings } from '@/hooks/useSystemSettings';
+import { useAppStartup } from '@/hooks/app/useAppStartup';
+import { useSystemSettings } from '@/hooks/app/useSystemSettings';
 import { useTheme } from '@/hooks/useTheme';
 
 import { AppNavigator } from './AppNavigator';

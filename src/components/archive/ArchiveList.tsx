@@ -19,7 +19,7 @@ import {
   type ArchiveFile,
   type ArchiveItem,
   type ArchiveTab,
-} from '@/store/archive';
+} from '@/store/archive/archive';
 
 import { EntryLink } from './EntryLink';
 

@@ -10,7 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { archiveStrings } from '@/constants/strings/archive';
 import { SIZES, SPACING } from '@/constants/theme';
 import { useStrings } from '@/hooks/useStrings';
-import { ARCHIVE_TABS, type ArchiveTab } from '@/store/archive';
+import { ARCHIVE_TABS, type ArchiveTab } from '@/store/archive/archive';
 
 import { ArchiveList } from './ArchiveList';
 

@@ -6,11 +6,11 @@ import { Touchable } from '@/components/ui/Touchable';
 import { attachmentStrings } from '@/constants/strings/attachments';
 import { SIZES, type AccentColor } from '@/constants/theme';
 import type { AttachmentRow } from '@/db/rows';
-import { useAttachment } from '@/hooks/useAttachment';
+import { useAttachment } from '@/hooks/attachments/useAttachment';
 import { useIsPremium } from '@/hooks/useNotebook';
 import { useStrings } from '@/hooks/useStrings';
 import { useTheme } from '@/hooks/useTheme';
-import type { ViewerScope } from '@/store/viewerPictures';
+import type { ViewerScope } from '@/store/attachments/viewerPictures';
 
 import { AudioPlayer } from './AudioPlayer';
 import { FileRow } from './FileRow';

@@ -5,7 +5,7 @@ import type { IconName } from '@/components/ui/Icon';
 import { TileButton } from '@/components/ui/TileButton';
 import { attachmentStrings } from '@/constants/strings/attachments';
 import { SPACING } from '@/constants/theme';
-import type { AttachmentSource } from '@/hooks/useAttachmentSources';
+import type { AttachmentSource } from '@/hooks/attachments/useAttachmentSources';
 import { useStrings } from '@/hooks/useStrings';
 
 const SOURCES: readonly { source: AttachmentSource; icon: IconName }[] = [

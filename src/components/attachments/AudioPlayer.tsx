@@ -6,8 +6,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { attachmentStrings } from '@/constants/strings/attachments';
 import { SPACING, type AccentColor } from '@/constants/theme';
+import { usePlayback } from '@/hooks/attachments/usePlayback';
 import { useFormatter } from '@/hooks/useFormatter';
-import { usePlayback } from '@/hooks/usePlayback';
 import { useStrings } from '@/hooks/useStrings';
 import type { Attachment } from '@domain/records';
 

@@ -12,12 +12,12 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { attachmentStrings } from '@/constants/strings/attachments';
 import { SIZES, SPACING } from '@/constants/theme';
+import { usePremiumGate } from '@/hooks/premium/usePremiumGate';
 import { useServices } from '@/hooks/useAppContext';
 import { useIsShortLayout } from '@/hooks/useIsShortLayout';
 import { useNotebook } from '@/hooks/useNotebook';
-import { usePremiumGate } from '@/hooks/usePremiumGate';
 import { useStrings } from '@/hooks/useStrings';
-import { selectViewerPictures, type ViewerScope } from '@/store/viewerPictures';
+import { selectViewerPictures, type ViewerScope } from '@/store/attachments/viewerPictures';
 
 import { ZoomableImage } from './ZoomableImage';
 

@@ -9,7 +9,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { SheetActions } from '@/components/ui/SheetActions';
 import { brainDumpStrings } from '@/constants/strings/brainDump';
 import { TYPOGRAPHY } from '@/constants/theme';
-import { useBrainDump } from '@/hooks/useBrainDump';
+import { useBrainDump } from '@/hooks/brainDump/useBrainDump';
 import { useStrings } from '@/hooks/useStrings';
 import { listDumpRows } from '@/utils/brainDump/dumpDraft';
 

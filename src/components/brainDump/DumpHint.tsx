@@ -4,7 +4,7 @@ import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { Text } from '@/components/ui/Text';
 import { brainDumpStrings } from '@/constants/strings/brainDump';
-import { useCategories } from '@/hooks/useCategories';
+import { useCategories } from '@/hooks/categories/useCategories';
 import { useStrings } from '@/hooks/useStrings';
 import { completeMarker, suggestCategories } from '@/utils/brainDump/categoryMarkers';
 

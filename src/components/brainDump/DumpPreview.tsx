@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { brainDumpStrings } from '@/constants/strings/brainDump';
 import { SPACING } from '@/constants/theme';
-import { useCategories } from '@/hooks/useCategories';
+import { useCategories } from '@/hooks/categories/useCategories';
 import { useStrings } from '@/hooks/useStrings';
 import { createCategoryFinder } from '@/utils/brainDump/categoryMarkers';
 import type { DumpRow } from '@/utils/brainDump/dumpDraft';

@@ -6,7 +6,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { calendarStrings } from '@/constants/strings/calendar';
 import { SPACING } from '@/constants/theme';
 import { useStrings } from '@/hooks/useStrings';
-import { ALERT_OFFSETS_MINUTES } from '@/store/calendarReminders';
+import { ALERT_OFFSETS_MINUTES } from '@/store/calendar/calendarReminders';
 
 interface AlertOffsetFieldProps {
   /** Minutes before the start, or null for no alert. */

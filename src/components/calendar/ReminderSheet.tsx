@@ -11,8 +11,8 @@ import { Text } from '@/components/ui/Text';
 import { calendarStrings } from '@/constants/strings/calendar';
 import { SPACING } from '@/constants/theme';
 import type { IdeaRow } from '@/db/rows';
+import { useReminderForm } from '@/hooks/calendar/useReminderForm';
 import { useGoBack } from '@/hooks/useGoBack';
-import { useReminderForm } from '@/hooks/useReminderForm';
 import { useStrings } from '@/hooks/useStrings';
 
 import { AlertOffsetField } from './AlertOffsetField';

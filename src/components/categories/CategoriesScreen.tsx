@@ -17,7 +17,7 @@ import { SIZES, SPACING } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useNotebook } from '@/hooks/useNotebook';
 import { useStrings } from '@/hooks/useStrings';
-import { selectCategorySummaries, type CategorySummary } from '@/store/categoryList';
+import { selectCategorySummaries, type CategorySummary } from '@/store/categories/categoryList';
 
 function CategoryRow({ category, ideaCount }: CategorySummary): ReactNode {
   const router = useRouter();

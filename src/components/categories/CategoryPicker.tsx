@@ -8,11 +8,11 @@ import { TextField } from '@/components/ui/TextField';
 import { categoryStrings } from '@/constants/strings/categories';
 import { commonStrings } from '@/constants/strings/common';
 import { ensureCategory } from '@/db/categoryRepository';
+import { useCategories, useCategory } from '@/hooks/categories/useCategories';
 import { useStores } from '@/hooks/useAppContext';
-import { useCategories, useCategory } from '@/hooks/useCategories';
 import { useRunWrite } from '@/hooks/useRunWrite';
 import { useStrings } from '@/hooks/useStrings';
-import type { IdeaFormValues } from '@/store/ideaDrafts';
+import type { IdeaFormValues } from '@/store/ideas/ideaDrafts';
 
 type CategoryChoice = Pick<IdeaFormValues, 'categoryId' | 'newCategoryName'>;
 

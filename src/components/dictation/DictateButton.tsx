@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { dictationStrings } from '@/constants/strings/dictation';
-import type { Dictation } from '@/hooks/useDictation';
+import type { Dictation } from '@/hooks/dictation/useDictation';
 import { useStrings } from '@/hooks/useStrings';
 
 interface DictateButtonProps {

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { dictationStrings } from '@/constants/strings/dictation';
 import { SIZES, SPACING } from '@/constants/theme';
-import type { Dictation } from '@/hooks/useDictation';
+import type { Dictation } from '@/hooks/dictation/useDictation';
 import { useStrings } from '@/hooks/useStrings';
 import { appendText } from '@/utils/dictatedText';
 

@@ -4,9 +4,9 @@ import { useStore } from 'zustand';
 import { RecordingBar } from '@/components/attachments/RecordingBar';
 import { Banner } from '@/components/ui/Banner';
 import { dictationStrings } from '@/constants/strings/dictation';
-import type { Dictation } from '@/hooks/useDictation';
+import type { Dictation } from '@/hooks/dictation/useDictation';
 import { useStrings } from '@/hooks/useStrings';
-import { MAX_DICTATION_MINUTES } from '@/store/dictationStore';
+import { MAX_DICTATION_MINUTES } from '@/store/dictation/dictationStore';
 
 /** The level meter of a running dictation, or why the last one ended early. */
 export function DictationStatus({ dictation }: { dictation: Dictation }): ReactNode {

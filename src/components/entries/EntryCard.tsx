@@ -2,13 +2,13 @@ import { memo, type ReactNode } from 'react';
 
 import { AttachmentList } from '@/components/attachments/AttachmentList';
 import { SyncMarks } from '@/components/sync/SyncMarks';
-import { useSyncMarks } from '@/components/sync/useSyncMarks';
 import { MetaText } from '@/components/ui/MetaText';
 import { Text } from '@/components/ui/Text';
 import { ENTRY_SIZES } from '@/constants/entries';
 import { attachmentStrings } from '@/constants/strings/attachments';
 import { entryStrings } from '@/constants/strings/entries';
 import type { EntryRow } from '@/db/rows';
+import { useSyncMarks } from '@/hooks/sync/useSyncMarks';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useNotebook } from '@/hooks/useNotebook';
 import { useStrings } from '@/hooks/useStrings';

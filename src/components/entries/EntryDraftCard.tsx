@@ -7,9 +7,9 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { entryStrings } from '@/constants/strings/entries';
 import { SPACING } from '@/constants/theme';
-import { useOpenEntryEditor } from '@/hooks/useOpenEntryEditor';
+import { useOpenEntryEditor } from '@/hooks/entries/useOpenEntryEditor';
 import { useStrings } from '@/hooks/useStrings';
-import type { EntryDraft } from '@/store/entryDrafts';
+import type { EntryDraft } from '@/store/entries/entryDrafts';
 
 import { createTextPreview } from './EntryCard';
 

@@ -19,12 +19,12 @@ import { attachmentStrings } from '@/constants/strings/attachments';
 import { entryStrings } from '@/constants/strings/entries';
 import { fileStrings } from '@/constants/strings/files';
 import { selectIdea } from '@/db/selectors';
-import { useEntryEditor } from '@/hooks/useEntryEditor';
+import { useEntryEditor } from '@/hooks/entries/useEntryEditor';
 import { useIsShortLayout } from '@/hooks/useIsShortLayout';
 import { useNotebook } from '@/hooks/useNotebook';
 import { useStrings } from '@/hooks/useStrings';
-import type { EntryTarget } from '@/store/entryDrafts';
-import type { VoiceNoteRecorder } from '@/store/voiceNoteRecorder';
+import type { VoiceNoteRecorder } from '@/store/attachments/voiceNoteRecorder';
+import type { EntryTarget } from '@/store/entries/entryDrafts';
 
 import { DateTimeChips } from './DateTimeChips';
 

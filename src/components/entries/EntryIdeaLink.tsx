@@ -5,7 +5,7 @@ import { SettingsGroup } from '@/components/ui/SettingsGroup';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { entryStrings } from '@/constants/strings/entries';
 import { selectIdea } from '@/db/selectors';
-import { useEntryActions } from '@/hooks/useEntryActions';
+import { useEntryActions } from '@/hooks/entries/useEntryActions';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useNotebook } from '@/hooks/useNotebook';
 import { useStrings } from '@/hooks/useStrings';

@@ -14,8 +14,8 @@ import { ENTRY_KIND_ICONS } from '@/constants/entries';
 import { entryStrings } from '@/constants/strings/entries';
 import { SIZES, SPACING } from '@/constants/theme';
 import type { EntryRow } from '@/db/rows';
+import { useOpenEntryEditor } from '@/hooks/entries/useOpenEntryEditor';
 import { useNotebook } from '@/hooks/useNotebook';
-import { useOpenEntryEditor } from '@/hooks/useOpenEntryEditor';
 import { useStrings } from '@/hooks/useStrings';
 import { ENTRY_KINDS } from '@domain/records';
 

@@ -12,12 +12,12 @@ import { entryStrings } from '@/constants/strings/entries';
 import { SIZES, SPACING } from '@/constants/theme';
 import type { Notebook } from '@/db/notebook';
 import type { EntryRow } from '@/db/rows';
+import { useOpenEntryEditor } from '@/hooks/entries/useOpenEntryEditor';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useNotebook } from '@/hooks/useNotebook';
-import { useOpenEntryEditor } from '@/hooks/useOpenEntryEditor';
 import { useRowAnimation } from '@/hooks/useRowAnimation';
 import { useStrings } from '@/hooks/useStrings';
-import { getEntryDraftKey, selectEntryDrafts, type EntryDraft } from '@/store/entryDrafts';
+import { getEntryDraftKey, selectEntryDrafts, type EntryDraft } from '@/store/entries/entryDrafts';
 import { findDayBoundaries } from '@/utils/dayGroups';
 import type { EntryKind } from '@domain/records';
 

@@ -8,8 +8,8 @@ import { Screen } from '@/components/ui/Screen';
 import { SplitView } from '@/components/ui/SplitView';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { entryStrings } from '@/constants/strings/entries';
+import { useOpenEntryEditor } from '@/hooks/entries/useOpenEntryEditor';
 import { useDetailSelection } from '@/hooks/useDetailSelection';
-import { useOpenEntryEditor } from '@/hooks/useOpenEntryEditor';
 import { useStrings } from '@/hooks/useStrings';
 import type { EntryKind } from '@domain/records';
 

@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { NotFoundState } from '@/components/ui/NotFoundState';
 import { commonStrings } from '@/constants/strings/common';
 import { ideaStrings } from '@/constants/strings/ideas';
-import { useIdeaActions } from '@/hooks/useIdeaActions';
+import { useIdeaActions } from '@/hooks/ideas/useIdeaActions';
 import { useStrings } from '@/hooks/useStrings';
 import type { Idea } from '@domain/records';
 

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SyncMarks } from '@/components/sync/SyncMarks';
-import { useSyncMarks, type SyncMark } from '@/components/sync/useSyncMarks';
 import { Icon } from '@/components/ui/Icon';
 import { MetaText } from '@/components/ui/MetaText';
 import { Tag } from '@/components/ui/Tag';
@@ -13,7 +12,8 @@ import { SPACING } from '@/constants/theme';
 import { URGENCY_STYLES } from '@/constants/urgency';
 import type { IdeaRow } from '@/db/rows';
 import { countIdeaAttachments } from '@/db/selectors';
-import { useCategory } from '@/hooks/useCategories';
+import { useCategory } from '@/hooks/categories/useCategories';
+import { useSyncMarks, type SyncMark } from '@/hooks/sync/useSyncMarks';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useNotebook } from '@/hooks/useNotebook';
 import { useStrings } from '@/hooks/useStrings';

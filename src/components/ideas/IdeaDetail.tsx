@@ -7,7 +7,7 @@ import { ShareIdeaButton } from '@/components/shareIdea/ShareIdeaButton';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { ideaStrings } from '@/constants/strings/ideas';
-import { useIdeaActions } from '@/hooks/useIdeaActions';
+import { useIdeaActions } from '@/hooks/ideas/useIdeaActions';
 import { useNotebook } from '@/hooks/useNotebook';
 import { useStrings } from '@/hooks/useStrings';
 

@@ -14,12 +14,12 @@ import { SheetActions } from '@/components/ui/SheetActions';
 import { brainDumpStrings } from '@/constants/strings/brainDump';
 import { ideaStrings } from '@/constants/strings/ideas';
 import { SPACING, TYPOGRAPHY } from '@/constants/theme';
-import { useBrainDumpOffer } from '@/hooks/useBrainDumpOffer';
+import { useBrainDumpOffer } from '@/hooks/brainDump/useBrainDumpOffer';
+import { useIdeaDictation } from '@/hooks/dictation/useIdeaDictation';
+import { useIdeaForm } from '@/hooks/ideas/useIdeaForm';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
-import { useIdeaDictation } from '@/hooks/useIdeaDictation';
-import { useIdeaForm } from '@/hooks/useIdeaForm';
 import { useStrings } from '@/hooks/useStrings';
-import type { IdeaEditorSession } from '@/store/ideaDrafts';
+import type { IdeaEditorSession } from '@/store/ideas/ideaDrafts';
 import { moveTitleOverflowToNote } from '@/utils/textLimits';
 import { MAX_LENGTHS } from '@domain/limits';
 

@@ -7,10 +7,10 @@ import { ChipRow } from '@/components/ui/ChipRow';
 import { commonStrings } from '@/constants/strings/common';
 import { ideaStrings } from '@/constants/strings/ideas';
 import { URGENCY_STYLES } from '@/constants/urgency';
-import { useCategories } from '@/hooks/useCategories';
-import { useIdeaFilters } from '@/hooks/useIdeaFilters';
+import { useCategories } from '@/hooks/categories/useCategories';
+import { useIdeaFilters } from '@/hooks/ideas/useIdeaFilters';
 import { useStrings } from '@/hooks/useStrings';
-import type { IdeaFilters } from '@/store/ideaList';
+import type { IdeaFilters } from '@/store/ideas/ideaList';
 import { URGENCIES } from '@domain/records';
 
 /** Active filters move to the start of the row, so they are visible without scrolling. */

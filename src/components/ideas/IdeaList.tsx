@@ -9,11 +9,11 @@ import { Banner } from '@/components/ui/Banner';
 import { ideaStrings } from '@/constants/strings/ideas';
 import { SIZES, SPACING } from '@/constants/theme';
 import type { Notebook } from '@/db/notebook';
+import { useIdeaFilters } from '@/hooks/ideas/useIdeaFilters';
+import { useScrollToRevealedIdea } from '@/hooks/ideas/useScrollToRevealedIdea';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useIdeaFilters } from '@/hooks/useIdeaFilters';
 import { useNotebook } from '@/hooks/useNotebook';
 import { useRowAnimation } from '@/hooks/useRowAnimation';
-import { useScrollToRevealedIdea } from '@/hooks/useScrollToRevealedIdea';
 import { useStrings } from '@/hooks/useStrings';
 import {
   DEFAULT_IDEA_FILTERS,
@@ -21,7 +21,7 @@ import {
   isSectionHeader,
   selectIdeaList,
   type IdeaListItem,
-} from '@/store/ideaList';
+} from '@/store/ideas/ideaList';
 
 import { IdeaListEmptyState } from './IdeaListEmptyState';
 import { IdeaListRow } from './IdeaListRow';

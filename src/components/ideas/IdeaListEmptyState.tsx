@@ -8,7 +8,7 @@ import { useStores } from '@/hooks/useAppContext';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useNotebook } from '@/hooks/useNotebook';
 import { useStrings } from '@/hooks/useStrings';
-import { isSearching, type IdeaFilters } from '@/store/ideaList';
+import { isSearching, type IdeaFilters } from '@/store/ideas/ideaList';
 
 interface IdeaListEmptyStateProps {
   filters: IdeaFilters;

@@ -10,7 +10,7 @@ import { ideaStrings } from '@/constants/strings/ideas';
 import { SIZES, SPACING } from '@/constants/theme';
 import { URGENCY_STYLES } from '@/constants/urgency';
 import type { IdeaRow } from '@/db/rows';
-import { useIdeaActions } from '@/hooks/useIdeaActions';
+import { useIdeaActions } from '@/hooks/ideas/useIdeaActions';
 import { useStrings } from '@/hooks/useStrings';
 import { useTheme } from '@/hooks/useTheme';
 import { createSnippet, findMatchRanges } from '@/utils/search';

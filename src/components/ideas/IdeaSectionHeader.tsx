@@ -5,7 +5,7 @@ import { commonStrings } from '@/constants/strings/common';
 import { ideaStrings } from '@/constants/strings/ideas';
 import { URGENCY_STYLES } from '@/constants/urgency';
 import { useStrings } from '@/hooks/useStrings';
-import type { SectionHeader as SectionHeaderItem } from '@/store/ideaList';
+import type { SectionHeader as SectionHeaderItem } from '@/store/ideas/ideaList';
 
 const SECTION_STYLES = {
   ...URGENCY_STYLES,

@@ -12,9 +12,9 @@ import { ideaStrings } from '@/constants/strings/ideas';
 import { SPACING } from '@/constants/theme';
 import { URGENCY_STYLES } from '@/constants/urgency';
 import type { IdeaRow } from '@/db/rows';
-import { useCategory } from '@/hooks/useCategories';
+import { useCategory } from '@/hooks/categories/useCategories';
+import { useIdeaActions } from '@/hooks/ideas/useIdeaActions';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useIdeaActions } from '@/hooks/useIdeaActions';
 import { useStrings } from '@/hooks/useStrings';
 
 /** The fields of an idea, above its history. */

@@ -8,8 +8,8 @@ import { SplitView } from '@/components/ui/SplitView';
 import { brainDumpStrings } from '@/constants/strings/brainDump';
 import { ideaStrings } from '@/constants/strings/ideas';
 import type { Notebook } from '@/db/notebook';
+import { useIdeaFilters } from '@/hooks/ideas/useIdeaFilters';
 import { useDetailSelection } from '@/hooks/useDetailSelection';
-import { useIdeaFilters } from '@/hooks/useIdeaFilters';
 import { useNotebook } from '@/hooks/useNotebook';
 import { useStrings } from '@/hooks/useStrings';
 

@@ -10,7 +10,7 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { commonStrings } from '@/constants/strings/common';
 import { importStrings } from '@/constants/strings/import';
 import { SPACING } from '@/constants/theme';
-import { useCountText } from '@/hooks/useCountText';
+import { useCountText } from '@/hooks/import/useCountText';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useStrings } from '@/hooks/useStrings';

@@ -13,7 +13,7 @@ import { categoryStrings } from '@/constants/strings/categories';
 import { commonStrings } from '@/constants/strings/common';
 import { moreStrings } from '@/constants/strings/more';
 import { trashStrings } from '@/constants/strings/trash';
-import { useCategories } from '@/hooks/useCategories';
+import { useCategories } from '@/hooks/categories/useCategories';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useSettings } from '@/hooks/useSettings';
 import { useStrings } from '@/hooks/useStrings';

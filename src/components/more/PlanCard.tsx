@@ -8,12 +8,12 @@ import { SettingsRow } from '@/components/ui/SettingsRow';
 import { Text } from '@/components/ui/Text';
 import { moreStrings } from '@/constants/strings/more';
 import { SPACING } from '@/constants/theme';
+import { usePremiumGate } from '@/hooks/premium/usePremiumGate';
+import { useSubscriptionStatus } from '@/hooks/premium/useSubscription';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useNotebook } from '@/hooks/useNotebook';
-import { usePremiumGate } from '@/hooks/usePremiumGate';
 import { useStrings } from '@/hooks/useStrings';
-import { useSubscriptionStatus } from '@/hooks/useSubscription';
 import { FREE_LIMITS, USAGE_COUNTERS, type UsageCounter } from '@domain/usage';
 
 function UsageMeter({ counter }: { counter: UsageCounter }): ReactNode {

@@ -7,7 +7,7 @@ import { useStores } from '@/hooks/useAppContext';
 import { useRunWrite } from '@/hooks/useRunWrite';
 import { useStrings } from '@/hooks/useStrings';
 import { useToast } from '@/hooks/useToast';
-import { keepDraftAsThought } from '@/store/ideaDraftThoughts';
+import { keepDraftAsThought } from '@/store/ideas/ideaDraftThoughts';
 
 /** Saves the refused idea as a thought, and closes both the Paywall and the editor below it. */
 export function KeepAsThoughtButton({ disabled }: { disabled: boolean }): ReactNode {

@@ -5,7 +5,7 @@ import type { IconName } from '@/components/ui/Icon';
 import { subscriptionStrings } from '@/constants/strings/subscription';
 import type { AccentColor } from '@/constants/theme';
 import { useStrings } from '@/hooks/useStrings';
-import type { SubscriptionOutcome } from '@/store/subscriptionStore';
+import type { SubscriptionOutcome } from '@/store/premium/subscriptionStore';
 
 interface BannerStyle {
   icon: IconName;

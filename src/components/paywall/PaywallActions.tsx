@@ -8,13 +8,13 @@ import { Text } from '@/components/ui/Text';
 import { commonStrings } from '@/constants/strings/common';
 import { paywallStrings } from '@/constants/strings/paywall';
 import { subscriptionStrings } from '@/constants/strings/subscription';
+import { useSessionStatus } from '@/hooks/account/useSession';
+import type { PlanOffer } from '@/hooks/paywall/usePlans';
+import type { PurchaseFlow } from '@/hooks/paywall/usePurchaseFlow';
+import { useHasUnverifiedReceipt } from '@/hooks/premium/useSubscription';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
-import type { PlanOffer } from '@/hooks/usePlans';
-import type { PurchaseFlow } from '@/hooks/usePurchaseFlow';
-import { useSessionStatus } from '@/hooks/useSession';
 import { useStrings } from '@/hooks/useStrings';
-import { useHasUnverifiedReceipt } from '@/hooks/useSubscription';
 import type { Plan } from '@/services/billing';
 
 import { KeepAsThoughtButton } from './KeepAsThoughtButton';

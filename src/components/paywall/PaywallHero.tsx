@@ -6,9 +6,9 @@ import { Hero } from '@/components/ui/Hero';
 import { isUsageCounter, type PaywallReason } from '@/constants/paywall';
 import { paywallStrings } from '@/constants/strings/paywall';
 import { SPACING } from '@/constants/theme';
+import { useEntitlement, useSubscriptionStatus } from '@/hooks/premium/useSubscription';
 import { useNotebook } from '@/hooks/useNotebook';
 import { useStrings } from '@/hooks/useStrings';
-import { useEntitlement, useSubscriptionStatus } from '@/hooks/useSubscription';
 import { FREE_LIMITS } from '@domain/usage';
 
 interface PaywallHeroProps {

@@ -7,14 +7,14 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { isUsageCounter, type PaywallReason } from '@/constants/paywall';
+import { usePlans } from '@/hooks/paywall/usePlans';
+import { usePurchaseFlow } from '@/hooks/paywall/usePurchaseFlow';
+import { useSubscriptionStatus } from '@/hooks/premium/useSubscription';
 import { useServices } from '@/hooks/useAppContext';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { useNotebook } from '@/hooks/useNotebook';
-import { usePlans } from '@/hooks/usePlans';
-import { usePurchaseFlow } from '@/hooks/usePurchaseFlow';
-import { useSubscriptionStatus } from '@/hooks/useSubscription';
 import type { PlanId } from '@/services/billing';
-import { canKeepDraftAsThought } from '@/store/ideaDraftThoughts';
+import { canKeepDraftAsThought } from '@/store/ideas/ideaDraftThoughts';
 
 import { BenefitList } from './BenefitList';
 import { FreeAlternative } from './FreeAlternative';

@@ -9,10 +9,10 @@ import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { subscriptionStrings } from '@/constants/strings/subscription';
 import { SPACING } from '@/constants/theme';
+import { useEntitlement } from '@/hooks/premium/useSubscription';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useStrings } from '@/hooks/useStrings';
-import { useEntitlement } from '@/hooks/useSubscription';
 
 import { BenefitList } from './BenefitList';
 

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { subscriptionStrings } from '@/constants/strings/subscription';
-import type { PurchaseFlow } from '@/hooks/usePurchaseFlow';
-import { useIsOnline } from '@/hooks/useSession';
+import { useIsOnline } from '@/hooks/account/useSession';
+import type { PurchaseFlow } from '@/hooks/paywall/usePurchaseFlow';
 import { useStrings } from '@/hooks/useStrings';
 
 export function RestoreButton({ flow }: { flow: PurchaseFlow }): ReactNode {

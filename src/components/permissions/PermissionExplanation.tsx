@@ -7,7 +7,7 @@ import { SheetActions } from '@/components/ui/SheetActions';
 import { commonStrings } from '@/constants/strings/common';
 import { permissionStrings } from '@/constants/strings/permissions';
 import { SPACING } from '@/constants/theme';
-import { useOpenSettings } from '@/hooks/useOpenSettings';
+import { useOpenSettings } from '@/hooks/permissions/useOpenSettings';
 import { useStrings } from '@/hooks/useStrings';
 import type { PermissionName } from '@/services/permissions';
 

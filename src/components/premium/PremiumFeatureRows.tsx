@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { archiveStrings } from '@/constants/strings/archive';
 import { statisticsStrings } from '@/constants/strings/statistics';
-import { usePremiumGate } from '@/hooks/usePremiumGate';
+import { usePremiumGate } from '@/hooks/premium/usePremiumGate';
 import { useStrings } from '@/hooks/useStrings';
 
 /** The Archive and Statistics rows of the More screen. */

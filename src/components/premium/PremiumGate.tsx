@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import type { PremiumFeature } from '@/constants/paywall';
 import { attachmentStrings } from '@/constants/strings/attachments';
 import { paywallStrings } from '@/constants/strings/paywall';
-import { usePremiumGate } from '@/hooks/usePremiumGate';
+import { usePremiumGate } from '@/hooks/premium/usePremiumGate';
 import { useStrings } from '@/hooks/useStrings';
 
 interface PremiumGateProps {

@@ -15,11 +15,11 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { paywallStrings } from '@/constants/strings/paywall';
 import { subscriptionStrings } from '@/constants/strings/subscription';
 import { SPACING } from '@/constants/theme';
+import { usePurchaseFlow } from '@/hooks/paywall/usePurchaseFlow';
+import { useOpenPaywall } from '@/hooks/premium/usePremiumGate';
+import { useEntitlement, useSubscriptionStatus } from '@/hooks/premium/useSubscription';
 import { useServices } from '@/hooks/useAppContext';
-import { useOpenPaywall } from '@/hooks/usePremiumGate';
-import { usePurchaseFlow } from '@/hooks/usePurchaseFlow';
 import { useStrings } from '@/hooks/useStrings';
-import { useEntitlement, useSubscriptionStatus } from '@/hooks/useSubscription';
 
 import { SubscriptionDetails } from './SubscriptionDetails';
 

@@ -9,7 +9,7 @@ import { useServices } from '@/hooks/useAppContext';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useStrings } from '@/hooks/useStrings';
 import { useToast } from '@/hooks/useToast';
-import type { SubscriptionStatus } from '@/store/subscriptionStatus';
+import type { SubscriptionStatus } from '@/store/premium/subscriptionStatus';
 import { PREMIUM_GRACE_PERIOD_MS, type Entitlement } from '@domain/entitlement';
 
 const MANAGEMENT_URL =

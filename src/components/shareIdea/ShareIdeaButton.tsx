@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { shareIdeaStrings } from '@/constants/strings/shareIdea';
-import { usePremiumGate } from '@/hooks/usePremiumGate';
+import { usePremiumGate } from '@/hooks/premium/usePremiumGate';
 import { useStrings } from '@/hooks/useStrings';
 
 export function ShareIdeaButton({ ideaId }: { ideaId: string }): ReactNode {

@@ -12,9 +12,9 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { shareIdeaStrings } from '@/constants/strings/shareIdea';
 import { SPACING } from '@/constants/theme';
+import { useShareIdea, type ShareOptions } from '@/hooks/shareIdea/useShareIdea';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useNotebook } from '@/hooks/useNotebook';
-import { useShareIdea, type ShareOptions } from '@/hooks/useShareIdea';
 import { useStrings } from '@/hooks/useStrings';
 import type { Idea } from '@domain/records';
 

@@ -11,8 +11,8 @@ import { SheetActions } from '@/components/ui/SheetActions';
 import { Text } from '@/components/ui/Text';
 import { shareInStrings } from '@/constants/strings/shareIn';
 import { SPACING } from '@/constants/theme';
+import type { ShareInActions } from '@/hooks/shareIn/useShareInActions';
 import { useNotebook } from '@/hooks/useNotebook';
-import type { ShareInActions } from '@/hooks/useShareInActions';
 import { useStrings } from '@/hooks/useStrings';
 import { searchEntries } from '@/store/search';
 

@@ -9,10 +9,10 @@ import { Sheet } from '@/components/ui/Sheet';
 import { commonStrings } from '@/constants/strings/common';
 import { fileStrings } from '@/constants/strings/files';
 import { shareInStrings } from '@/constants/strings/shareIn';
+import { useShareInActions } from '@/hooks/shareIn/useShareInActions';
 import { useStores } from '@/hooks/useAppContext';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useNotebook } from '@/hooks/useNotebook';
-import { useShareInActions } from '@/hooks/useShareInActions';
 import { useStrings } from '@/hooks/useStrings';
 
 import { EntryChoiceSheet } from './EntryChoiceSheet';

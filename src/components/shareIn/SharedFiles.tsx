@@ -10,7 +10,7 @@ import { entryStrings } from '@/constants/strings/entries';
 import { fileStrings } from '@/constants/strings/files';
 import { shareInStrings } from '@/constants/strings/shareIn';
 import { SPACING } from '@/constants/theme';
-import type { ShareInActions } from '@/hooks/useShareInActions';
+import type { ShareInActions } from '@/hooks/shareIn/useShareInActions';
 import { useStrings } from '@/hooks/useStrings';
 import type { FileRefusal } from '@domain/fileRefusal';
 import { ENTRY_KINDS } from '@domain/records';

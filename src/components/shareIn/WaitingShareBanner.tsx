@@ -7,7 +7,7 @@ import { shareInStrings } from '@/constants/strings/shareIn';
 import { SPACING } from '@/constants/theme';
 import { useNotebook } from '@/hooks/useNotebook';
 import { useStrings } from '@/hooks/useStrings';
-import { selectSharedFiles } from '@/store/shareInStore';
+import { selectSharedFiles } from '@/store/shareIn/shareInStore';
 
 /** The way back to shared files whose sheet was dismissed. */
 export function WaitingShareBanner(): ReactNode {

@@ -6,7 +6,7 @@ import { FieldError } from '@/components/ui/FieldError';
 import { Text } from '@/components/ui/Text';
 import { signInStrings } from '@/constants/strings/signIn';
 import { RADIUS, SIZES, SPACING } from '@/constants/theme';
-import type { FieldProps } from '@/hooks/useServerForm';
+import type { FieldProps } from '@/hooks/account/useServerForm';
 import { useStrings } from '@/hooks/useStrings';
 import { useTheme } from '@/hooks/useTheme';
 import { EMAIL_CODE_LENGTH } from '@domain/callables';

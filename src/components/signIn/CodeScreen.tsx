@@ -5,15 +5,15 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { commonStrings } from '@/constants/strings/common';
 import { signInStrings } from '@/constants/strings/signIn';
+import { useServerMutation } from '@/hooks/account/useServerMutation';
+import type { CodeRoute } from '@/hooks/signIn/useCodeRoute';
 import { useStores } from '@/hooks/useAppContext';
-import { useServerMutation } from '@/hooks/useServerMutation';
 import { useStrings } from '@/hooks/useStrings';
 import { emailCodeSchema } from '@domain/callables';
 
 import { CodeField } from './CodeField';
 import { ResendCode } from './ResendCode';
 import { SignInStep } from './SignInStep';
-import type { CodeRoute } from './useCodeRoute';
 
 /** Signs in as soon as the code is complete. */
 export function CodeScreen({ email, resendAt, purpose }: CodeRoute): ReactNode {

@@ -2,7 +2,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import type { TextInputInstance } from 'react-native';
 
 import { signInStrings } from '@/constants/strings/signIn';
-import type { FieldProps } from '@/hooks/useServerForm';
+import type { FieldProps } from '@/hooks/account/useServerForm';
 import { useStrings } from '@/hooks/useStrings';
 
 import { EmailField } from './EmailField';

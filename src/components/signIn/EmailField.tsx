@@ -3,7 +3,7 @@ import type { TextInputProps } from 'react-native';
 
 import { TextField } from '@/components/ui/TextField';
 import { signInStrings } from '@/constants/strings/signIn';
-import type { FieldProps } from '@/hooks/useServerForm';
+import type { FieldProps } from '@/hooks/account/useServerForm';
 import { useStrings } from '@/hooks/useStrings';
 
 export function EmailField(props: TextInputProps & FieldProps): ReactNode {

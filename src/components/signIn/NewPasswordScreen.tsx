@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 
 import { Text } from '@/components/ui/Text';
 import { signInStrings } from '@/constants/strings/signIn';
+import { useServerForm } from '@/hooks/account/useServerForm';
+import type { CodeRoute } from '@/hooks/signIn/useCodeRoute';
 import { useStores } from '@/hooks/useAppContext';
-import { useServerForm } from '@/hooks/useServerForm';
 import { useStrings } from '@/hooks/useStrings';
 
 import { CodeField } from './CodeField';
@@ -12,7 +13,6 @@ import { ResendCode } from './ResendCode';
 import { newPasswordFormSchema } from './signInForms';
 import { SignInStep } from './SignInStep';
 import { SubmitButton } from './SubmitButton';
-import type { CodeRoute } from './useCodeRoute';
 
 export function NewPasswordScreen({ email, resendAt }: CodeRoute): ReactNode {
   const strings = useStrings(signInStrings);

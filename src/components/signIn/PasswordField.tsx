@@ -4,7 +4,7 @@ import type { TextInputInstance } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { TextField } from '@/components/ui/TextField';
 import { signInStrings } from '@/constants/strings/signIn';
-import type { FieldProps } from '@/hooks/useServerForm';
+import type { FieldProps } from '@/hooks/account/useServerForm';
 import { useStrings } from '@/hooks/useStrings';
 
 interface PasswordFieldProps extends FieldProps {

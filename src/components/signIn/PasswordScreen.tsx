@@ -4,10 +4,11 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { signInStrings } from '@/constants/strings/signIn';
+import { useServerForm } from '@/hooks/account/useServerForm';
+import { useServerMutation } from '@/hooks/account/useServerMutation';
+import { useIsOnline } from '@/hooks/account/useSession';
+import { useEmailCodeRequest } from '@/hooks/signIn/useEmailCodeRequest';
 import { useStores } from '@/hooks/useAppContext';
-import { useServerForm } from '@/hooks/useServerForm';
-import { useServerMutation } from '@/hooks/useServerMutation';
-import { useIsOnline } from '@/hooks/useSession';
 import { useStrings } from '@/hooks/useStrings';
 import { emailSchema } from '@domain/callables';
 
@@ -15,7 +16,6 @@ import { CredentialFields } from './CredentialFields';
 import { passwordFormSchema } from './signInForms';
 import { SignInStep } from './SignInStep';
 import { SubmitButton } from './SubmitButton';
-import { useEmailCodeRequest } from './useEmailCodeRequest';
 
 export function PasswordScreen(): ReactNode {
   const strings = useStrings(signInStrings);

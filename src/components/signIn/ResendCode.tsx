@@ -6,13 +6,12 @@ import { FieldError } from '@/components/ui/FieldError';
 import { Text } from '@/components/ui/Text';
 import { signInStrings } from '@/constants/strings/signIn';
 import { SIZES } from '@/constants/theme';
+import { useServerMutation } from '@/hooks/account/useServerMutation';
+import { useIsOnline } from '@/hooks/account/useSession';
+import { useEmailCodeRequest } from '@/hooks/signIn/useEmailCodeRequest';
 import { useServices } from '@/hooks/useAppContext';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useServerMutation } from '@/hooks/useServerMutation';
-import { useIsOnline } from '@/hooks/useSession';
 import { useStrings } from '@/hooks/useStrings';
-
-import { useEmailCodeRequest } from './useEmailCodeRequest';
 
 const SECOND_MS = 1000;
 

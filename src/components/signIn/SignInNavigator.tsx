@@ -2,9 +2,9 @@ import { Stack, useNavigation, useRouter } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 
 import { signInStrings } from '@/constants/strings/signIn';
+import { useAccountEmail, useSessionStatus } from '@/hooks/account/useSession';
 import { useStores } from '@/hooks/useAppContext';
 import { useNotebook } from '@/hooks/useNotebook';
-import { useAccountEmail, useSessionStatus } from '@/hooks/useSession';
 import { useStrings } from '@/hooks/useStrings';
 import { useToast } from '@/hooks/useToast';
 

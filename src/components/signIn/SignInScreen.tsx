@@ -7,10 +7,11 @@ import { FieldError } from '@/components/ui/FieldError';
 import { Text } from '@/components/ui/Text';
 import { signInStrings } from '@/constants/strings/signIn';
 import { SIZES, SPACING } from '@/constants/theme';
+import { useServerForm } from '@/hooks/account/useServerForm';
+import { useServerMutation } from '@/hooks/account/useServerMutation';
+import { useAccountEmail, useIsOnline, useSessionStatus } from '@/hooks/account/useSession';
+import { useEmailCodeRequest } from '@/hooks/signIn/useEmailCodeRequest';
 import { useStores } from '@/hooks/useAppContext';
-import { useServerForm } from '@/hooks/useServerForm';
-import { useServerMutation } from '@/hooks/useServerMutation';
-import { useAccountEmail, useIsOnline, useSessionStatus } from '@/hooks/useSession';
 import { useStrings } from '@/hooks/useStrings';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -18,7 +19,6 @@ import { EmailField } from './EmailField';
 import { emailFormSchema } from './signInForms';
 import { SignInStep } from './SignInStep';
 import { SubmitButton } from './SubmitButton';
-import { useEmailCodeRequest } from './useEmailCodeRequest';
 
 function Separator({ label }: { label: string }): ReactNode {
   const { colors } = useTheme();

@@ -3,16 +3,16 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { signInStrings } from '@/constants/strings/signIn';
+import { useServerForm } from '@/hooks/account/useServerForm';
+import { useEmailCodeRequest } from '@/hooks/signIn/useEmailCodeRequest';
 import { useStores } from '@/hooks/useAppContext';
 import { useGoBack } from '@/hooks/useGoBack';
-import { useServerForm } from '@/hooks/useServerForm';
 import { useStrings } from '@/hooks/useStrings';
 
 import { CredentialFields } from './CredentialFields';
 import { signUpFormSchema } from './signInForms';
 import { SignInStep } from './SignInStep';
 import { SubmitButton } from './SubmitButton';
-import { useEmailCodeRequest } from './useEmailCodeRequest';
 
 export function SignUpScreen(): ReactNode {
   const strings = useStrings(signInStrings);

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
-import type { ServerMutation } from '@/hooks/useServerMutation';
-import { useIsOnline } from '@/hooks/useSession';
+import type { ServerMutation } from '@/hooks/account/useServerMutation';
+import { useIsOnline } from '@/hooks/account/useSession';
 
 interface SubmitButtonProps {
   label: string;

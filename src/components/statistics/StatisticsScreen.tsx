@@ -12,7 +12,7 @@ import { statisticsStrings } from '@/constants/strings/statistics';
 import { URGENCY_STYLES } from '@/constants/urgency';
 import { useNotebook } from '@/hooks/useNotebook';
 import { useStrings } from '@/hooks/useStrings';
-import { selectIdeaTotals } from '@/store/statistics';
+import { selectIdeaTotals } from '@/store/statistics/statistics';
 import { URGENCIES } from '@domain/records';
 
 import { SummaryTiles } from './SummaryTiles';

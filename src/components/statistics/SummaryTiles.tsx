@@ -7,7 +7,7 @@ import { statisticsStrings } from '@/constants/strings/statistics';
 import { SPACING } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useStrings } from '@/hooks/useStrings';
-import type { IdeaTotals } from '@/store/statistics';
+import type { IdeaTotals } from '@/store/statistics/statistics';
 import { roundDuration } from '@/utils/roundDuration';
 
 interface SummaryTileProps {

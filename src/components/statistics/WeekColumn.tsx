@@ -7,7 +7,7 @@ import { SIZES, SPACING, TYPOGRAPHY, type AccentColor } from '@/constants/theme'
 import { useFormatter } from '@/hooks/useFormatter';
 import { useStrings } from '@/hooks/useStrings';
 import { useTheme } from '@/hooks/useTheme';
-import type { WeekCounts } from '@/store/statistics';
+import type { WeekCounts } from '@/store/statistics/statistics';
 
 export const SERIES_COLORS = { captured: 'primary', completed: 'success' } as const;
 

@@ -13,7 +13,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useNotebook } from '@/hooks/useNotebook';
 import { useStrings } from '@/hooks/useStrings';
 import { useTheme } from '@/hooks/useTheme';
-import { addWeeks, selectWeeklyCounts } from '@/store/statistics';
+import { addWeeks, selectWeeklyCounts } from '@/store/statistics/statistics';
 
 import { SERIES_COLORS, WeekColumn } from './WeekColumn';
 

@@ -6,8 +6,8 @@ import { Text } from '@/components/ui/Text';
 import { commonStrings } from '@/constants/strings/common';
 import { syncStrings } from '@/constants/strings/sync';
 import type { RefusalReason } from '@/db/rows';
+import { useOpenPaywall } from '@/hooks/premium/usePremiumGate';
 import { useStores } from '@/hooks/useAppContext';
-import { useOpenPaywall } from '@/hooks/usePremiumGate';
 import { useStrings } from '@/hooks/useStrings';
 
 import { Notice } from './Notice';

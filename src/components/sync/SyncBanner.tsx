@@ -7,12 +7,12 @@ import { Banner } from '@/components/ui/Banner';
 import { accountStrings } from '@/constants/strings/account';
 import { syncStrings } from '@/constants/strings/sync';
 import { SPACING } from '@/constants/theme';
+import { SYNC_SUMMARY_STYLES, useSyncSummary, type SyncSummary } from '@/hooks/sync/useSyncSummary';
 import { useStores } from '@/hooks/useAppContext';
 import { useNotebook } from '@/hooks/useNotebook';
 import { useStrings } from '@/hooks/useStrings';
 
 import { SyncProgressPanel } from './SyncProgressPanel';
-import { SYNC_SUMMARY_STYLES, useSyncSummary, type SyncSummary } from './useSyncSummary';
 
 const BLOCKED_SUMMARIES: SyncSummary[] = ['offline', 'unreachable', 'failed', 'expired'];
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { useNotebook } from '@/hooks/useNotebook';
+import { selectConflictCopies, selectRefusalReason, type NoteReference } from '@/store/sync/syncIssues';
 
 import { ConflictNotice } from './ConflictNotice';
 import { RefusalNotice } from './RefusalNotice';
-import { selectConflictCopies, selectRefusalReason, type NoteReference } from './syncIssues';
 
 /** Explains a record's refusal and offers its conflict copies. */
 export function SyncNotices(reference: NoteReference): ReactNode {

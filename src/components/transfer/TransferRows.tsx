@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { exportStrings } from '@/constants/strings/export';
 import { importStrings } from '@/constants/strings/import';
-import { usePremiumGate } from '@/hooks/usePremiumGate';
+import { usePremiumGate } from '@/hooks/premium/usePremiumGate';
 import { useStrings } from '@/hooks/useStrings';
 
 /** The Export and Import rows of the More screen. */

@@ -12,7 +12,7 @@ import { trashStrings } from '@/constants/strings/trash';
 import { SPACING } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useStrings } from '@/hooks/useStrings';
-import type { TrashItem } from '@/store/trash';
+import type { TrashItem } from '@/store/trash/trash';
 
 const WARNING_DAY_COUNT = 3;
 

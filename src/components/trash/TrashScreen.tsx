@@ -23,7 +23,7 @@ import {
   restoreTrashItem,
   selectRemovedAttachments,
   type TrashItem,
-} from '@/store/trash';
+} from '@/store/trash/trash';
 
 import { TrashCard } from './TrashCard';
 

@@ -8,11 +8,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SIZES, SPACING } from '@/constants/theme';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
+import { useSheetDrag } from '@/hooks/useSheetDrag';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Scrim } from './Scrim';
 import { Text } from './Text';
-import { useSheetDrag } from './useSheetDrag';
 
 interface SheetProps {
   title: string;

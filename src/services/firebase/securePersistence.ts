@@ -3,7 +3,7 @@ import { getReactNativePersistence, type Persistence } from 'firebase/auth';
 
 import { DEVICE_DATABASE_NAME } from '@/db/storageKeys';
 
-import { SecureSessionStorage } from '../secureSessionStorage';
+import { SecureSessionStorage } from '../native/secureSessionStorage';
 import type { Storage } from '../storage';
 
 export function createSecurePersistence(storage: Storage): Persistence {

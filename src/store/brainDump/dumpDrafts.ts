@@ -4,6 +4,7 @@ import type { NotebookContents } from '@/db/notebookContents';
 import { selectCategory } from '@/db/selectors';
 import type { ValueKey } from '@/db/storageKeys';
 import type { Transaction } from '@/db/transaction';
+import type { IdeaEditorSession, IdeaFormValues } from '@/store/ideas/ideaDrafts';
 import { getMarkerName } from '@/utils/brainDump/categoryMarkers';
 import {
   concatenateDumpDrafts,
@@ -13,8 +14,6 @@ import {
 } from '@/utils/brainDump/dumpDraft';
 import { splitLines } from '@/utils/ideaLines';
 import type { TitleAndNote } from '@/utils/textLimits';
-
-import type { IdeaEditorSession, IdeaFormValues } from '../ideaDrafts';
 
 export const DUMP_DRAFT_KEY: ValueKey<DumpDraft> = 'draft/brainDump';
 

@@ -4,11 +4,11 @@ import type { Notebook } from '@/db/notebook';
 import type { CoreServices } from '@/services/coreServices';
 import type { FileSystem } from '@/services/files';
 import type { OutgoingFile } from '@/services/shareOut';
+import { deleteStoredFiles } from '@/store/attachments/fileIngestion';
+import { findLocalFiles } from '@/store/attachments/localFiles';
 import { MAX_ATTACHMENT_BYTES, MAX_ATTACHMENT_COUNT } from '@/utils/export/zipWriter';
 import type { Task } from '@/utils/task';
 
-import { deleteStoredFiles } from '../fileIngestion';
-import { findLocalFiles } from '../localFiles';
 import { createExportSnapshot, type ExportSnapshot } from './exportSnapshot';
 import { describeExportFile, writeExport, type BackupFile, type ExportKind } from './writeExport';
 

@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ShareOut } from '@/services/shareOut';
+import { deleteStoredFiles } from '@/store/attachments/fileIngestion';
 import { Task, TaskCancelledError } from '@/utils/task';
 
-import { deleteStoredFiles } from '../fileIngestion';
 import type { NotebookStore } from '../notebookStore';
 import { BackupTooLargeError, createExportFile, type ExportServices } from './createExportFile';
 import type { ExportKind } from './writeExport';

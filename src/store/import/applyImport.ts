@@ -1,11 +1,11 @@
 import type { StoredFile } from '@/db/entryRepository';
 import type { Notebook } from '@/db/notebook';
+import { deleteStoredFiles, type IngestionServices } from '@/store/attachments/fileIngestion';
 import { markPendingFiles } from '@/sync/pendingFiles';
 import type { SkippedRecord } from '@/utils/import/importedRecords';
 import type { ByteSource } from '@/utils/import/inputFile';
 import type { Task } from '@/utils/task';
 
-import { deleteStoredFiles, type IngestionServices } from '../fileIngestion';
 import type { NotebookState } from '../notebookStore';
 import type { ImportOperation, ImportPlan, PackedAttachment, RecordCounts } from './importPlan';
 import { RecordWriter } from './recordWriter';

@@ -1,12 +1,12 @@
 import { selectIsPremium } from '@/db/selectors';
 import type { FileReader, SourceFile } from '@/services/files';
+import { deleteStoredFiles, type IngestionServices } from '@/store/attachments/fileIngestion';
+import { findLocalFiles } from '@/store/attachments/localFiles';
 import { selectLastSyncedAt } from '@/sync/syncState';
 import type { ImportedRecords, NoteLabels } from '@/utils/import/importedRecords';
 import { readImportFile } from '@/utils/import/parseImportFile';
 import type { Task } from '@/utils/task';
 
-import { deleteStoredFiles, type IngestionServices } from '../fileIngestion';
-import { findLocalFiles } from '../localFiles';
 import type { NotebookStore } from '../notebookStore';
 import { applyImport } from './applyImport';
 import type { ImportPlan, OverflowChoice } from './importPlan';

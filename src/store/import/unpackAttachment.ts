@@ -1,5 +1,10 @@
 import type { StoredFile } from '@/db/entryRepository';
 import type { FileLocation, FileSystem } from '@/services/files';
+import {
+  deleteStoredFiles,
+  ingestFiles,
+  type IngestionServices,
+} from '@/store/attachments/fileIngestion';
 import { detectFileFormat } from '@/utils/attachmentTypes';
 import type { SkipReason } from '@/utils/import/importedRecords';
 import { ImportError } from '@/utils/import/importError';
@@ -8,7 +13,6 @@ import { openZipEntry } from '@/utils/import/zipReader';
 import type { Task } from '@/utils/task';
 import type { FileRefusal } from '@domain/fileRefusal';
 
-import { deleteStoredFiles, ingestFiles, type IngestionServices } from '../fileIngestion';
 import type { PackedAttachment } from './importPlan';
 
 const SKIP_REASONS: Record<FileRefusal['reason'], SkipReason> = {
