@@ -34,8 +34,8 @@ export class NotebookContents {
     return this.values.get(key) as Value | undefined;
   }
 
-  listValueKeys(): string[] {
-    return [...this.values.keys()];
+  listValueKeys(prefix = ''): string[] {
+    return [...this.values.keys()].filter((key) => key.startsWith(prefix));
   }
 
   /** Returns a new object. Entry and attachment counts are complete once the history is loaded. */

@@ -6,17 +6,24 @@ import { useStrings } from './useStrings';
 
 type SaveDraft = <Draft>(key: ValueKey<Draft>, draft: NoInfer<Draft> | null) => void;
 
-/** Returns a function that stores a draft, or removes a null one, and reports a failure. */
-export function useSaveDraft(): SaveDraft {
+/** Returns a function that logs and shows a failure to store a draft. */
+export function useReportDraftFailure(): (error: unknown) => void {
   const { logger } = useServices();
-  const { notebookStore, toastStore } = useStores();
+  const { toastStore } = useStores();
   const strings = useStrings(commonStrings);
 
+  return (error) => {
+    logger.logError('Storing a draft failed', error);
+    toastStore.getState().showToast({ message: strings.draftSaveFailed });
+  };
+}
+
+/** Returns a function that stores a draft, or removes a null one, and reports a failure. */
+export function useSaveDraft(): SaveDraft {
+  const { notebookStore } = useStores();
+  const reportDraftFailure = useReportDraftFailure();
+
   return (key, draft) => {
-    const { notebook } = notebookStore.getState();
-    notebook.saveDraft(key, draft).catch((error: unknown) => {
-      logger.logError('Storing a draft failed', error);
-      toastStore.getState().showToast({ message: strings.draftSaveFailed });
-    });
+    notebookStore.getState().notebook.saveDraft(key, draft).catch(reportDraftFailure);
   };
 }

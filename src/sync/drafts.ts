@@ -8,7 +8,7 @@ const DRAFT_KEY_PREFIX = 'draft/';
 const QUEUED_DRAFT_KEY_PREFIX = 'draft/queued/';
 
 export function listDraftKeys(notebook: NotebookContents): string[] {
-  return notebook.listValueKeys().filter((key) => key.startsWith(DRAFT_KEY_PREFIX));
+  return notebook.listValueKeys(DRAFT_KEY_PREFIX);
 }
 
 export function listDraftFiles(notebook: NotebookContents): StoredFile[] {

@@ -32,8 +32,7 @@ export async function deleteAbandonedFiles(
 ): Promise<void> {
   await notebook.loadHistory();
   const expiredUris = notebook
-    .listValueKeys()
-    .filter((key) => key.startsWith(KEY_PREFIX))
+    .listValueKeys(KEY_PREFIX)
     .filter((key) => clock.now() - notebook.getValue<number>(key)! >= PENDING_FILE_TIMEOUT_MS)
     .map((key) => key.slice(KEY_PREFIX.length));
   // An unreadable row or draft may reference any of the files.

@@ -1,3 +1,5 @@
+import { compact } from 'es-toolkit/array';
+
 import { MAX_LENGTHS } from '@domain/limits';
 
 /** Matches at an index inside an emoji sequence or before a combining mark. */
@@ -48,6 +50,18 @@ export function splitAtWord(text: string, maxLength: number): [head: string, tai
   return splitAtLength(text, maxLength);
 }
 
+/** Returns at least one part, each within the limit of an entry's text. */
+export function splitEntryText(text: string): string[] {
+  const parts: string[] = [];
+  let remainder = text;
+  do {
+    const [head, tail] = splitAtWord(remainder, MAX_LENGTHS.entryText);
+    parts.push(head);
+    remainder = tail;
+  } while (remainder !== '');
+  return parts;
+}
+
 /** A URL that crosses the limit is whole in the tail, because its halves would open nothing. */
 function splitTitle(line: string): [head: string, tail: string] {
   const [head, tail] = splitAtWord(line, MAX_LENGTHS.title);
@@ -70,4 +84,12 @@ export function moveTitleOverflowToNote({ title, note }: TitleAndNote): TitleAnd
   const [head, tail] = splitTitle(firstLine.trim());
   const overflow = [tail, ...otherLines].join('\n').trim();
   return { title: head.trim(), note: [overflow, note].filter((part) => part !== '').join('\n') };
+}
+
+/** Returns the texts of the thoughts that replace an idea. Its category becomes a `#name` line. */
+export function splitIdeaIntoThoughts(
+  { title, note }: TitleAndNote,
+  categoryName: string | null,
+): string[] {
+  return splitEntryText(compact([title, note, categoryName && `#${categoryName}`]).join('\n'));
 }

@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { useIsOnline } from '@/hooks/account/useSession';
 import { useServices, useStores } from '@/hooks/useAppContext';
+import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { getEmulatorHost } from '../../account/createEmulatorServices';
 import type { FakeNetwork } from '../../account/fakeNetwork';

@@ -15,8 +15,9 @@ import { TextField } from '@/components/ui/TextField';
 import { accountStrings } from '@/constants/strings/account';
 import { SPACING } from '@/constants/theme';
 import { useServerForm } from '@/hooks/account/useServerForm';
-import { useAccountEmail, useIsOnline, useSessionStatus } from '@/hooks/account/useSession';
+import { useAccountEmail, useSessionStatus } from '@/hooks/account/useSession';
 import { useStores } from '@/hooks/useAppContext';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useStrings } from '@/hooks/useStrings';
 import { useToast } from '@/hooks/useToast';
 

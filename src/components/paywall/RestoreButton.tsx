@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { subscriptionStrings } from '@/constants/strings/subscription';
-import { useIsOnline } from '@/hooks/account/useSession';
 import type { PurchaseFlow } from '@/hooks/paywall/usePurchaseFlow';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useStrings } from '@/hooks/useStrings';
 
 export function RestoreButton({ flow }: { flow: PurchaseFlow }): ReactNode {

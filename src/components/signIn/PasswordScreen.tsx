@@ -6,9 +6,9 @@ import { FieldError } from '@/components/ui/FieldError';
 import { signInStrings } from '@/constants/strings/signIn';
 import { useServerForm } from '@/hooks/account/useServerForm';
 import { useServerMutation } from '@/hooks/account/useServerMutation';
-import { useIsOnline } from '@/hooks/account/useSession';
 import { useEmailCodeRequest } from '@/hooks/signIn/useEmailCodeRequest';
 import { useStores } from '@/hooks/useAppContext';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useStrings } from '@/hooks/useStrings';
 import { emailSchema } from '@domain/callables';
 

@@ -7,10 +7,10 @@ import { Text } from '@/components/ui/Text';
 import { signInStrings } from '@/constants/strings/signIn';
 import { SIZES } from '@/constants/theme';
 import { useServerMutation } from '@/hooks/account/useServerMutation';
-import { useIsOnline } from '@/hooks/account/useSession';
 import { useEmailCodeRequest } from '@/hooks/signIn/useEmailCodeRequest';
 import { useServices } from '@/hooks/useAppContext';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useStrings } from '@/hooks/useStrings';
 
 const SECOND_MS = 1000;

@@ -9,9 +9,10 @@ import { signInStrings } from '@/constants/strings/signIn';
 import { SIZES, SPACING } from '@/constants/theme';
 import { useServerForm } from '@/hooks/account/useServerForm';
 import { useServerMutation } from '@/hooks/account/useServerMutation';
-import { useAccountEmail, useIsOnline, useSessionStatus } from '@/hooks/account/useSession';
+import { useAccountEmail, useSessionStatus } from '@/hooks/account/useSession';
 import { useEmailCodeRequest } from '@/hooks/signIn/useEmailCodeRequest';
 import { useStores } from '@/hooks/useAppContext';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useStrings } from '@/hooks/useStrings';
 import { useTheme } from '@/hooks/useTheme';
 

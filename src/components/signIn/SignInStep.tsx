@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { FormScreen, type FormScreenProps } from '@/components/account/FormScreen';
 import { Banner } from '@/components/ui/Banner';
 import { signInStrings } from '@/constants/strings/signIn';
-import { useIsOnline } from '@/hooks/account/useSession';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useStrings } from '@/hooks/useStrings';
 
 export function SignInStep({ children, ...props }: FormScreenProps): ReactNode {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import type { ServerMutation } from '@/hooks/account/useServerMutation';
-import { useIsOnline } from '@/hooks/account/useSession';
+import { useIsOnline } from '@/hooks/useIsOnline';
 
 interface SubmitButtonProps {
   label: string;

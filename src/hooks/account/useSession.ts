@@ -1,7 +1,6 @@
-import { useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
-import { useServices, useStores } from '@/hooks/useAppContext';
+import { useStores } from '@/hooks/useAppContext';
 import { useNotebook } from '@/hooks/useNotebook';
 import { ACCOUNT_EMAIL_KEY } from '@/store/account/accountLifecycle';
 import type { SessionState } from '@/store/account/sessionStore';
@@ -13,9 +12,4 @@ export function useSessionStatus(): SessionState['status'] {
 /** Returns the address of the open notebook's account, or null for a guest. */
 export function useAccountEmail(): string | null {
   return useNotebook((notebook) => notebook.getValue(ACCOUNT_EMAIL_KEY) ?? null);
-}
-
-export function useIsOnline(): boolean {
-  const { network } = useServices();
-  return useSyncExternalStore(network.subscribe, network.isOnline);
 }

@@ -6,9 +6,8 @@ import { accountStrings } from '@/constants/strings/account';
 import { useStores } from '@/hooks/useAppContext';
 import { useAppForeground } from '@/hooks/useAppForeground';
 import { useDialog } from '@/hooks/useDialog';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useStrings } from '@/hooks/useStrings';
-
-import { useIsOnline } from './useSession';
 
 /** Checks the session at launch, on foreground and on reconnection, and explains a remote deletion. */
 export function useSessionEffects(): void {

@@ -4,7 +4,6 @@ import { useShallow } from 'zustand/react/shallow';
 
 import type { DraftFile } from '@/components/attachments/DraftFileList';
 import { attachmentStrings } from '@/constants/strings/attachments';
-import { commonStrings } from '@/constants/strings/common';
 import { restoreRecord } from '@/db/entryRepository';
 import {
   useAttachmentSources,
@@ -17,6 +16,7 @@ import { useConfirmDiscard } from '@/hooks/useConfirmDiscard';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useNotebook } from '@/hooks/useNotebook';
 import { useRunWrite } from '@/hooks/useRunWrite';
+import { useReportDraftFailure } from '@/hooks/useSaveDraft';
 import { useStrings } from '@/hooks/useStrings';
 import { useToast } from '@/hooks/useToast';
 import { EntryDraftEditor } from '@/store/entries/entryDraftEditor';
@@ -49,9 +49,9 @@ interface EntryEditorState extends EditorContent {
 export function useEntryEditor(target: EntryTarget): EntryEditorState {
   const services = useServices();
   const { notebookStore } = useStores();
-  const strings = useStrings(commonStrings);
   const { countRemoved } = useStrings(attachmentStrings);
-  const { showToast, showUndoToast } = useToast();
+  const { showUndoToast } = useToast();
+  const reportDraftFailure = useReportDraftFailure();
   const runWrite = useRunWrite();
   const confirmDiscard = useConfirmDiscard();
   const goBack = useGoBack();
@@ -60,11 +60,6 @@ export function useEntryEditor(target: EntryTarget): EntryEditorState {
   const isSubmitted = useRef(false);
   // Saving and discarding remove the draft, and the sheet must not empty while it slides away.
   const [closingContent, setClosingContent] = useState<EditorContent | null>(null);
-
-  function reportDraftFailure(error: unknown): void {
-    services.logger.logError('Storing a draft failed', error);
-    showToast(strings.draftSaveFailed);
-  }
 
   function offerToRestoreAttachments(ids: string[]): void {
     showUndoToast({

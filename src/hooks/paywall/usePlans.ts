@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { useIsOnline } from '@/hooks/account/useSession';
 import { useEntitlement } from '@/hooks/premium/useSubscription';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import type { Billing, Plan } from '@/services/billing';
 
 export interface PlanOffer {

@@ -1,10 +1,11 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import { subscriptionStrings } from '@/constants/strings/subscription';
-import { useIsOnline, useSessionStatus } from '@/hooks/account/useSession';
+import { useSessionStatus } from '@/hooks/account/useSession';
 import { useServices, useStores } from '@/hooks/useAppContext';
 import { useAppForeground } from '@/hooks/useAppForeground';
 import { useDialog } from '@/hooks/useDialog';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useStrings } from '@/hooks/useStrings';
 import { useToast } from '@/hooks/useToast';
 import { watchSubscriptionExpiry } from '@/store/premium/subscriptionStatus';

@@ -3,8 +3,9 @@ import { useStore } from 'zustand';
 
 import type { IconName } from '@/components/ui/Icon';
 import type { AccentColor } from '@/constants/theme';
-import { useIsOnline, useSessionStatus } from '@/hooks/account/useSession';
+import { useSessionStatus } from '@/hooks/account/useSession';
 import { useStores } from '@/hooks/useAppContext';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useNotebook } from '@/hooks/useNotebook';
 
 export const SYNC_SUMMARY_STYLES = {

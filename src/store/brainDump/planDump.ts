@@ -2,8 +2,7 @@ import type { NotebookContents } from '@/db/notebookContents';
 import { selectIsPremium } from '@/db/selectors';
 import { listDumpRows, type DumpDraft, type DumpRow } from '@/utils/brainDump/dumpDraft';
 import { splitLines } from '@/utils/ideaLines';
-import { splitEntryText } from '@/utils/import/recordCollector';
-import { splitAtWord } from '@/utils/textLimits';
+import { splitAtWord, splitEntryText } from '@/utils/textLimits';
 import { MAX_LENGTHS } from '@domain/limits';
 import { FREE_LIMITS } from '@domain/usage';
 

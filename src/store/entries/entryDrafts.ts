@@ -73,8 +73,7 @@ export function isEntryDraftChanged({ changes, files, removedAttachmentIds }: En
 /** Returns the stored drafts of `kind`, latest first. */
 export function selectEntryDrafts(notebook: NotebookContents, kind: EntryKind): EntryDraft[] {
   return notebook
-    .listValueKeys()
-    .filter((key) => key.startsWith(`${KEY_PREFIX}${kind}/`))
+    .listValueKeys(`${KEY_PREFIX}${kind}/`)
     .map((key) => notebook.getValue<EntryDraft>(key)!)
     .sort((first, second) => second.startedAt - first.startedAt);
 }

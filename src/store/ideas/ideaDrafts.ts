@@ -47,8 +47,7 @@ export function findLatestNewIdeaDraft(
   notebook: NotebookContents,
 ): (IdeaDraft & Pick<IdeaEditorSession, 'draftKey'>) | undefined {
   const drafts = notebook
-    .listValueKeys()
-    .filter((key) => key.startsWith(NEW_IDEA_KEY_PREFIX))
+    .listValueKeys(NEW_IDEA_KEY_PREFIX)
     .map((draftKey) => ({ draftKey, ...notebook.getValue<IdeaDraft>(draftKey)! }));
   return maxBy(drafts, (draft) => draft.updatedAt);
 }

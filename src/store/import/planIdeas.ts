@@ -1,9 +1,7 @@
-import { compact } from 'es-toolkit/array';
-
 import { getCategoryNameKey } from '@/db/categoryRepository';
 import { selectCategory } from '@/db/selectors';
 import type { ImportedCategory, ImportedEntry, ImportedIdea } from '@/utils/import/importedRecords';
-import { splitEntryText } from '@/utils/import/recordCollector';
+import { splitIdeaIntoThoughts } from '@/utils/textLimits';
 
 import type { PlanDraft } from './planDraft';
 import { planEntry } from './planEntries';
@@ -77,8 +75,7 @@ function planOverflowingIdea(
   idea: ImportedIdea,
   overflowEntryCount: number,
 ): void {
-  const categoryLine = idea.categoryName && `#${idea.categoryName}`;
-  const texts = splitEntryText(compact([idea.title, idea.note, categoryLine]).join('\n'));
+  const texts = splitIdeaIntoThoughts(idea, idea.categoryName);
   if (
     draft.options.overflowChoice === 'keepAsThoughts' &&
     draft.hasRoom('thoughtCount', texts.length + overflowEntryCount)

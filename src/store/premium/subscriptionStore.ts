@@ -9,6 +9,7 @@ import { getServerErrorDetails, type ServerErrorReason } from '@/services/server
 import type { Services } from '@/services/services';
 import type { NotebookStore } from '@/store/notebookStore';
 import type { SyncStore } from '@/store/sync/syncStore';
+import { runExclusively } from '@/utils/runExclusively';
 
 import { selectSubscriptionStatus } from './subscriptionStatus';
 
@@ -65,14 +66,11 @@ export function createSubscriptionStore(
     operation: (notebook: Notebook) => Promise<Result>,
     failureResult: Result,
   ): Promise<Result> {
-    await mutex.acquire();
     try {
-      return await operation(notebookStore.getState().notebook);
+      return await runExclusively(mutex, () => operation(notebookStore.getState().notebook));
     } catch (error) {
       logger.logError('A subscription operation failed', error);
       return failureResult;
-    } finally {
-      mutex.release();
     }
   }
 

@@ -15,6 +15,7 @@ import {
 import { createEntryDraft, getEntryDraftKey, type EntryTarget } from '@/store/entries/entryDrafts';
 import type { NotebookStore } from '@/store/notebookStore';
 import { markPendingFiles } from '@/sync/pendingFiles';
+import { joinParagraphs } from '@/utils/joinParagraphs';
 import type { FileRefusal } from '@domain/fileRefusal';
 import { MAX_LENGTHS } from '@domain/limits';
 import type { EntryKind } from '@domain/records';
@@ -43,10 +44,6 @@ function updateWaitingShare(transaction: Transaction, changes: Partial<WaitingSh
   transaction.setValue(SHARE_DRAFT_KEY, share.files.length > 0 ? share : null);
 }
 
-function joinParagraphs(...paragraphs: (string | undefined)[]): string {
-  return paragraphs.filter(Boolean).join('\n\n');
-}
-
 /** Replaces the waiting share with the draft of a new entry, apart from all other drafts. */
 function moveShareToDraft(transaction: Transaction, target: EntryTarget): void {
   const { files, text } = selectWaitingShare(transaction.committed);
@@ -65,7 +62,7 @@ export class SharedTextTooLongError extends Error {
 
 function moveShareToEntry(transaction: Transaction, entryId: string): void {
   const { files, text: sharedText } = selectWaitingShare(transaction.committed);
-  const text = joinParagraphs(transaction.requireRow('entries', entryId).record.text, sharedText);
+  const text = joinParagraphs([transaction.requireRow('entries', entryId).record.text, sharedText]);
   if (text.length > MAX_LENGTHS.entryText) {
     throw new SharedTextTooLongError(entryId);
   }
@@ -109,7 +106,7 @@ export function createShareInStore(
         const earlierShare = selectWaitingShare(transaction.committed);
         updateWaitingShare(transaction, {
           files: [...earlierShare.files, ...files],
-          text: joinParagraphs(earlierShare.text, text),
+          text: joinParagraphs([earlierShare.text, text]),
         });
       });
       return [];

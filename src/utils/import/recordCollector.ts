@@ -3,7 +3,8 @@ import { isString } from 'es-toolkit/predicate';
 import { MAX_LENGTHS } from '@domain/limits';
 import { DEFAULT_URGENCY } from '@domain/records';
 
-import { moveTitleOverflowToNote, splitAtLength, splitAtWord } from '../textLimits';
+import { joinParagraphs } from '../joinParagraphs';
+import { moveTitleOverflowToNote, splitAtLength, splitAtWord, splitEntryText } from '../textLimits';
 import type {
   ImportedAttachment,
   ImportedCategory,
@@ -30,22 +31,6 @@ type SourceEntry = Pick<ImportedEntry, 'key' | 'ideaKey' | 'text'> & Partial<Imp
 export function createLabel(text: string): string {
   const start = text.trimStart().slice(0, MAX_LABEL_LENGTH + 1);
   return splitAtLength(start.split(/[\r\n]/, 1)[0]!, MAX_LABEL_LENGTH)[0];
-}
-
-export function joinParagraphs(paragraphs: readonly string[]): string {
-  return paragraphs.filter((paragraph) => paragraph !== '').join('\n\n');
-}
-
-/** Returns at least one part, each within the limit of an entry's text. */
-export function splitEntryText(text: string): string[] {
-  const parts: string[] = [];
-  let remainder = text;
-  do {
-    const [head, tail] = splitAtWord(remainder, MAX_LENGTHS.entryText);
-    parts.push(head);
-    remainder = tail;
-  } while (remainder !== '');
-  return parts;
 }
 
 function fitCategoryName(name: string): string {

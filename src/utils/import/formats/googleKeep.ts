@@ -4,12 +4,13 @@ import { z } from 'zod';
 import { MAX_LENGTHS } from '@domain/limits';
 
 import { detectAttachmentType } from '../../attachmentTypes';
+import { joinParagraphs } from '../../joinParagraphs';
 import { splitAtLength } from '../../textLimits';
 import type { FindSibling } from '../archiveIndex';
 import { createContentKey } from '../contentKeys';
 import { IMPORT_LIMITS } from '../importLimits';
 import { getBaseName } from '../inputFile';
-import { joinParagraphs, type RecordCollector } from '../recordCollector';
+import type { RecordCollector } from '../recordCollector';
 
 const MICROSECONDS_PER_MILLISECOND = 1000;
 

@@ -2,11 +2,12 @@ import { z } from 'zod';
 
 import { DEFAULT_URGENCY, type Urgency } from '@domain/records';
 
+import { joinParagraphs } from '../../joinParagraphs';
 import { createKeyGenerator } from '../contentKeys';
 import type { CsvRow } from '../csvReader';
 import { getBaseName, removeExtension } from '../inputFile';
 import { normaliseKeyword } from '../keywords';
-import { createLabel, joinParagraphs, type RecordCollector } from '../recordCollector';
+import { createLabel, type RecordCollector } from '../recordCollector';
 import { parseTimestamp } from '../timestamps';
 
 /** In the CSV file 1 is the highest priority, the opposite of Todoist's API. 4 means unset. */
