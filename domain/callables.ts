@@ -3,14 +3,15 @@ import { z } from 'zod';
 
 import type { Entitlement } from './entitlement';
 import { COLLECTION_NAMES } from './records';
+import { MINUTE_MS } from './units';
 import { FREE_LIMITS, type Usage, type UsageCounter } from './usage';
 
 export const FUNCTIONS_REGION = 'europe-west1';
 
 export const EMAIL_LANGUAGES = ['en', 'de'] as const;
 export const EMAIL_CODE_LENGTH = 6;
-export const EMAIL_CODE_LIFETIME_MS = 10 * 60_000;
-export const EMAIL_CODE_RESEND_INTERVAL_MS = 60_000;
+export const EMAIL_CODE_LIFETIME_MS = 10 * MINUTE_MS;
+export const EMAIL_CODE_RESEND_INTERVAL_MS = MINUTE_MS;
 export const PASSWORD_LENGTH = { min: 8, max: 128 } as const;
 
 /** The limits of one `createRecords` call. `bytes` is the UTF-8 size of `records` as JSON. */

@@ -1,4 +1,4 @@
-import { DAY_MS } from './limits';
+import { DAY_MS } from './units';
 
 export const PLANS = ['free', 'premium'] as const;
 export const ENTITLEMENT_SOURCES = ['trial', 'monthly', 'yearly'] as const;

@@ -1,3 +1,5 @@
+import { BYTES_PER_MB, DAY_MS } from './units';
+
 /** Maximum text lengths in UTF-16 code units, the unit that the Firestore rules count. */
 export const MAX_LENGTHS = {
   categoryName: 40,
@@ -12,9 +14,7 @@ export const MAX_LENGTHS = {
   waveform: 64,
 } as const;
 
-export const MAX_FILE_SIZE_BYTES = 25 * 1024 * 1024;
-
-export const DAY_MS = 24 * 60 * 60 * 1000;
+export const MAX_FILE_SIZE_BYTES = 25 * BYTES_PER_MB;
 
 /** How long a deleted record stays restorable before it is erased. */
 export const TRASH_RETENTION_MS = 30 * DAY_MS;

@@ -1,6 +1,6 @@
 import type { Entitlement } from '@domain/entitlement';
-import { DAY_MS } from '@domain/limits';
 import { ACCOUNT_COLLECTIONS } from '@domain/serverDocuments';
+import { DAY_MS } from '@domain/units';
 
 import { DEMO_PROJECT_ID, type BackendAddresses } from './addresses';
 

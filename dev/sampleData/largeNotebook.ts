@@ -1,4 +1,3 @@
-import { DAY_MS } from '@domain/limits';
 import {
   CATEGORY_COLORS,
   ENTRY_KINDS,
@@ -8,6 +7,7 @@ import {
   type Entry,
   type Idea,
 } from '@domain/records';
+import { DAY_MS } from '@domain/units';
 
 import { createMetadata, type SampleRecords } from './sampleRecords';
 

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 
-import { DAY_MS } from '@domain/limits';
 import type { Category, CategoryColor, Entry, EntryKind, Idea, Urgency } from '@domain/records';
+import { DAY_MS } from '@domain/units';
 
 import { createMetadata, type SampleRecords } from './sampleRecords';
 

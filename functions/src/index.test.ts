@@ -1,7 +1,7 @@
 import type { CallableRequest } from 'firebase-functions/https';
 
 import { issueFakeReceipt } from '@dev/backend/fakeReceipts';
-import { DAY_MS } from '@domain/limits';
+import { DAY_MS } from '@domain/units';
 
 import { verifyReceipt } from '.';
 

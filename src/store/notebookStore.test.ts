@@ -2,7 +2,7 @@ import { createEntry } from '@/db/entryRepository';
 import { createIdea, setIdeaStatus } from '@/db/ideaRepository';
 import { Notebook } from '@/db/notebook';
 import type { Entitlement } from '@domain/entitlement';
-import { DAY_MS } from '@domain/limits';
+import { DAY_MS } from '@domain/units';
 import { buildEntry, buildIdea } from '@test/builders';
 import { createFakeCoreServices } from '@test/fakes/coreServices';
 import { FakeEntitlements, PERMANENT_PREMIUM } from '@test/fakes/fakeEntitlements';

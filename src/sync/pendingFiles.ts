@@ -3,6 +3,7 @@ import type { ValueKey } from '@/db/storageKeys';
 import type { Transaction } from '@/db/transaction';
 import type { CoreServices } from '@/services/coreServices';
 import type { FileSystem } from '@/services/files';
+import { HOUR_MS } from '@domain/units';
 
 import { listDraftFiles } from './drafts';
 
@@ -13,7 +14,7 @@ import { listDraftFiles } from './drafts';
 const KEY_PREFIX = 'pendingFile/';
 
 /** A more recent mark may belong to a copy that is still running. */
-export const PENDING_FILE_TIMEOUT_MS = 60 * 60 * 1000;
+export const PENDING_FILE_TIMEOUT_MS = HOUR_MS;
 
 /** The value is the time of the mark. */
 function getMarkKey(localUri: string): ValueKey<number> {

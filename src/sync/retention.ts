@@ -2,8 +2,9 @@ import type { Notebook } from '@/db/notebook';
 import { applyLocalEdit, isRowPending, type Row } from '@/db/rows';
 import type { RowChange } from '@/db/transaction';
 import { forEachInTimeSlices } from '@/utils/scheduling';
-import { DAY_MS, TRASH_RETENTION_MS } from '@domain/limits';
+import { TRASH_RETENTION_MS } from '@domain/limits';
 import { COLLECTION_NAMES, type CollectionName, type RecordMetadata } from '@domain/records';
+import { DAY_MS } from '@domain/units';
 
 import { eraseRecords, type RecordReference } from './erasure';
 import { storeInBatches } from './storeInBatches';

@@ -2,10 +2,10 @@ import dayjs from 'dayjs';
 import duration from 'dayjs/plugin/duration';
 import { memoize } from 'es-toolkit/function';
 
+import { BYTES_PER_KB, BYTES_PER_MB } from '@domain/units';
+
 dayjs.extend(duration);
 
-const BYTES_PER_KB = 1024;
-const BYTES_PER_MB = 1024 * BYTES_PER_KB;
 const DAYS_PER_WEEK = 7;
 
 const DATE_PATTERNS = {

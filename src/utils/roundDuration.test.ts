@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '@domain/units';
+
 import { roundDuration } from './roundDuration';
 
 it.each([
@@ -8,5 +10,5 @@ it.each([
   [23.6 * 60, 'days', 1],
   [70 * 60, 'days', 3],
 ])('rounds %d minutes to the unit %s and the count %d', (minuteCount, unit, count) => {
-  expect(roundDuration(minuteCount * 60_000)).toEqual({ unit, count });
+  expect(roundDuration(minuteCount * MINUTE_MS)).toEqual({ unit, count });
 });

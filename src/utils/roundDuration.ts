@@ -1,7 +1,4 @@
-import { DAY_MS } from '@domain/limits';
-
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@domain/units';
 
 export interface RoundedDuration {
   unit: 'minutes' | 'hours' | 'days';

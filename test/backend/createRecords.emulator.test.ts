@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { CREATE_RECORDS_LIMITS, type CreateRecordResult } from '@domain/callables';
-import { DAY_MS, MAX_LENGTHS } from '@domain/limits';
+import { MAX_LENGTHS } from '@domain/limits';
 import { COLLECTION_NAMES, type CollectionName } from '@domain/records';
+import { DAY_MS } from '@domain/units';
 import { FREE_LIMITS } from '@domain/usage';
 
 import { createTestAccount, setEntitlement, type TestAccount } from './accounts';

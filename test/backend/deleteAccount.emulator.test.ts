@@ -5,8 +5,8 @@ import path from 'node:path';
 
 import { issueFakeReceipt } from '@dev/backend/fakeReceipts';
 import { getMediaDirectory } from '@dev/functions/settings';
-import { DAY_MS } from '@domain/limits';
 import { COLLECTION_NAMES } from '@domain/records';
+import { DAY_MS } from '@domain/units';
 
 import { createTestAccount, fetchIdToken, getEmailCodePath, type TestAccount } from './accounts';
 import { callFunction, requestCode } from './callables';

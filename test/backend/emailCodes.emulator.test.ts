@@ -1,12 +1,13 @@
-import { doc, updateDoc } from 'firebase/firestore/lite';
 import { randomUUID } from 'node:crypto';
+
+import { doc, updateDoc } from 'firebase/firestore/lite';
 
 import { getBackendAddresses } from '@dev/backend/addresses';
 import { createAuthUser } from '@dev/backend/emulatorAdmin';
 import { fetchEmailCode, fetchEmails, REFUSED_EMAIL_DOMAIN } from '@dev/backend/mailInbox';
 import { DEV_HASH_KEY } from '@dev/functions/settings';
 import { EMAIL_CODE_LIFETIME_MS } from '@domain/callables';
-import { DAY_MS } from '@domain/limits';
+import { DAY_MS } from '@domain/units';
 
 import { createKeyedHash } from '../../functions/src/hashes';
 import {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { issueFakeReceipt } from '@dev/backend/fakeReceipts';
 import type { Entitlement } from '@domain/entitlement';
-import { DAY_MS } from '@domain/limits';
+import { DAY_MS } from '@domain/units';
 import { FREE_LIMITS } from '@domain/usage';
 
 import { createTestAccount, setEntitlement, type TestAccount } from './accounts';

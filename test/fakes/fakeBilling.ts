@@ -2,7 +2,7 @@ import type { Billing, Plan, PlanId, PurchaseResult } from '@/services/billing';
 import type { CoreServices } from '@/services/coreServices';
 import type { KeyValueDatabase } from '@/services/storage';
 import { issueFakeReceipt } from '@dev/backend/fakeReceipts';
-import { DAY_MS } from '@domain/limits';
+import { DAY_MS } from '@domain/units';
 
 const SUBSCRIPTION_KEY = 'subscription';
 const TRIAL_DAYS = 7;

@@ -4,7 +4,7 @@ import { createIdea, setIdeaStatus } from '@/db/ideaRepository';
 import { ENTITLEMENT_KEY } from '@/db/selectors';
 import { FreeLimitError } from '@/store/notebookStore';
 import { PREMIUM_GRACE_PERIOD_MS } from '@domain/entitlement';
-import { DAY_MS } from '@domain/limits';
+import { DAY_MS } from '@domain/units';
 import { FREE_LIMITS } from '@domain/usage';
 
 import { createEmulatorTestServices } from '../account/emulatorServices';

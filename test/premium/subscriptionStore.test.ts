@@ -4,7 +4,7 @@ import {
   watchSubscriptionExpiry,
 } from '@/store/premium/subscriptionStatus';
 import { PREMIUM_GRACE_PERIOD_MS, type Entitlement } from '@domain/entitlement';
-import { DAY_MS } from '@domain/limits';
+import { DAY_MS } from '@domain/units';
 
 import { createSignedInServices, launchSubscriber } from './subscriptionServices';
 

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit/math';
 
 import { deleteEntry } from '@/db/entryRepository';
-import { DAY_MS } from '@domain/limits';
+import { DAY_MS } from '@domain/units';
 import { FREE_LIMITS } from '@domain/usage';
 import { buildAttachment, buildEntry, buildIdea } from '@test/builders';
 import { createTestServices } from '@test/createTestServices';

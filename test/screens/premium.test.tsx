@@ -6,7 +6,7 @@ import { ENTITLEMENT_KEY } from '@/db/selectors';
 import { writeFile } from '@/services/files';
 import { ServerError } from '@/services/serverError';
 import { findLatestNewIdeaDraft } from '@/store/ideas/ideaDrafts';
-import { DAY_MS } from '@domain/limits';
+import { DAY_MS } from '@domain/units';
 import { FREE_LIMITS } from '@domain/usage';
 import { pressButton } from '@test/userActions';
 

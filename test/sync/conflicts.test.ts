@@ -1,9 +1,9 @@
 import { deleteIdea, setIdeaStatus } from '@/db/ideaRepository';
 import { RemoteError } from '@/services/remoteDatabase';
 import { dismissConflictCopy, keepPulledText, restoreConflictCopy } from '@/sync/conflictCopies';
-import { DAY_MS } from '@domain/limits';
+import { DAY_MS, MINUTE_MS } from '@domain/units';
 
-import { launchTwoDevices, loseReply, MINUTE_MS, shareIdea, syncInOrder } from './testDevice';
+import { launchTwoDevices, loseReply, shareIdea, syncInOrder } from './testDevice';
 
 /** The tablet's note is the later one, and the phone pushes last. */
 async function createNoteConflict() {

@@ -1,7 +1,8 @@
 import { deleteEntry } from '@/db/entryRepository';
 import { deleteIdea, deleteIdeaWithEntries, restoreIdea } from '@/db/ideaRepository';
 import { keepPulledText } from '@/sync/conflictCopies';
-import { DAY_MS, TRASH_RETENTION_MS } from '@domain/limits';
+import { TRASH_RETENTION_MS } from '@domain/limits';
+import { DAY_MS } from '@domain/units';
 
 import {
   launchGuest,

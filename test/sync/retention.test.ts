@@ -1,6 +1,6 @@
 import { deleteEntry } from '@/db/entryRepository';
 import { deleteIdea, deleteIdeaWithEntries, restoreIdea } from '@/db/ideaRepository';
-import { DAY_MS } from '@domain/limits';
+import { DAY_MS } from '@domain/units';
 
 import { shareAttachment, shareIdea, START_TIME, syncInOrder } from './testDevice';
 

@@ -7,10 +7,10 @@ import { isRemoteError, RemoteError } from '@/services/remoteDatabase';
 import { restoreConflictCopy } from '@/sync/conflictCopies';
 import { TEXT_FIELDS } from '@/sync/fields';
 import type { WriteTransport } from '@dev/sync/memoryRemote';
-import { DAY_MS } from '@domain/limits';
 import { URGENCIES } from '@domain/records';
+import { DAY_MS, MINUTE_MS } from '@domain/units';
 
-import { launchGuest, loseReply, MINUTE_MS, UID, type TestDevice } from './testDevice';
+import { launchGuest, loseReply, UID, type TestDevice } from './testDevice';
 
 const DEVICE_COUNT = 3;
 

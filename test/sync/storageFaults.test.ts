@@ -3,16 +3,10 @@ import * as fc from 'fast-check';
 import { ensureCategory } from '@/db/categoryRepository';
 import { deleteEntry } from '@/db/entryRepository';
 import { COLLECTION_NAMES } from '@domain/records';
+import { MINUTE_MS } from '@domain/units';
 
 import { listTexts } from './simulation';
-import {
-  launchGuest,
-  launchSignedIn,
-  MINUTE_MS,
-  syncInOrder,
-  UID,
-  type TestDevice,
-} from './testDevice';
+import { launchGuest, launchSignedIn, syncInOrder, UID, type TestDevice } from './testDevice';
 
 const DRAFT_KEY = 'draft/idea';
 

@@ -19,7 +19,6 @@ import { PERMANENT_PREMIUM } from '../fakes/fakeEntitlements';
 
 export const UID = 'user-1';
 export const START_TIME = Date.UTC(2027, 0, 4, 9);
-export const MINUTE_MS = 60_000;
 export const FILE_BYTES = Uint8Array.of(37, 80, 68, 70);
 
 export const loseReply: WriteTransport = (commit) => {

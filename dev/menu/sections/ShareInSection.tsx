@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useServices } from '@/hooks/useAppContext';
 import { MAX_FILE_SIZE_BYTES } from '@domain/limits';
+import { BYTES_PER_MB } from '@domain/units';
 
 import { simulateShare } from '../../device/deviceOverrides';
 import { createSamplePdf, createSamplePicture } from '../../device/sampleFiles';
@@ -16,7 +17,7 @@ const SHARE_FACTORIES: Record<string, () => Parameters<typeof simulateShare>[1]>
     files: [
       createSamplePdf(),
       { bytes: new Uint8Array(1024), fileName: 'Leak.mov', mime: 'video/quicktime' },
-      createSamplePdf('Building plans.pdf', MAX_FILE_SIZE_BYTES + 2 * 1024 * 1024),
+      createSamplePdf('Building plans.pdf', MAX_FILE_SIZE_BYTES + 2 * BYTES_PER_MB),
     ],
   }),
   'Share a link': () => ({ text: 'Night trains in Europe\nhttps://example.com/night-trains' }),

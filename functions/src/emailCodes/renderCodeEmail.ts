@@ -1,4 +1,5 @@
 import { EMAIL_CODE_LIFETIME_MS, type EmailLanguage } from '@domain/callables';
+import { MINUTE_MS } from '@domain/units';
 
 import type { Email } from '../services';
 
@@ -12,7 +13,7 @@ interface CodeEmailStrings {
 }
 
 const APP_NAME = 'Brain Dump Notes';
-const LIFETIME_MINUTES = EMAIL_CODE_LIFETIME_MS / 60_000;
+const LIFETIME_MINUTES = EMAIL_CODE_LIFETIME_MS / MINUTE_MS;
 
 const STRINGS: Record<EmailLanguage, CodeEmailStrings> = {
   en: {

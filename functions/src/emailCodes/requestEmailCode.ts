@@ -1,6 +1,7 @@
+import { randomInt } from 'node:crypto';
+
 import { Timestamp } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
-import { randomInt } from 'node:crypto';
 
 import {
   EMAIL_CODE_LENGTH,
@@ -9,7 +10,7 @@ import {
   type CallableRequestOf,
   type CallableResponseOf,
 } from '@domain/callables';
-import { DAY_MS } from '@domain/limits';
+import { DAY_MS } from '@domain/units';
 
 import type { Caller } from '../caller';
 import { createError } from '../errors';

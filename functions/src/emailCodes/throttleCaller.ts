@@ -1,12 +1,14 @@
 import { Timestamp } from 'firebase-admin/firestore';
 
+import { HOUR_MS } from '@domain/units';
+
 import type { Caller } from '../caller';
 import { createError } from '../errors';
 import { createKeyedHash } from '../hashes';
 import { SERVER_COLLECTIONS } from '../serverCollections';
 import type { Backend } from '../services';
 
-const WINDOW_MS = 60 * 60_000;
+const WINDOW_MS = HOUR_MS;
 
 /** Calls per window. Mobile carriers put many users behind one address. */
 const CALL_LIMITS = { requestEmailCode: 30, verifyEmailCode: 60 } as const;

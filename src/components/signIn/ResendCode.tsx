@@ -12,8 +12,7 @@ import { useServices } from '@/hooks/useAppContext';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useStrings } from '@/hooks/useStrings';
-
-const SECOND_MS = 1000;
+import { SECOND_MS } from '@domain/units';
 
 interface ResendCodeProps {
   email: string;

@@ -1,14 +1,14 @@
 import type { FileRefusal } from '@domain/fileRefusal';
 import { MAX_FILE_SIZE_BYTES } from '@domain/limits';
+import { BYTES_PER_MB } from '@domain/units';
 
 import { defineCatalog } from './catalog';
 
-const BYTES_PER_MEGABYTE = 1024 * 1024;
-const MAX_MEGABYTES = MAX_FILE_SIZE_BYTES / BYTES_PER_MEGABYTE;
+const MAX_MEGABYTES = MAX_FILE_SIZE_BYTES / BYTES_PER_MB;
 
 /** Rounds up, so a file just over the limit never reads as exactly the limit. */
 function formatMegabytes(sizeBytes: number, locale: string): string {
-  return `${(Math.ceil((sizeBytes / BYTES_PER_MEGABYTE) * 10) / 10).toLocaleString(locale)} MB`;
+  return `${(Math.ceil((sizeBytes / BYTES_PER_MB) * 10) / 10).toLocaleString(locale)} MB`;
 }
 
 export const fileStrings = defineCatalog({

@@ -1,8 +1,8 @@
 import { EMAIL_CODE_LENGTH, EMAIL_CODE_LIFETIME_MS, PASSWORD_LENGTH } from '@domain/callables';
+import { MINUTE_MS } from '@domain/units';
 
 import { defineCatalog } from './catalog';
 
-const MINUTE_MS = 60_000;
 const CODE_LIFETIME_MINUTES = EMAIL_CODE_LIFETIME_MS / MINUTE_MS;
 
 export const signInStrings = defineCatalog({

@@ -4,11 +4,10 @@ import type { CompressionOptions } from '@/services/imageCompressor';
 import type { FileContents } from '@dev/device/memoryFileSystem';
 import { createSamplePdf } from '@dev/device/sampleFiles';
 import { MAX_FILE_SIZE_BYTES, MAX_LENGTHS } from '@domain/limits';
+import { BYTES_PER_MB } from '@domain/units';
 import { createTestServices, type TestServices } from '@test/createTestServices';
 
 import { ingestFiles } from './fileIngestion';
-
-const MEGABYTE = 1024 * 1024;
 
 let services: TestServices;
 
@@ -87,7 +86,7 @@ describe('images', () => {
   });
 
   it('applies the size limit after compressing a 30 MB photo to 2048 px', async () => {
-    const { files } = await ingest(buildFile('Boiler.jpg', 'image/jpeg', 30 * MEGABYTE));
+    const { files } = await ingest(buildFile('Boiler.jpg', 'image/jpeg', 30 * BYTES_PER_MB));
 
     expect(files).toMatchObject([{ fileName: 'Boiler.jpg', sizeBytes: 3 }]);
     expect(compressionOptions).toEqual([{ maxSidePixels: 2048, format: 'jpeg' }]);

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@domain/units';
 import { buildIdea } from '@test/builders';
 import { createTestServices } from '@test/createTestServices';
 import { seedNotebook } from '@test/seedNotebook';
@@ -9,7 +10,6 @@ import {
   validateSchedule,
 } from './calendarReminders';
 
-const HOUR_MS = 60 * 60 * 1000;
 const SCHEDULE = { startsAt: Date.UTC(2027, 0, 15, 9), alertOffsetMinutes: 10 };
 const UNRELATED_EVENT = {
   title: 'Dentist',

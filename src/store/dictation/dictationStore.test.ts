@@ -2,6 +2,7 @@ import type { SpeechOptions } from '@/services/speech';
 import { yieldToEventLoop } from '@/utils/scheduling';
 import { createDeviceStandIns } from '@dev/device/createDeviceStandIns';
 import { MAX_LENGTHS } from '@domain/limits';
+import { MINUTE_MS } from '@domain/units';
 import { createFakeCoreServices } from '@test/fakes/coreServices';
 
 import { createDictationStore, MAX_DICTATION_MINUTES, type DictatedAudio } from './dictationStore';
@@ -83,7 +84,7 @@ test('reports a recogniser that throws', async () => {
 test('stops before the audio reaches the file size limit', async () => {
   const { speechRecognizer, clock, store, recordings, completion } = await startDictation();
 
-  clock.advance(MAX_DICTATION_MINUTES * 60_000);
+  clock.advance(MAX_DICTATION_MINUTES * MINUTE_MS);
   speechRecognizer.advance(100);
   await completion;
 

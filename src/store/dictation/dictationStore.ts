@@ -5,11 +5,12 @@ import type { SpeechFailure, SpeechOptions, SpeechOutcome, SpeechSession } from 
 import { splitAtWord } from '@/utils/textLimits';
 import { encodeWaveform } from '@/utils/waveform';
 import { MAX_LENGTHS } from '@domain/limits';
+import { MINUTE_MS } from '@domain/units';
 
 /** The recogniser's WAV file reaches `MAX_FILE_SIZE_BYTES` after about 13 minutes. */
 export const MAX_DICTATION_MINUTES = 12;
 
-const MAX_DICTATION_DURATION_MS = MAX_DICTATION_MINUTES * 60 * 1000;
+const MAX_DICTATION_DURATION_MS = MAX_DICTATION_MINUTES * MINUTE_MS;
 /** A shorter recording without recognised words comes from a failed or accidental start. */
 const MIN_AUDIO_DURATION_MS = 3000;
 const METER_LEVEL_COUNT = 100;

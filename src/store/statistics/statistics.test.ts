@@ -1,6 +1,6 @@
 import { createFormatter } from '@/utils/formatter';
-import { DAY_MS } from '@domain/limits';
 import type { Idea } from '@domain/records';
+import { DAY_MS } from '@domain/units';
 import { buildCategory, buildIdea } from '@test/builders';
 import { createFakeCoreServices } from '@test/fakes/coreServices';
 import { seedNotebook, type SeedRecords } from '@test/seedNotebook';

@@ -1,5 +1,5 @@
-import { DAY_MS } from '@domain/limits';
 import type { Entry, Idea } from '@domain/records';
+import { DAY_MS } from '@domain/units';
 import { buildAttachment, buildEntry, buildIdea } from '@test/builders';
 import { createFakeCoreServices } from '@test/fakes/coreServices';
 import { seedNotebook } from '@test/seedNotebook';

@@ -4,8 +4,9 @@ import type { NotebookContents } from '@/db/notebookContents';
 import type { EntryRow, IdeaRow } from '@/db/rows';
 import { selectLiveRecord } from '@/db/selectors';
 import type { Transaction } from '@/db/transaction';
-import { DAY_MS, TRASH_RETENTION_MS } from '@domain/limits';
+import { TRASH_RETENTION_MS } from '@domain/limits';
 import type { Attachment, Entry, Idea, RecordMetadata } from '@domain/records';
+import { DAY_MS } from '@domain/units';
 
 export type TrashItem =
   | {

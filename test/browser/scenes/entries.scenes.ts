@@ -9,7 +9,7 @@ import type { FakeAudioRecorder } from '@dev/device/fakeAudioRecorder';
 import type { FakePermissions } from '@dev/device/fakePermissions';
 import type { FileContents } from '@dev/device/memoryFileSystem';
 import { createSampleAudio, createSamplePdf, createSamplePicture } from '@dev/device/sampleFiles';
-import { DAY_MS } from '@domain/limits';
+import { DAY_MS } from '@domain/units';
 import { buildAttachment, buildEntry, buildIdea } from '@test/builders';
 
 import { defineScene, SCENE_TIME } from '../defineScene';

@@ -6,8 +6,8 @@ import { shareIdeaStrings } from '@/constants/strings/shareIdea';
 import { statisticsStrings } from '@/constants/strings/statistics';
 import type { FakePdfPrinter } from '@dev/device/fakePdfPrinter';
 import { createSamplePicture } from '@dev/device/sampleFiles';
-import { DAY_MS } from '@domain/limits';
 import { URGENCIES } from '@domain/records';
+import { DAY_MS } from '@domain/units';
 import { buildAttachment, buildCategory, buildEntry, buildIdea } from '@test/builders';
 
 import { defineScene, SCENE_TIME } from '../defineScene';

@@ -5,7 +5,7 @@ import { ideaStrings } from '@/constants/strings/ideas';
 import { signInStrings } from '@/constants/strings/signIn';
 import { subscriptionStrings } from '@/constants/strings/subscription';
 import type { Entitlement } from '@domain/entitlement';
-import { DAY_MS } from '@domain/limits';
+import { DAY_MS } from '@domain/units';
 import { buildIdea } from '@test/builders';
 import type { FakeBilling, PurchaseBehavior } from '@test/fakes/fakeBilling';
 
