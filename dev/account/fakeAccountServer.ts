@@ -11,7 +11,7 @@ interface FakeAccount extends AuthUser {
   sessionVersion: number;
 }
 
-/** The state that the `FakeAuth` and `FakeAccountApi` of several devices share. */
+/** The state that the fake auth and account services of several devices share. */
 export class FakeAccountServer {
   /** While set, every request rejects with this error. */
   failure: ServerError | null = null;

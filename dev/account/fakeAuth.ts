@@ -49,7 +49,7 @@ export class FakeAuth implements AuthService {
     return this.startSession(email);
   }
 
-  /** The token of `FakeAccountApi` is the account's address. */
+  /** The token from `createFakeAccountApi` is the account's address. */
   async signInWithToken(customToken: string): Promise<AuthUser> {
     this.server.receiveRequest();
     return this.startSession(customToken);

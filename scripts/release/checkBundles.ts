@@ -52,9 +52,9 @@ export async function checkAppBundles(env: Record<string, string>): Promise<void
   }
   if (hasBytecodeCompiler) {
     const sizeMb = (await stat(await findBundle('android'))).size / 1e6;
-    const verdict = sizeMb <= ANDROID_BYTECODE_TARGET_MB ? 'within' : 'above';
+    const comparison = sizeMb <= ANDROID_BYTECODE_TARGET_MB ? 'within' : 'above';
     console.log(
-      `Android bytecode: ${sizeMb.toFixed(2)} MB, ${verdict} the target of ${ANDROID_BYTECODE_TARGET_MB} MB.`,
+      `Android bytecode: ${sizeMb.toFixed(2)} MB, ${comparison} the target of ${ANDROID_BYTECODE_TARGET_MB} MB.`,
     );
   }
 }

@@ -15,7 +15,7 @@ beforeEach(() => {
   services = createFakeCoreServices();
 });
 
-function restart() {
+function reopenNotebook() {
   return Notebook.open(null, services);
 }
 
@@ -25,7 +25,7 @@ describe('writing', () => {
 
     const idea = await notebook.transact((transaction) => createIdea(transaction, buildIdea()));
 
-    expect((await restart()).getRow('ideas', idea.id)?.record).toEqual(idea);
+    expect((await reopenNotebook()).getRow('ideas', idea.id)?.record).toEqual(idea);
   });
 
   it('writes only the changed row', async () => {
@@ -89,7 +89,7 @@ describe('drafts', () => {
   it('has a draft after a restart', async () => {
     await (await seedNotebook(services)).saveDraft(DRAFT_KEY, 'eggs');
 
-    expect((await restart()).getValue(DRAFT_KEY)).toBe('eggs');
+    expect((await reopenNotebook()).getValue(DRAFT_KEY)).toBe('eggs');
   });
 
   it('keeps a draft in memory when storing it fails', async () => {
@@ -107,7 +107,7 @@ describe('drafts', () => {
 
     await notebook.transact((transaction) => transaction.setValue(DRAFT_KEY, null));
 
-    expect((await restart()).getValue(DRAFT_KEY)).toBeUndefined();
+    expect((await reopenNotebook()).getValue(DRAFT_KEY)).toBeUndefined();
   });
 });
 
@@ -117,7 +117,7 @@ describe('loading', () => {
     const readKeys: string[] = [];
     services.storage.onRead = (_, keys) => readKeys.push(...keys);
 
-    await restart();
+    await reopenNotebook();
 
     expect(readKeys.filter((key) => key.startsWith('entries/'))).toEqual([]);
   });
@@ -130,7 +130,7 @@ describe('loading', () => {
     await seedNotebook(services, {
       entries: Array.from({ length: entryCount }, () => buildEntry({ text })),
     });
-    const notebook = await restart();
+    const notebook = await reopenNotebook();
 
     await notebook.loadHistory();
 
@@ -141,12 +141,12 @@ describe('loading', () => {
     await seedNotebook(services, { ideas: [buildIdea()] });
     services.storage.failReads();
 
-    await expect(restart()).rejects.toThrow('read failure');
+    await expect(reopenNotebook()).rejects.toThrow('read failure');
   });
 
   it('loads the history on a second attempt after a failure', async () => {
     await seedNotebook(services, { entries: [buildEntry()] });
-    const notebook = await restart();
+    const notebook = await reopenNotebook();
     services.storage.failReads();
     await expect(notebook.loadHistory()).rejects.toThrow('read failure');
     services.storage.stopFailing();
@@ -162,7 +162,7 @@ describe('loading', () => {
       await seedNotebook(services, { ideas: [buildIdea()] });
       services.storage.getContents('guest').set('ideas/damaged', json);
 
-      const notebook = await restart();
+      const notebook = await reopenNotebook();
 
       expect([...notebook.unreadableKeys]).toEqual(['ideas/damaged']);
       expect(notebook.listRows('ideas')).toHaveLength(1);
@@ -175,7 +175,7 @@ describe('format versions', () => {
   it('refuses a database from a later release', async () => {
     services.storage.getContents('guest').set('formatVersion', '99');
 
-    await expect(restart()).rejects.toThrow(UnsupportedFormatError);
+    await expect(reopenNotebook()).rejects.toThrow(UnsupportedFormatError);
   });
 
   it('runs only the migrations after the stored version', async () => {

@@ -33,11 +33,11 @@ export class NoWritableCalendarError extends Error {
 /** Every method requires the "calendar" permission. Event ids are valid only on this device. */
 export interface DeviceCalendar {
   /**
-   * Updates the event of `previous`, or creates one if `previous` is null or its event is gone.
+   * Updates the event of `previous`, or creates one if `previous` is null or its event is deleted.
    * Returns the id of the event that was written.
    * @throws NoWritableCalendarError
    */
   saveEvent(previous: EventReference | null, event: CalendarEvent): Promise<string>;
-  /** Does nothing if the event is gone. */
+  /** Does nothing if the event is already deleted. */
   deleteEvent(reference: EventReference): Promise<void>;
 }

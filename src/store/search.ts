@@ -1,7 +1,7 @@
 import { compareLatestEntryFirst, type IdeaGroup } from '@/db/indexes';
 import type { Notebook } from '@/db/notebook';
 import type { AttachmentRow, EntryRow, IdeaRow } from '@/db/rows';
-import { concatenate } from '@/utils/concatenate';
+import { concatenateArrays } from '@/utils/concatenate';
 import { mergeSorted } from '@/utils/mergeSorted';
 import { yieldToEventLoop } from '@/utils/scheduling';
 import { foldQuery } from '@/utils/search';
@@ -40,7 +40,7 @@ export const searchIdeas = createNotebookSelector(
     ...LIVE_IDEA_GROUPS.map((group) => indexes.ideas.get(group)),
   ],
   (notebook, query): readonly IdeaRow[] =>
-    concatenate(LIVE_IDEA_GROUPS.map((group) => searchIdeaGroup(notebook, group, query))),
+    concatenateArrays(LIVE_IDEA_GROUPS.map((group) => searchIdeaGroup(notebook, group, query))),
 );
 
 /** Returns the entries that match `foldedQuery` through an attachment but not through text. */

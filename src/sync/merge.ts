@@ -125,7 +125,7 @@ export function mergeServerRecord<C extends CollectionName>(
   }
   const mergedRow = mergeFields(collection, row, serverRecord, now);
   if (hasContentEdit(row) && isPastRetention(mergedRow.record, now)) {
-    // Without a new retention period, the next run would erase the edit unseen.
+    // Without a new retention period, the next run would erase the edit before any device shows it.
     return rebaseRow(mergedRow, { ...mergedRow.record, deletedAt: now }, serverRecord);
   }
   return mergedRow;

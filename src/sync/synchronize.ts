@@ -14,7 +14,7 @@ async function exchangeRecords(run: SyncRun): Promise<void> {
 }
 
 /** Runs one complete sync. If it rejects, everything unacknowledged is still pending. */
-export async function synchronize(run: SyncRun): Promise<void> {
+export async function synchronizeNotebook(run: SyncRun): Promise<void> {
   const { notebook } = run;
   await notebook.loadHistory();
   await renewOldDeletions(run);

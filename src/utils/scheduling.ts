@@ -1,4 +1,4 @@
-/** One frame, which leaves room for garbage collection within the 50 ms limit on blocking. */
+/** One frame, which leaves time for garbage collection within the 50 ms limit on blocking. */
 const TIME_SLICE_MS = 16;
 
 export function yieldToEventLoop(): Promise<void> {

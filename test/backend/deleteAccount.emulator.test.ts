@@ -31,7 +31,7 @@ function deleteAccount(): Promise<null> {
   return callFunction('deleteAccount', {}, account);
 }
 
-function subscribe(subscriber: TestAccount): Promise<unknown> {
+function purchaseSubscription(subscriber: TestAccount): Promise<unknown> {
   const receipt = issueFakeReceipt({
     subscriptionId: randomUUID(),
     source: 'monthly',
@@ -50,7 +50,7 @@ async function seedDocuments(user: TestAccount): Promise<void> {
   for (const collection of COLLECTION_NAMES) {
     await new RecordOwner(user.uid).seedRecord(collection);
   }
-  await subscribe(user);
+  await purchaseSubscription(user);
   await requestCode(user.email);
 }
 
@@ -169,6 +169,8 @@ describe('a second device with a valid token', () => {
   it('cannot verify a receipt afterwards', async () => {
     await deleteAccount();
 
-    await expect(subscribe(account)).rejects.toMatchObject({ reason: 'account-deleted' });
+    await expect(purchaseSubscription(account)).rejects.toMatchObject({
+      reason: 'account-deleted',
+    });
   });
 });

@@ -9,14 +9,14 @@ export interface PushGatewayHarness {
 /** The behaviour that the sync triggers need from every `PushGateway`. */
 export function describePushGatewayContract(createHarness: () => PushGatewayHarness): void {
   describe('PushGateway contract', () => {
-    function subscribe() {
+    function subscribeListener() {
       const harness = createHarness();
       const listener = jest.fn();
       return { ...harness, listener, unsubscribe: harness.pushGateway.onMessage(listener) };
     }
 
     it('delivers nothing before registration', async () => {
-      const { sendMessage, listener } = subscribe();
+      const { sendMessage, listener } = subscribeListener();
 
       await sendMessage();
 
@@ -24,7 +24,7 @@ export function describePushGatewayContract(createHarness: () => PushGatewayHarn
     });
 
     it('delivers a message once, even after a repeated registration', async () => {
-      const { pushGateway, sendMessage, listener } = subscribe();
+      const { pushGateway, sendMessage, listener } = subscribeListener();
       await pushGateway.register();
       await pushGateway.register();
 
@@ -34,7 +34,7 @@ export function describePushGatewayContract(createHarness: () => PushGatewayHarn
     });
 
     it('delivers nothing after unsubscribing', async () => {
-      const { pushGateway, sendMessage, listener, unsubscribe } = subscribe();
+      const { pushGateway, sendMessage, listener, unsubscribe } = subscribeListener();
       await pushGateway.register();
       unsubscribe();
 

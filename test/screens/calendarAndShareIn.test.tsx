@@ -128,7 +128,7 @@ describe('share-in', () => {
 
   type App = Awaited<ReturnType<typeof renderApp<TestServices>>>;
 
-  async function share(
+  async function deliverShare(
     app: App,
     contents: Parameters<App['services']['shareIn']['simulateShare']>[0],
   ) {
@@ -146,7 +146,7 @@ describe('share-in', () => {
 
   it('opens the waiting files again after an app kill', async () => {
     const app = await renderApp();
-    await share(app, { files: [invoice] });
+    await deliverShare(app, { files: [invoice] });
     await screen.findByText('Invoice.pdf');
     await app.unmount();
 
@@ -157,7 +157,7 @@ describe('share-in', () => {
 
   it('leads back to the files from a timeline after the sheet was dismissed', async () => {
     const app = await renderApp({ initialUrl: '/thoughts' });
-    await share(app, { files: [invoice] });
+    await deliverShare(app, { files: [invoice] });
     await screen.findByText('Invoice.pdf');
     await act(() => router.back());
 
@@ -168,7 +168,7 @@ describe('share-in', () => {
 
   it('saves the files with a new thought', async () => {
     const app = await renderApp({ isPremium: true });
-    await share(app, { files: [invoice] });
+    await deliverShare(app, { files: [invoice] });
 
     await pressButton('New thought');
     await pressButton('Save');
@@ -179,7 +179,7 @@ describe('share-in', () => {
 
   it('starts a new event with the text that came with the files', async () => {
     const app = await renderApp({ isPremium: true });
-    await share(app, { files: [invoice], text: 'Your invoice' });
+    await deliverShare(app, { files: [invoice], text: 'Your invoice' });
 
     await pressButton('New event');
 
@@ -188,7 +188,7 @@ describe('share-in', () => {
 
   it('offers the text as an idea when every file is refused', async () => {
     const app = await renderApp();
-    await share(app, { files: [video], text: 'The leak' });
+    await deliverShare(app, { files: [video], text: 'The leak' });
 
     await pressButton('Save the text as an idea');
 
@@ -199,7 +199,7 @@ describe('share-in', () => {
     const app = await renderApp({ isPremium: true, initialUrl: '/entry-editor?kind=event' });
     await fireEvent.changeText(await screen.findByLabelText('Text'), 'Half a line');
 
-    await share(app, { files: [invoice] });
+    await deliverShare(app, { files: [invoice] });
     await pressButton('New event');
     await pressButton('Save');
 
@@ -212,7 +212,7 @@ describe('share-in', () => {
   it('narrows the entries by a search', async () => {
     const entries = [buildEntry({ text: 'The plumber came' }), buildEntry({ text: 'First run' })];
     const app = await renderApp({ records: { entries } });
-    await share(app, { files: [invoice] });
+    await deliverShare(app, { files: [invoice] });
 
     await fireEvent.changeText(await screen.findByLabelText('Search events and thoughts'), 'plumb');
 
@@ -222,7 +222,7 @@ describe('share-in', () => {
   it('names the allowed types for a refused file and keeps the others', async () => {
     const app = await renderApp();
 
-    await share(app, { files: [video, invoice] });
+    await deliverShare(app, { files: [video, invoice] });
 
     expect(await screen.findByText(/“Leak\.mov”.*JPEG, PNG, HEIC, PDF/)).toBeOnTheScreen();
     expect(screen.getByText('Invoice.pdf')).toBeOnTheScreen();
@@ -231,14 +231,14 @@ describe('share-in', () => {
   it('says that there is nothing to save when every file is refused', async () => {
     const app = await renderApp();
 
-    await share(app, { files: [video] });
+    await deliverShare(app, { files: [video] });
 
     expect(await screen.findByText('Nothing to save')).toBeOnTheScreen();
   });
 
   it('deletes the copies when the share is discarded', async () => {
     const app = await renderApp();
-    await share(app, { files: [invoice] });
+    await deliverShare(app, { files: [invoice] });
 
     await pressButton('Cancel');
     await pressButton('Discard');
@@ -253,7 +253,7 @@ describe('share-in', () => {
       buildAttachment({ entryId: entry.id }),
     );
     const app = await renderApp({ records: { entries: [entry], attachments } });
-    await share(app, { files: [invoice] });
+    await deliverShare(app, { files: [invoice] });
 
     await userEvent.press(await screen.findByRole('radio'));
     await pressButton('Save');
@@ -267,7 +267,7 @@ describe('share-in', () => {
     const app = await renderApp();
     const link = 'https://example.com/a%20b?c=1&d=100%25#e';
 
-    await share(app, { text: `Trains: 50% off\n${link}` });
+    await deliverShare(app, { text: `Trains: 50% off\n${link}` });
     await pressButton('Save');
 
     await waitFor(() => expect(app.getPathname()).toBe('/'));
@@ -280,7 +280,7 @@ describe('share-in', () => {
     const app = await renderApp();
     const link = 'https://example.com/a%20b?c=1%262';
 
-    await share(app, { text: link });
+    await deliverShare(app, { text: link });
 
     expect(await screen.findByDisplayValue(link)).toBeOnTheScreen();
   });
@@ -290,7 +290,7 @@ describe('share-in', () => {
     const app = await renderApp();
     const { showDialog } = app.stores.dialogStore.getState();
     await act(() => void showDialog({ title: 'Delete it?', choices: [] }));
-    await share(app, { text: 'Call the vet' });
+    await deliverShare(app, { text: 'Call the vet' });
     const coveredTitle = screen.getByText('Delete it?');
 
     await fireEvent(screen.getByDisplayValue('Call the vet', { hidden: true }), 'appear');

@@ -3,11 +3,11 @@ import { RemoteError } from '@/services/remoteDatabase';
 import { dismissConflictCopy, keepPulledText, restoreConflictCopy } from '@/sync/conflictCopies';
 import { DAY_MS, MINUTE_MS } from '@domain/units';
 
-import { launchTwoDevices, loseReply, shareIdea, syncInOrder } from './testDevice';
+import { launchDevicesWithIdea, launchTwoDevices, loseReply, syncInOrder } from './testDevice';
 
 /** The tablet's note is the later one, and the phone pushes last. */
 async function createNoteConflict() {
-  const { phone, tablet, id } = await shareIdea();
+  const { phone, tablet, id } = await launchDevicesWithIdea();
   await phone.editIdea(id, { note: 'from phone' });
   tablet.services.clock.advance(MINUTE_MS);
   await tablet.editIdea(id, { note: 'from tablet' });
@@ -17,7 +17,7 @@ async function createNoteConflict() {
 
 describe('edits on two devices', () => {
   it('delivers an offline edit to a device that synced after the edit was made', async () => {
-    const { phone, tablet, id } = await shareIdea();
+    const { phone, tablet, id } = await launchDevicesWithIdea();
     await phone.editIdea(id, { note: 'edited at 9:00' });
     tablet.services.clock.advance(30 * MINUTE_MS);
     await tablet.addIdea();
@@ -30,7 +30,7 @@ describe('edits on two devices', () => {
   });
 
   it('lets an edit replace one that it saw, from a clock that is a year ahead', async () => {
-    const { phone, tablet, id } = await shareIdea();
+    const { phone, tablet, id } = await launchDevicesWithIdea();
     phone.services.clock.advance(365 * DAY_MS);
     await phone.editIdea(id, { title: 'Rent' });
     await syncInOrder(phone, tablet);
@@ -42,7 +42,7 @@ describe('edits on two devices', () => {
   });
 
   it('delivers later records after an edit from a clock that is a year ahead', async () => {
-    const { phone, tablet, id } = await shareIdea();
+    const { phone, tablet, id } = await launchDevicesWithIdea();
     phone.services.clock.advance(365 * DAY_MS);
     await phone.editIdea(id, { title: 'Rent' });
     await syncInOrder(phone, tablet);
@@ -54,7 +54,7 @@ describe('edits on two devices', () => {
   });
 
   it('keeps the note from one device and the urgency from the other', async () => {
-    const { phone, tablet, id } = await shareIdea();
+    const { phone, tablet, id } = await launchDevicesWithIdea();
     await phone.editIdea(id, { note: 'new note' });
     await tablet.editIdea(id, { urgency: 'urgent' });
 
@@ -65,7 +65,7 @@ describe('edits on two devices', () => {
   });
 
   it('merges status and completedAt as one field', async () => {
-    const { phone, tablet, id } = await shareIdea();
+    const { phone, tablet, id } = await launchDevicesWithIdea();
     await phone.write((transaction) => setIdeaStatus(transaction, id, 'completed'));
     tablet.services.clock.advance(MINUTE_MS);
     await tablet.write((transaction) => setIdeaStatus(transaction, id, 'completed'));
@@ -77,7 +77,7 @@ describe('edits on two devices', () => {
   });
 
   it('keeps the text of an idea that another device deleted, so that it can be restored', async () => {
-    const { phone, tablet, id } = await shareIdea();
+    const { phone, tablet, id } = await launchDevicesWithIdea();
     await phone.write((transaction) => deleteIdea(transaction, id));
     await tablet.editIdea(id, { note: 'new note' });
 
@@ -99,7 +99,7 @@ describe('both devices edit the note', () => {
   });
 
   it('shows the later note and keeps the earlier one, when the later is pushed last', async () => {
-    const { phone, tablet, id } = await shareIdea();
+    const { phone, tablet, id } = await launchDevicesWithIdea();
     await phone.editIdea(id, { note: 'from phone' });
     tablet.services.clock.advance(MINUTE_MS);
     await tablet.editIdea(id, { note: 'from tablet' });
@@ -111,7 +111,7 @@ describe('both devices edit the note', () => {
   });
 
   it('stores the overwritten note before the commit that overwrites it', async () => {
-    const { phone, tablet, id } = await shareIdea();
+    const { phone, tablet, id } = await launchDevicesWithIdea();
     await phone.editIdea(id, { note: 'from phone' });
     await phone.sync();
     tablet.services.clock.advance(MINUTE_MS);
@@ -124,7 +124,7 @@ describe('both devices edit the note', () => {
   });
 
   it('keeps no copy when both typed the same text', async () => {
-    const { phone, tablet, id } = await shareIdea();
+    const { phone, tablet, id } = await launchDevicesWithIdea();
     await phone.editIdea(id, { note: 'same' });
     await tablet.editIdea(id, { note: 'same' });
 
@@ -158,7 +158,7 @@ describe('both devices edit the note', () => {
 
 describe('an editor is open during a pull', () => {
   async function pullThenSaveNote(pulledChanges: { title?: string; note?: string }) {
-    const { phone, tablet, id } = await shareIdea();
+    const { phone, tablet, id } = await launchDevicesWithIdea();
     const initialValues = phone.getIdea(id);
     await tablet.editIdea(id, pulledChanges);
     await syncInOrder(tablet, phone);
@@ -185,7 +185,7 @@ describe('an editor is open during a pull', () => {
 
 describe('a push with an unknown outcome', () => {
   it('syncs text typed after a lost reply without a conflict', async () => {
-    const { phone, tablet, id } = await shareIdea();
+    const { phone, tablet, id } = await launchDevicesWithIdea();
     await phone.editIdea(id, { note: 'eggs' });
     await phone.sync(loseReply);
 
@@ -208,7 +208,7 @@ describe('a push with an unknown outcome', () => {
   });
 
   it('refuses a timed-out write that arrives after its edit was reverted', async () => {
-    const { phone, id } = await shareIdea();
+    const { phone, id } = await launchDevicesWithIdea();
     let commitLate = () => {};
     await phone.editIdea(id, { note: 'typo' });
     await phone.sync((commit) => {
@@ -223,7 +223,7 @@ describe('a push with an unknown outcome', () => {
   });
 
   it('keeps an edit made while the push is in flight', async () => {
-    const { phone, tablet, id } = await shareIdea();
+    const { phone, tablet, id } = await launchDevicesWithIdea();
     await phone.editIdea(id, { note: 'eggs' });
 
     await phone.sync(async (commit) => {
@@ -237,7 +237,7 @@ describe('a push with an unknown outcome', () => {
   });
 
   it('retries a push that races another device, without flagging the row', async () => {
-    const { phone, tablet, id } = await shareIdea();
+    const { phone, tablet, id } = await launchDevicesWithIdea();
     await phone.editIdea(id, { note: 'new note' });
     await tablet.editIdea(id, { urgency: 'urgent' });
 

@@ -5,10 +5,10 @@ import { TRASH_RETENTION_MS } from '@domain/limits';
 import { DAY_MS } from '@domain/units';
 
 import {
+  launchDevicesWithAttachment,
+  launchDevicesWithIdea,
   launchGuest,
   loseReply,
-  shareAttachment,
-  shareIdea,
   syncInOrder,
   type TestDevice,
 } from './testDevice';
@@ -88,7 +88,7 @@ describe('erasure for a guest', () => {
 
 describe('erasure in an account', () => {
   it('leaves no text in conflict copies, sync state or on the server', async () => {
-    const { phone, tablet, server, id } = await shareIdea({ title: 'secret title' });
+    const { phone, tablet, server, id } = await launchDevicesWithIdea({ title: 'secret title' });
     await phone.editIdea(id, { note: 'secret from phone' });
     await tablet.editIdea(id, { note: 'secret from tablet' });
     await syncInOrder(tablet, phone);
@@ -103,7 +103,7 @@ describe('erasure in an account', () => {
   });
 
   it('takes the record out of Recently deleted before the server confirms', async () => {
-    const { phone, id } = await shareIdea();
+    const { phone, id } = await launchDevicesWithIdea();
 
     await deleteIdeaForGood(phone, id);
 
@@ -111,7 +111,7 @@ describe('erasure in an account', () => {
   });
 
   it('keeps the file until the server confirms', async () => {
-    const { phone, entryId } = await shareAttachment();
+    const { phone, entryId } = await launchDevicesWithAttachment();
     await deleteEntryForGood(phone, entryId);
     phone.services.remoteDatabase.isReachable = false;
 
@@ -121,7 +121,7 @@ describe('erasure in an account', () => {
   });
 
   it('removes the uploaded file when a device without a copy erases it', async () => {
-    const { tablet, entryId } = await shareAttachment();
+    const { tablet, entryId } = await launchDevicesWithAttachment();
 
     await deleteEntryForGood(tablet, entryId);
     await tablet.sync();
@@ -130,7 +130,7 @@ describe('erasure in an account', () => {
   });
 
   it('removes the file from the other devices', async () => {
-    const { phone, tablet, entryId } = await shareAttachment();
+    const { phone, tablet, entryId } = await launchDevicesWithAttachment();
 
     await deleteEntryForGood(tablet, entryId);
     await syncInOrder(tablet, phone);
@@ -139,7 +139,7 @@ describe('erasure in an account', () => {
   });
 
   it('retries a failed removal from the media store', async () => {
-    const { phone, entryId } = await shareAttachment();
+    const { phone, entryId } = await launchDevicesWithAttachment();
     jest.spyOn(phone.services.mediaStore, 'remove').mockRejectedValueOnce(new Error('Unreachable'));
     await deleteEntryForGood(phone, entryId);
     await phone.sync();
@@ -150,7 +150,7 @@ describe('erasure in an account', () => {
   });
 
   it('erases an expired entry and its file in one sync', async () => {
-    const { phone, server, entryId } = await shareAttachment();
+    const { phone, server, entryId } = await launchDevicesWithAttachment();
     await phone.write((transaction) => deleteEntry(transaction, entryId));
     await phone.sync();
 
@@ -162,7 +162,7 @@ describe('erasure in an account', () => {
   });
 
   it('erases nothing early for a device whose clock is a year ahead', async () => {
-    const { phone, tablet, id } = await shareIdea();
+    const { phone, tablet, id } = await launchDevicesWithIdea();
     await phone.write((transaction) => deleteIdea(transaction, id));
     await syncInOrder(phone, tablet);
 
@@ -173,7 +173,7 @@ describe('erasure in an account', () => {
   });
 
   it('removes a deleted idea from a device that was offline for 60 days', async () => {
-    const { phone, tablet, id } = await shareIdea();
+    const { phone, tablet, id } = await launchDevicesWithIdea();
     await phone.write((transaction) => deleteIdea(transaction, id));
     await phone.sync();
     await launchAfter(phone, 31 * DAY_MS);
@@ -186,7 +186,7 @@ describe('erasure in an account', () => {
   });
 
   it('keeps a restored idea whole when a device that was offline for 40 days erases it', async () => {
-    const { phone, tablet, id } = await shareIdea();
+    const { phone, tablet, id } = await launchDevicesWithIdea();
     await phone.write((transaction) => deleteIdea(transaction, id));
     await syncInOrder(phone, tablet);
     await phone.write((transaction) => restoreIdea(transaction, id));
@@ -205,7 +205,7 @@ describe('erasure in an account', () => {
   });
 
   it('returns a record to Recently deleted if its text changed unseen', async () => {
-    const { phone, tablet, id } = await shareIdea();
+    const { phone, tablet, id } = await launchDevicesWithIdea();
     await tablet.editIdea(id, { note: 'unseen' });
     await tablet.sync();
 
@@ -218,7 +218,7 @@ describe('erasure in an account', () => {
 
 describe('a change to a record that another device has erased', () => {
   it('returns an edited record, whole, to Recently deleted', async () => {
-    const { phone, tablet, id } = await shareIdea();
+    const { phone, tablet, id } = await launchDevicesWithIdea();
     await deleteIdeaForGood(phone, id);
     await tablet.editIdea(id, { note: 'unpushed' });
 
@@ -233,7 +233,7 @@ describe('a change to a record that another device has erased', () => {
   });
 
   it('keeps a restored record live', async () => {
-    const { phone, tablet, id } = await shareIdea();
+    const { phone, tablet, id } = await launchDevicesWithIdea();
     await phone.write((transaction) => deleteIdea(transaction, id));
     await syncInOrder(phone, tablet);
     await tablet.write((transaction) => restoreIdea(transaction, id));
@@ -245,7 +245,7 @@ describe('a change to a record that another device has erased', () => {
   });
 
   it('does not return a record that was only deleted', async () => {
-    const { phone, tablet, id } = await shareIdea();
+    const { phone, tablet, id } = await launchDevicesWithIdea();
     await deleteIdeaForGood(phone, id);
     await tablet.write((transaction) => deleteIdea(transaction, id));
 
@@ -255,7 +255,7 @@ describe('a change to a record that another device has erased', () => {
   });
 
   it('returns an entry that was given an attachment', async () => {
-    const { phone, tablet, entryId } = await shareAttachment();
+    const { phone, tablet, entryId } = await launchDevicesWithAttachment();
     await deleteEntryForGood(phone, entryId);
     const id = await tablet.addAttachment(entryId);
 
@@ -270,7 +270,7 @@ describe('a change to a record that another device has erased', () => {
   });
 
   it('returns a record that is saved from an editor that was open during the erasure', async () => {
-    const { phone, tablet, id } = await shareIdea();
+    const { phone, tablet, id } = await launchDevicesWithIdea();
     const initialValues = tablet.getIdea(id);
     await deleteIdeaForGood(phone, id);
     await syncInOrder(phone, tablet);
@@ -285,7 +285,7 @@ describe('a change to a record that another device has erased', () => {
   });
 
   it('restarts the retention period when an edit reaches an expired record', async () => {
-    const { phone, tablet, id } = await shareIdea();
+    const { phone, tablet, id } = await launchDevicesWithIdea();
     await phone.write((transaction) => deleteIdea(transaction, id));
     await phone.sync();
     await tablet.editIdea(id, { note: 'unpushed' });

@@ -7,10 +7,10 @@ import { FREE_LIMITS } from '@domain/usage';
 import { buildIdea } from '../builders';
 import { PERMANENT_PREMIUM } from '../fakes/fakeEntitlements';
 import {
+  launchDevicesWithAttachment,
+  launchDevicesWithIdea,
   launchGuest,
   launchSignedIn,
-  shareAttachment,
-  shareIdea,
   syncInOrder,
   UID,
   type TestDevice,
@@ -39,7 +39,7 @@ async function mergeWithTwoDrafts() {
 
 describe('the guest merge', () => {
   it('keeps both sets when the account already has data', async () => {
-    const { phone } = await shareIdea();
+    const { phone } = await launchDevicesWithIdea();
     const guest = await launchGuest(phone);
     await guest.addIdeas(3);
 
@@ -85,7 +85,7 @@ describe('the guest merge', () => {
     expect(phone.notebook.getValue(DRAFT_KEY)).toBe('guest draft');
   });
 
-  it('offers the draft of the account at the launch after the other one is gone', async () => {
+  it('offers the draft of the account at the launch after the other one is removed', async () => {
     const phone = await mergeWithTwoDrafts();
     await phone.notebook.saveDraft(DRAFT_KEY, null);
 
@@ -156,7 +156,7 @@ describe('the guest merge', () => {
   });
 
   it('keeps both texts when a phone backup restores a record that the account has', async () => {
-    const { phone, id } = await shareIdea();
+    const { phone, id } = await launchDevicesWithIdea();
     const guest = await launchGuest(phone);
     const record = { ...phone.getIdea(id), ownerId: null };
     await guest.write((transaction) => transaction.putRow('ideas', { record, isOnServer: false }));
@@ -203,13 +203,13 @@ describe('sign-out', () => {
   });
 
   it('finds nothing that exists only on a fully synced device', async () => {
-    const { phone } = await shareAttachment();
+    const { phone } = await launchDevicesWithAttachment();
 
     expect(hasDeviceOnlyData(await countDeviceOnlyData(phone.notebook))).toBe(false);
   });
 
   it('counts unpushed changes, unuploaded files, drafts and conflict copies', async () => {
-    const { phone, tablet, id } = await shareIdea();
+    const { phone, tablet, id } = await launchDevicesWithIdea();
     await tablet.editIdea(id, { note: 'from tablet' });
     await phone.editIdea(id, { note: 'from phone' });
     await syncInOrder(tablet, phone);
@@ -222,7 +222,7 @@ describe('sign-out', () => {
   });
 
   it('removes the database and the files of attachments and drafts', async () => {
-    const { phone } = await shareAttachment();
+    const { phone } = await launchDevicesWithAttachment();
     await phone.notebook.saveDraft<object>('draft/entry', { files: [await phone.storeFile()] });
 
     await removeLocalData(phone.notebook, phone.services.files);

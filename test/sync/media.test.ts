@@ -1,6 +1,11 @@
 import { FileNotUploadedError } from '@/sync/media';
 
-import { FILE_BYTES, launchTwoDevices, shareAttachment, syncInOrder } from './testDevice';
+import {
+  FILE_BYTES,
+  launchDevicesWithAttachment,
+  launchTwoDevices,
+  syncInOrder,
+} from './testDevice';
 
 async function failUpload() {
   const { phone, tablet } = await launchTwoDevices();
@@ -12,7 +17,7 @@ async function failUpload() {
 
 describe('upload', () => {
   it('uploads a file and pushes its key in one sync', async () => {
-    const { phone, server, id } = await shareAttachment();
+    const { phone, server, id } = await launchDevicesWithAttachment();
 
     expect(phone.getAttachmentRow(id).uploadState).toBe('uploaded');
     expect(server.getDocument('attachments', id)!.remoteKey).toBe(`${phone.uid}/${id}`);
@@ -46,13 +51,13 @@ describe('upload', () => {
 
 describe('download', () => {
   it('downloads nothing until the file is opened', async () => {
-    const { tablet } = await shareAttachment();
+    const { tablet } = await launchDevicesWithAttachment();
 
     expect(tablet.services.files.listDocumentPaths()).toEqual([]);
   });
 
   it('stores the file under its extension', async () => {
-    const { tablet, id } = await shareAttachment();
+    const { tablet, id } = await launchDevicesWithAttachment();
 
     const localUri = await tablet.syncState.downloadAttachment(id);
 
@@ -61,7 +66,7 @@ describe('download', () => {
   });
 
   it('downloads once for simultaneous and later requests', async () => {
-    const { tablet, id } = await shareAttachment();
+    const { tablet, id } = await launchDevicesWithAttachment();
     const download = () => tablet.syncState.downloadAttachment(id);
 
     await Promise.all([download(), download()]);
@@ -77,7 +82,7 @@ describe('download', () => {
   });
 
   it('leaves no file behind when the row cannot be stored', async () => {
-    const { tablet, id } = await shareAttachment();
+    const { tablet, id } = await launchDevicesWithAttachment();
     tablet.services.storage.failWrites();
 
     await expect(tablet.syncState.downloadAttachment(id)).rejects.toThrow('storage write failure');

@@ -6,10 +6,10 @@ import { PULL_PAGE_SIZE } from '@/sync/pull';
 
 import { buildIdea } from '../builders';
 import {
+  launchDevicesWithAttachment,
+  launchDevicesWithIdea,
   launchSignedIn,
   launchTwoDevices,
-  shareAttachment,
-  shareIdea,
   syncInOrder,
   UID,
 } from './testDevice';
@@ -27,7 +27,7 @@ describe('pull', () => {
   });
 
   it('reads only the usage document when nothing has changed', async () => {
-    const { tablet } = await shareIdea();
+    const { tablet } = await launchDevicesWithIdea();
     tablet.services.remoteDatabase.readCount = 0;
 
     await tablet.sync();
@@ -46,7 +46,7 @@ describe('pull', () => {
   });
 
   it('keeps the device-only fields of a row', async () => {
-    const { phone, tablet, id } = await shareIdea();
+    const { phone, tablet, id } = await launchDevicesWithIdea();
     const reminder = { calendarEventId: '42', startsAt: 1, alertOffsetMinutes: null };
     await phone.write((transaction) => setIdeaReminder(transaction, id, reminder));
     await tablet.editIdea(id, { note: 'new note' });
@@ -58,7 +58,7 @@ describe('pull', () => {
   });
 
   it('merges into a row whose own edit is held back', async () => {
-    const { phone, tablet, id } = await shareIdea();
+    const { phone, tablet, id } = await launchDevicesWithIdea();
     await phone.editIdea(id, { urgency: 'urgent' });
     phone.stores.toastStore
       .getState()
@@ -128,7 +128,7 @@ describe('a malformed server record', () => {
 
 describe('an attachment added while another device deletes its entry', () => {
   async function addToDeletedEntry() {
-    const { phone, tablet, server, entryId } = await shareAttachment();
+    const { phone, tablet, server, entryId } = await launchDevicesWithAttachment();
     await phone.write((transaction) => deleteEntry(transaction, entryId));
     const id = await tablet.addAttachment(entryId);
     await syncInOrder(phone, tablet, phone);
@@ -151,7 +151,7 @@ describe('an attachment added while another device deletes its entry', () => {
   });
 
   it('is not confused with a restoration that happens during a pull', async () => {
-    const { phone, tablet, entryId, id } = await shareAttachment();
+    const { phone, tablet, entryId, id } = await launchDevicesWithAttachment();
     await phone.write((transaction) => deleteEntry(transaction, entryId));
     await phone.sync();
     await phone.write((transaction) => restoreEntries(transaction, [entryId]));

@@ -5,10 +5,10 @@ import { FREE_LIMITS } from '@domain/usage';
 
 import { buildEntry } from '../builders';
 import {
+  launchDevicesWithAttachment,
   launchSignedIn,
   launchTwoDevices,
   loseReply,
-  shareAttachment,
   syncInOrder,
   UID,
   type TestDevice,
@@ -94,7 +94,7 @@ describe('free limits', () => {
   });
 
   it('holds back the restored attachment of an entry whose restoration is refused', async () => {
-    const { phone, server, entryId, id } = await shareAttachment();
+    const { phone, server, entryId, id } = await launchDevicesWithAttachment();
     await phone.write((transaction) => deleteEntry(transaction, entryId));
     await importEntries(phone, FREE_LIMITS.eventCount);
     await phone.sync();

@@ -2,13 +2,18 @@ import { deleteEntry } from '@/db/entryRepository';
 import { deleteIdea, deleteIdeaWithEntries, restoreIdea } from '@/db/ideaRepository';
 import { DAY_MS } from '@domain/units';
 
-import { shareAttachment, shareIdea, START_TIME, syncInOrder } from './testDevice';
+import {
+  launchDevicesWithAttachment,
+  launchDevicesWithIdea,
+  START_TIME,
+  syncInOrder,
+} from './testDevice';
 
 const YEAR_MS = 365 * DAY_MS;
 
 describe('a deletion from a clock that is a year behind', () => {
   it("is kept from the server's time on", async () => {
-    const { phone, tablet, id } = await shareIdea();
+    const { phone, tablet, id } = await launchDevicesWithIdea();
     phone.services.clock.advance(-YEAR_MS);
     await phone.write((transaction) => deleteIdea(transaction, id));
 
@@ -18,7 +23,7 @@ describe('a deletion from a clock that is a year behind', () => {
   });
 
   it('is restored with its entries', async () => {
-    const { phone, tablet, id } = await shareIdea();
+    const { phone, tablet, id } = await launchDevicesWithIdea();
     const entryId = await phone.addEntry({ ideaId: id });
     phone.services.clock.advance(-YEAR_MS);
     await phone.write((transaction) => deleteIdeaWithEntries(transaction, id));
@@ -31,7 +36,7 @@ describe('a deletion from a clock that is a year behind', () => {
 });
 
 it('keeps an edit to an erased idea that comes from a clock that is a year behind', async () => {
-  const { phone, tablet, id } = await shareIdea();
+  const { phone, tablet, id } = await launchDevicesWithIdea();
   await phone.write((transaction) => deleteIdea(transaction, id));
   await phone.syncState.eraseRecords([{ collection: 'ideas', id }]);
   tablet.services.clock.advance(-YEAR_MS);
@@ -43,7 +48,7 @@ it('keeps an edit to an erased idea that comes from a clock that is a year behin
 });
 
 it('keeps a file that was added offline to an entry that has expired since', async () => {
-  const { phone, tablet, server, entryId } = await shareAttachment();
+  const { phone, tablet, server, entryId } = await launchDevicesWithAttachment();
   await phone.write((transaction) => deleteEntry(transaction, entryId));
   await phone.sync();
   const id = await tablet.addAttachment(entryId);

@@ -8,9 +8,9 @@ import type { SyncProgress } from '@/sync/syncRun';
 import { selectLastSyncedAt } from '@/sync/syncState';
 
 import {
+  launchDevicesWithIdea,
   launchGuest,
   launchSignedIn,
-  shareIdea,
   START_TIME,
   UID,
   type TestDevice,
@@ -87,7 +87,7 @@ describe('status', () => {
   });
 
   it('reports the progress of a first download', async () => {
-    const tablet = await launchSignedIn((await shareIdea()).phone);
+    const tablet = await launchSignedIn((await launchDevicesWithIdea()).phone);
     const reports = recordProgress(tablet);
 
     await tablet.sync();
@@ -104,7 +104,7 @@ describe('the refusal signal', () => {
   }
 
   it('fires when the account is deleted and the device has nothing to push', async () => {
-    const { phone, server } = await shareIdea();
+    const { phone, server } = await launchDevicesWithIdea();
     const listener = recordRefusals(phone);
     server.deletedUids.add(UID);
 
@@ -171,7 +171,7 @@ describe('triggers', () => {
 
   /** Returns a syncing phone, and the id of an idea that it has not pulled yet. */
   async function startTriggers() {
-    const { phone, tablet, server, id } = await shareIdea();
+    const { phone, tablet, server, id } = await launchDevicesWithIdea();
     phone.syncState.start();
     await phone.syncState.syncNow();
     const newId = await tablet.addIdea();
@@ -261,7 +261,7 @@ describe('triggers', () => {
     expect(hasPulled()).toBe(false);
   });
 
-  it('holds back a deletion until its Undo is gone', async () => {
+  it('holds back a deletion until its Undo toast is hidden', async () => {
     const { phone, server, id } = await startTriggers();
     const { showToast, hideToast } = phone.stores.toastStore.getState();
     await phone.write((transaction) => deleteIdea(transaction, id));

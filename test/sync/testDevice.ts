@@ -204,7 +204,7 @@ export async function launchTwoDevices() {
 }
 
 /** Returns two devices that have both synced the idea `id`. */
-export async function shareIdea(fields: Partial<IdeaFields> = {}) {
+export async function launchDevicesWithIdea(fields: Partial<IdeaFields> = {}) {
   const devices = await launchTwoDevices();
   const id = await devices.phone.addIdea({ note: 'original', ...fields });
   await syncInOrder(devices.phone, devices.tablet);
@@ -212,7 +212,7 @@ export async function shareIdea(fields: Partial<IdeaFields> = {}) {
 }
 
 /** Returns two devices that have both synced an entry with an uploaded attachment. */
-export async function shareAttachment() {
+export async function launchDevicesWithAttachment() {
   const devices = await launchTwoDevices();
   const entryId = await devices.phone.addEntry();
   const id = await devices.phone.addAttachment(entryId);

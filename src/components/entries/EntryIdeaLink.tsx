@@ -20,7 +20,7 @@ export function EntryIdeaLink({ entry, sourceIdeaId }: EntryIdeaLinkProps): Reac
   const router = useRouter();
   const goBack = useGoBack();
   const strings = useStrings(entryStrings);
-  const { turnIntoIdea } = useEntryActions(entry);
+  const { convertToIdea } = useEntryActions(entry);
   const idea = useNotebook((notebook) => selectIdea(notebook, entry.ideaId));
 
   return (
@@ -45,8 +45,8 @@ export function EntryIdeaLink({ entry, sourceIdeaId }: EntryIdeaLinkProps): Reac
         <SettingsRow
           icon="lightbulb-on-outline"
           color="thought"
-          label={strings.turnIntoIdea}
-          onPress={() => void turnIntoIdea()}
+          label={strings.convertToIdea}
+          onPress={() => void convertToIdea()}
         />
       )}
     </SettingsGroup>

@@ -14,7 +14,7 @@ type AttachmentStatus =
   'uploading' | 'uploadFailed' | 'downloading' | 'notDownloaded' | 'onFirstDevice';
 
 interface AttachmentControls {
-  /** Null for a file that is on this device and needs no attention. */
+  /** Null for a file that is on this device, with no running or failed upload. */
   status: AttachmentStatus | null;
   /** Opens the Paywall for a free user. Audio is only downloaded: its player then replaces it. */
   open(): void;

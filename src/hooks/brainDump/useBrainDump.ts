@@ -62,7 +62,7 @@ export function useBrainDump(): BrainDumpState {
     }
   }
 
-  async function save(): Promise<void> {
+  async function saveAndClose(): Promise<void> {
     if (isSubmitted.current) {
       return;
     }
@@ -77,7 +77,7 @@ export function useBrainDump(): BrainDumpState {
     }
   }
 
-  async function cancel(): Promise<void> {
+  async function discardAndClose(): Promise<void> {
     await dictation.stop();
     const draft = getDraft();
     if (draft.text.trim() === '' || (await confirmDiscard())) {
@@ -93,7 +93,7 @@ export function useBrainDump(): BrainDumpState {
     isClosing: closingDraft !== null,
     setText,
     cycleUrgency,
-    save: () => void save(),
-    cancel: () => void cancel(),
+    save: () => void saveAndClose(),
+    cancel: () => void discardAndClose(),
   };
 }

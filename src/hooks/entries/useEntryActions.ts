@@ -14,7 +14,7 @@ import type { Entry } from '@domain/records';
 interface EntryActions {
   /** Resolves to whether the entry was deleted. */
   deleteWithUndo(): Promise<boolean>;
-  turnIntoIdea(): Promise<void>;
+  convertToIdea(): Promise<void>;
 }
 
 export function useEntryActions({ id, kind }: Entry): EntryActions {
@@ -47,7 +47,7 @@ export function useEntryActions({ id, kind }: Entry): EntryActions {
       return isDeleted;
     },
 
-    async turnIntoIdea() {
+    async convertToIdea() {
       if (isCreatingIdea.current) {
         return;
       }

@@ -111,7 +111,7 @@ export function useEntryEditor(target: EntryTarget): EntryEditorState {
     await editor.waitForFiles();
   }
 
-  async function save(): Promise<void> {
+  async function saveAndClose(): Promise<void> {
     if (!isSubmitted.current) {
       isSubmitted.current = true;
       await finishAttaching();
@@ -119,7 +119,7 @@ export function useEntryEditor(target: EntryTarget): EntryEditorState {
     }
   }
 
-  async function cancel(): Promise<void> {
+  async function discardAndClose(): Promise<void> {
     await finishAttaching();
     if (!isEntryDraftChanged(editor.getDraft()) || (await confirmDiscard())) {
       setClosingContent(content);
@@ -143,7 +143,7 @@ export function useEntryEditor(target: EntryTarget): EntryEditorState {
         editor.setValues(values).catch(reportDraftFailure);
       }
     },
-    save: () => void save(),
-    cancel: () => void cancel(),
+    save: () => void saveAndClose(),
+    cancel: () => void discardAndClose(),
   };
 }

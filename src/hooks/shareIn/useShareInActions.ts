@@ -46,7 +46,7 @@ export function useShareInActions(): ShareInActions {
   const [submittedShare, setSubmittedShare] = useState<WaitingShare | null>(null);
 
   /** Runs `writeAndClose` unless another submission is running. */
-  async function submit(writeAndClose: () => Promise<void>): Promise<void> {
+  async function submitShare(writeAndClose: () => Promise<void>): Promise<void> {
     if (submittedShare) {
       return;
     }
@@ -72,7 +72,7 @@ export function useShareInActions(): ShareInActions {
   }
 
   function discardAllFiles(): Promise<void> {
-    return submit(async () => {
+    return submitShare(async () => {
       await discardFiles(files.map((file) => file.localUri));
       goBack();
     });
@@ -84,13 +84,13 @@ export function useShareInActions(): ShareInActions {
 
     async saveToEntry(entryId) {
       if (await confirmFirstAttachment()) {
-        await submit(() => attachAndClose(entryId).catch(explainTextLimit));
+        await submitShare(() => attachAndClose(entryId).catch(explainTextLimit));
       }
     },
 
     async startEntry(kind) {
       if (await confirmFirstAttachment()) {
-        await submit(async () => {
+        await submitShare(async () => {
           const target = await moveToEntryDraft(kind);
           router.replace({ pathname: '/entry-editor', params: { ...target } });
         });

@@ -12,7 +12,7 @@ interface EmailCodeRequest {
   requestCode(email: string): Promise<number>;
   /** Requests a code and opens the screen that takes it. */
   openCodeEntry(email: string, purpose: CodeRoute['purpose']): Promise<void>;
-  /** Does so for a `user` whose address is unconfirmed. Any other is signed in already. */
+  /** Calls `openCodeEntry` if the address of `user` is unverified. */
   confirmIfUnverified(user: AuthUser | null): Promise<void>;
 }
 
@@ -26,7 +26,7 @@ export function useEmailCodeRequest(): EmailCodeRequest {
       ({ resendAfterMs }) => resendAfterMs,
       (error: unknown) => {
         const { reason, retryAfterMs = 0 } = getServerErrorDetails(error);
-        // The code that was sent a moment ago is still valid.
+        // The previous code is still valid.
         return reason === 'resend-too-soon' ? retryAfterMs : Promise.reject(error);
       },
     );

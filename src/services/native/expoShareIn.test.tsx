@@ -31,7 +31,7 @@ const onError = jest.fn();
 let shares: IncomingShare[];
 let unsubscribe: (() => void) | undefined;
 
-function subscribe(platform: 'android' | 'ios', initialUrl: string | null = null) {
+function subscribeToShares(platform: 'android' | 'ios', initialUrl: string | null = null) {
   jest.replaceProperty(Platform, 'OS', platform);
   jest.mocked(Linking.getLinkingURL).mockReturnValue(initialUrl);
   jest.mocked(Linking.addEventListener).mockReturnValue({ remove() {} } as never);
@@ -55,13 +55,13 @@ describe('on Android', () => {
       return '';
     });
 
-    subscribe('android');
+    subscribeToShares('android');
 
     expect(shares).toEqual([{ text: 'Call the vet', files: [] }]);
   });
 
   it('escapes the path of a file', () => {
-    subscribe('android');
+    subscribeToShares('android');
     const filePath = '/cache/expo-share-intent/1/Flat #2 100%.pdf';
     const file = { contentUri: 'content://a/1', filePath };
 
@@ -73,7 +73,7 @@ describe('on Android', () => {
   });
 
   it("reads a cloud drive's document through its content URI", () => {
-    subscribe('android');
+    subscribeToShares('android');
     const file = { contentUri: 'content://drive/document/doc%3D1', filePath: '/document/doc=1' };
 
     emitter.emit('onChange', { value: { files: [file] } });
@@ -85,7 +85,7 @@ describe('on Android', () => {
     ['cannot retreive absoluteFilePath for content://a/1: denied', 0],
     ['No content found for sharing: android.intent.action.SEND', 1],
   ])('reports the error "%s" %i times', (message, expectedCount) => {
-    subscribe('android');
+    subscribeToShares('android');
 
     emitter.emit('onError', { value: message });
 
@@ -93,7 +93,7 @@ describe('on Android', () => {
   });
 
   it('keeps the content URI of a file that the module could not copy', () => {
-    subscribe('android');
+    subscribeToShares('android');
 
     emitter.emit('onChange', { value: { files: [{ contentUri: 'content://a/b%3A1' }] } });
 
@@ -103,7 +103,7 @@ describe('on Android', () => {
   });
 
   it("puts a page's title above its link", () => {
-    subscribe('android');
+    subscribeToShares('android');
 
     emitter.emit('onChange', {
       value: { text: 'https://example.com/a', meta: { title: 'Trains' } },
@@ -115,13 +115,13 @@ describe('on Android', () => {
 
 describe('on iOS', () => {
   it('reads the share of the URL that launched the app', () => {
-    subscribe('ios', EXTENSION_URL);
+    subscribeToShares('ios', EXTENSION_URL);
 
     expect(nativeModule.getShareIntent).toHaveBeenCalledWith(EXTENSION_URL);
   });
 
   it('reads the share of a URL that arrives later', () => {
-    subscribe('ios');
+    subscribeToShares('ios');
 
     jest.mocked(Linking.addEventListener).mock.calls[0]?.[1]({ url: EXTENSION_URL });
 
@@ -129,13 +129,13 @@ describe('on iOS', () => {
   });
 
   it('ignores other URLs', () => {
-    subscribe('ios', 'braindumpnotes://idea/1');
+    subscribeToShares('ios', 'braindumpnotes://idea/1');
 
     expect(nativeModule.getShareIntent).not.toHaveBeenCalled();
   });
 
   it('does not escape a file URL twice', () => {
-    subscribe('ios');
+    subscribeToShares('ios');
     const path = 'file:///private/var/group/Flat%20%232.pdf';
 
     emitter.emit('onChange', { value: JSON.stringify({ files: [{ path }] }) });
@@ -144,7 +144,7 @@ describe('on iOS', () => {
   });
 
   it('clears a delivered share from the app group', () => {
-    subscribe('ios');
+    subscribeToShares('ios');
 
     emitter.emit('onChange', { value: JSON.stringify({ text: 'Call the vet' }) });
 

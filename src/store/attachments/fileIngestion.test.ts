@@ -19,7 +19,7 @@ function buildFile(fileName: string | null, mime: string | null = null, sizeByte
   return { fileName, mime, bytes: new Uint8Array(sizeBytes) };
 }
 
-function ingest(...contents: FileContents[]) {
+function ingestContents(...contents: FileContents[]) {
   return ingestFiles(
     services,
     contents.map((file) => services.files.addTemporaryFile(file)),
@@ -29,7 +29,7 @@ function ingest(...contents: FileContents[]) {
 
 describe('names and types', () => {
   it('stores "Notice.DOCX" of a generic type as a Word file', async () => {
-    const { files } = await ingest(buildFile('Notice.DOCX', 'application/octet-stream'));
+    const { files } = await ingestContents(buildFile('Notice.DOCX', 'application/octet-stream'));
 
     expect(files).toMatchObject([
       { type: 'word', fileName: 'Notice.DOCX', mime: expect.stringContaining('wordprocessingml') },
@@ -39,7 +39,7 @@ describe('names and types', () => {
   it('names a PDF without a name after the local time', async () => {
     services.clock.freezeAt(new Date(2027, 0, 6, 15, 30, 5).getTime());
 
-    const { files } = await ingest(buildFile(null, 'application/pdf'));
+    const { files } = await ingestContents(buildFile(null, 'application/pdf'));
 
     expect(files[0]?.fileName).toBe('2027-01-06 15.30.05.pdf');
   });
@@ -47,7 +47,7 @@ describe('names and types', () => {
   it('stores a name with path and URL characters under a generated name', async () => {
     const fileName = '../Büro #2/100% sûr.pdf';
 
-    const { files } = await ingest(buildFile(fileName));
+    const { files } = await ingestContents(buildFile(fileName));
 
     expect(files).toMatchObject([
       { fileName, localUri: expect.stringMatching(/^attachments\/[\da-f-]{36}\.pdf$/) },
@@ -55,20 +55,23 @@ describe('names and types', () => {
   });
 
   it('keeps two files with one name apart', async () => {
-    const { files } = await ingest(buildFile('Scan.pdf', null, 1), buildFile('Scan.pdf', null, 2));
+    const { files } = await ingestContents(
+      buildFile('Scan.pdf', null, 1),
+      buildFile('Scan.pdf', null, 2),
+    );
 
     const sizes = await Promise.all(files.map((file) => services.files.getSize(file.localUri)));
     expect(sizes).toEqual([1, 2]);
   });
 
   it('shortens an overlong name and keeps its extension', async () => {
-    const { files } = await ingest(buildFile(`${'a'.repeat(400)}.pdf`));
+    const { files } = await ingestContents(buildFile(`${'a'.repeat(400)}.pdf`));
 
     expect(files[0]?.fileName).toBe(`${'a'.repeat(MAX_LENGTHS.fileName - 4)}.pdf`);
   });
 
   it('removes control characters and direction overrides from a name', async () => {
-    const { files } = await ingest(buildFile('Rent\n\u202e.pdf'));
+    const { files } = await ingestContents(buildFile('Rent\n\u202e.pdf'));
 
     expect(files[0]?.fileName).toBe('Rent.pdf');
   });
@@ -86,14 +89,16 @@ describe('images', () => {
   });
 
   it('applies the size limit after compressing a 30 MB photo to 2048 px', async () => {
-    const { files } = await ingest(buildFile('Boiler.jpg', 'image/jpeg', 30 * BYTES_PER_MB));
+    const { files } = await ingestContents(
+      buildFile('Boiler.jpg', 'image/jpeg', 30 * BYTES_PER_MB),
+    );
 
     expect(files).toMatchObject([{ fileName: 'Boiler.jpg', sizeBytes: 3 }]);
     expect(compressionOptions).toEqual([{ maxSidePixels: 2048, format: 'jpeg' }]);
   });
 
   it('converts a HEIC so that its name, type and bytes agree', async () => {
-    const { files } = await ingest(buildFile('IMG_0042.HEIC', 'image/heic'));
+    const { files } = await ingestContents(buildFile('IMG_0042.HEIC', 'image/heic'));
 
     expect(files).toMatchObject([
       { fileName: 'IMG_0042.jpg', mime: 'image/jpeg', localUri: expect.stringMatching(/\.jpg$/) },
@@ -104,7 +109,7 @@ describe('images', () => {
   });
 
   it('keeps a PNG as a PNG', async () => {
-    const { files } = await ingest(buildFile('Plan.png'));
+    const { files } = await ingestContents(buildFile('Plan.png'));
 
     expect(files).toMatchObject([{ fileName: 'Plan.png', mime: 'image/png' }]);
     expect(compressionOptions).toMatchObject([{ format: 'png' }]);
@@ -114,7 +119,7 @@ describe('images', () => {
     services.imageCompressor.encodeImage = () =>
       Promise.reject(new Error('Simulated decode error'));
 
-    const { refusals } = await ingest(buildFile('Broken.jpg'));
+    const { refusals } = await ingestContents(buildFile('Broken.jpg'));
 
     expect(refusals).toEqual([{ reason: 'unreadable', fileName: 'Broken.jpg' }]);
   });
@@ -122,7 +127,7 @@ describe('images', () => {
 
 describe('refusals', () => {
   it('keeps the other files of a pick', async () => {
-    const result = await ingest(
+    const result = await ingestContents(
       buildFile('Leak.mov', 'video/quicktime'),
       buildFile('Plans.pdf', null, MAX_FILE_SIZE_BYTES + 1),
       buildFile('Empty.pdf', null, 0),
@@ -140,7 +145,7 @@ describe('refusals', () => {
   });
 
   it('accepts a file of exactly 25 MB', async () => {
-    const { files } = await ingest(buildFile('Plans.pdf', null, MAX_FILE_SIZE_BYTES));
+    const { files } = await ingestContents(buildFile('Plans.pdf', null, MAX_FILE_SIZE_BYTES));
 
     expect(files).toHaveLength(1);
   });
@@ -148,7 +153,7 @@ describe('refusals', () => {
   it('refuses a file that cannot be written', async () => {
     services.files.writeError = new Error('Simulated full disk');
 
-    const result = await ingest(createSamplePdf('Invoice.pdf'));
+    const result = await ingestContents(createSamplePdf('Invoice.pdf'));
 
     expect(result).toEqual({
       files: [],
@@ -168,7 +173,7 @@ describe('refusals', () => {
 });
 
 it('leaves no temporary file behind', async () => {
-  await ingest(buildFile('Boiler.jpg'), buildFile('Leak.mov'), createSamplePdf());
+  await ingestContents(buildFile('Boiler.jpg'), buildFile('Leak.mov'), createSamplePdf());
 
   expect(services.files.listTemporaryUris()).toEqual([]);
 });
@@ -176,7 +181,7 @@ it('leaves no temporary file behind', async () => {
 it('accepts a file while the database cannot be written', async () => {
   services.storage.failWrites();
 
-  const { files } = await ingest(createSamplePdf());
+  const { files } = await ingestContents(createSamplePdf());
 
   expect(files).toHaveLength(1);
 });

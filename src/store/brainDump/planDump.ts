@@ -6,7 +6,7 @@ import { splitAtWord, splitEntryText } from '@/utils/textLimits';
 import { MAX_LENGTHS } from '@domain/limits';
 import { FREE_LIMITS } from '@domain/usage';
 
-/** Where the rows go that the free plan has no room for as ideas. */
+/** The destination of the rows that exceed the free limit on active ideas. */
 export type ExcessDestination = 'thoughts' | 'draft';
 
 interface PlannedRow {

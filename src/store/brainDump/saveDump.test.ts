@@ -98,7 +98,7 @@ describe('on the free plan', () => {
     expect(listNewThoughts(notebook).map(({ text }) => text)).toEqual(['b !! #home\n  note', 'c']);
   });
 
-  test('leaves in the draft what the thoughts have no room for', async () => {
+  test('leaves the lines above the thought limit in the draft', async () => {
     const notebook = await openFreeNotebook(5, FREE_LIMITS.thoughtCount - 1);
 
     await saveText(notebook, 'a\nb\nc', 'thoughts');

@@ -125,7 +125,10 @@ export function createDictationStore(
       });
     }
 
-    async function dictate(prepareSession: PrepareSession, target: DictationTarget): Promise<void> {
+    async function runDictation(
+      prepareSession: PrepareSession,
+      target: DictationTarget,
+    ): Promise<void> {
       isStopRequested = false;
       set({ status: 'preparing', problem: null });
       try {
@@ -152,7 +155,7 @@ export function createDictationStore(
 
       start(prepareSession, target) {
         if (get().status === 'idle') {
-          completion = dictate(prepareSession, target);
+          completion = runDictation(prepareSession, target);
         }
         return completion;
       },

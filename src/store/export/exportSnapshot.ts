@@ -1,7 +1,7 @@
 import type { NotebookContents } from '@/db/notebookContents';
 import type { AttachmentRow, CategoryRow, EntryRow, IdeaRow } from '@/db/rows';
 import { selectLiveRecord } from '@/db/selectors';
-import { concatenate } from '@/utils/concatenate';
+import { concatenateArrays } from '@/utils/concatenate';
 import { ENTRY_KINDS, URGENCIES } from '@domain/records';
 
 /** The live rows at the start of an export. Rows are immutable, so later edits change none. */
@@ -25,8 +25,8 @@ export function createExportSnapshot(notebook: NotebookContents, now: number): E
     notebook,
     exportedAt: now,
     categories: indexes.categories.get('live'),
-    ideas: concatenate(ideaGroups.map((group) => indexes.ideas.get(group))),
-    entries: concatenate(ENTRY_KINDS.map((kind) => indexes.entries.get(kind).toReversed())),
+    ideas: concatenateArrays(ideaGroups.map((group) => indexes.ideas.get(group))),
+    entries: concatenateArrays(ENTRY_KINDS.map((kind) => indexes.entries.get(kind).toReversed())),
     attachments: indexes.attachments
       .get('live')
       .filter(({ record }) => selectLiveRecord(notebook, 'entries', record.entryId))

@@ -11,7 +11,7 @@ function listThoughtTexts({ title, note, newCategoryName }: IdeaFormValues): str
   return splitIdeaIntoThoughts({ title: title.trim(), note }, newCategoryName.trim());
 }
 
-/** True if the latest new-idea draft has `title`, and the free plan has room for its thoughts. */
+/** True if the latest new-idea draft has `title` and its thoughts are within the free limit. */
 export function canKeepDraftAsThought(notebook: NotebookContents, title: string): boolean {
   const values = findLatestNewIdeaDraft(notebook)?.values;
   return (

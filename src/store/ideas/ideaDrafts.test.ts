@@ -26,7 +26,7 @@ function storeDraft(session: IdeaEditorSession, changes: Partial<IdeaFormValues>
   return notebook.saveDraft(session.draftKey, { ...session, values, updatedAt });
 }
 
-function save(session: IdeaEditorSession, changes: Partial<IdeaFormValues> = {}) {
+function saveForm(session: IdeaEditorSession, changes: Partial<IdeaFormValues> = {}) {
   return notebook.transact((transaction) =>
     saveIdeaForm(transaction, session, { ...session.values, ...changes }),
   );
@@ -54,7 +54,7 @@ describe('a new idea', () => {
     const prefilledSession = startNewIdea(notebook, { text: 'Shared', draftId: 'b' });
     await storeDraft(prefilledSession, {}, 2);
 
-    await save(prefilledSession);
+    await saveForm(prefilledSession);
 
     expect(startNewIdea(notebook, { draftId: 'c' }).values.title).toBe('eggs');
   });
@@ -69,7 +69,7 @@ describe('a new idea', () => {
   test('gets the category whose name was typed but not added', async () => {
     const session = startNewIdea(notebook, { text: 'Weed', draftId: 'a' });
 
-    const { categoryId } = await save(session, { newCategoryName: 'Garden' });
+    const { categoryId } = await saveForm(session, { newCategoryName: 'Garden' });
 
     expect(selectCategory(notebook, categoryId)?.name).toBe('Garden');
   });
@@ -80,7 +80,7 @@ describe('an edit', () => {
     const session = startIdeaEdit(notebook, idea.id)!;
     await changeElsewhere({ urgency: 'urgent' });
 
-    const savedIdea = await save(session, { note: 'Brakes' });
+    const savedIdea = await saveForm(session, { note: 'Brakes' });
 
     expect(savedIdea).toMatchObject({ urgency: 'urgent', note: 'Brakes' });
   });
@@ -89,7 +89,7 @@ describe('an edit', () => {
     const session = startIdeaEdit(notebook, idea.id)!;
     await changeElsewhere({ note: 'Tyres' });
 
-    await save(session, { note: 'Brakes' });
+    await saveForm(session, { note: 'Brakes' });
 
     expect(notebook.getRow('ideas', idea.id)?.conflictCopies).toMatchObject([{ text: 'Tyres' }]);
   });
@@ -107,7 +107,7 @@ describe('an edit', () => {
     const session = startIdeaEdit(notebook, idea.id)!;
     await notebook.transact((transaction) => deleteIdea(transaction, idea.id));
 
-    const savedIdea = await save(session, { note: 'Brakes' });
+    const savedIdea = await saveForm(session, { note: 'Brakes' });
 
     expect(savedIdea).toMatchObject({ id: idea.id, deleted: false, note: 'Brakes' });
   });
@@ -116,7 +116,7 @@ describe('an edit', () => {
     const session = startIdeaEdit(notebook, idea.id)!;
     await changeElsewhere({ deleted: true, deletedAt: 1, erased: true, title: '', note: '' });
 
-    const savedIdea = await save(session, { note: 'Brakes' });
+    const savedIdea = await saveForm(session, { note: 'Brakes' });
 
     expect(savedIdea).toMatchObject({ title: 'Fix bike', note: 'Brakes', erased: false });
   });

@@ -8,7 +8,7 @@ import {
   searchIdeaGroup,
   type LiveIdeaGroup,
 } from '@/store/search';
-import { concatenate } from '@/utils/concatenate';
+import { concatenateArrays } from '@/utils/concatenate';
 import { foldQuery } from '@/utils/search';
 import type { Idea, Urgency } from '@domain/records';
 
@@ -95,18 +95,18 @@ function createSection(
   section: SectionHeader['section'],
   rows: readonly IdeaListItem[],
 ): IdeaListItem[] {
-  return rows.length === 0 ? [] : concatenate([[{ section, rowCount: rows.length }], rows]);
+  return rows.length === 0 ? [] : concatenateArrays([[{ section, rowCount: rows.length }], rows]);
 }
 
 function buildGroupedList(notebook: Notebook, filters: IdeaFilters): IdeaList {
   const sections = LIVE_IDEA_GROUPS.map((group) =>
     createSection(group, listVisibleIdeas(notebook, group, filters)),
   );
-  return { items: concatenate(sections), hiddenMatchCount: 0 };
+  return { items: concatenateArrays(sections), hiddenMatchCount: 0 };
 }
 
 function buildSearchResults(notebook: Notebook, filters: IdeaFilters): IdeaList {
-  const ideas = concatenate(
+  const ideas = concatenateArrays(
     LIVE_IDEA_GROUPS.map((group) => listVisibleIdeas(notebook, group, filters)),
   );
   const entries = listVisibleEntries(notebook, filters);
@@ -115,7 +115,7 @@ function buildSearchResults(notebook: Notebook, filters: IdeaFilters): IdeaList 
     searchEntries(notebook, filters.query).length,
   );
   return {
-    items: concatenate([createSection('ideas', ideas), createSection('entries', entries)]),
+    items: concatenateArrays([createSection('ideas', ideas), createSection('entries', entries)]),
     hiddenMatchCount: matchCount - ideas.length - entries.length,
   };
 }

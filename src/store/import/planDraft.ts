@@ -41,7 +41,7 @@ export class PlanDraft {
     };
   }
 
-  hasRoom(counter: UsageCounter, count: number): boolean {
+  hasCapacity(counter: UsageCounter, count: number): boolean {
     return (
       this.options.isPremium || count === 0 || this.usage[counter] + count <= FREE_LIMITS[counter]
     );

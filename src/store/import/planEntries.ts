@@ -30,8 +30,8 @@ export function planEntry(
   // An entry waits with its idea, so that a later import can link the two.
   const fits =
     !draft.leftOutIdeaKeys.has(entry.ideaKey ?? '') &&
-    draft.hasRoom(ENTRY_COUNTERS[kind], 1) &&
-    draft.hasRoom('attachmentCount', needsAttachment ? 1 : 0);
+    draft.hasCapacity(ENTRY_COUNTERS[kind], 1) &&
+    draft.hasCapacity('attachmentCount', needsAttachment ? 1 : 0);
   if (isLive) {
     draft.skip('alreadyImported', entry.text);
   } else if (fits) {
@@ -91,7 +91,7 @@ function matchAttachments(
 function reserveAttachment(draft: PlanDraft, { existingId }: AttachmentOperation): boolean {
   const isLive = draft.notebook.getRow('attachments', existingId ?? '')?.record.deleted === false;
   const slotCount = isLive ? 0 : 1;
-  const fits = draft.hasRoom('attachmentCount', slotCount);
+  const fits = draft.hasCapacity('attachmentCount', slotCount);
   if (fits) {
     draft.usage.attachmentCount += slotCount;
   }

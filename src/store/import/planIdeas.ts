@@ -45,8 +45,8 @@ export function planIdea(
   if (existingIdea?.deleted === false || earlierThought?.deleted === false) {
     draft.skip('alreadyImported', idea.title);
   } else if (
-    draft.hasRoom('activeIdeaCount', slotCount) &&
-    draft.hasRoom('thoughtCount', overflowEntries.length)
+    draft.hasCapacity('activeIdeaCount', slotCount) &&
+    draft.hasCapacity('thoughtCount', overflowEntries.length)
   ) {
     draft.usage.activeIdeaCount += slotCount;
     addIdea(draft, idea, existingIdea?.id);
@@ -78,7 +78,7 @@ function planOverflowingIdea(
   const texts = splitIdeaIntoThoughts(idea, idea.categoryName);
   if (
     draft.options.overflowChoice === 'keepAsThoughts' &&
-    draft.hasRoom('thoughtCount', texts.length + overflowEntryCount)
+    draft.hasCapacity('thoughtCount', texts.length + overflowEntryCount)
   ) {
     draft.usage.thoughtCount += texts.length;
     draft.plan.addedCounts.thought += texts.length;

@@ -117,7 +117,7 @@ export function createSubscriptionStore(
   }
 
   /** Returns why the user must not be charged for `plan`, by the server's current record. */
-  async function findPurchaseObstacle(
+  async function checkPurchasePreconditions(
     notebook: Notebook,
     plan: Plan,
   ): Promise<SubscriptionOutcome | null> {
@@ -142,9 +142,9 @@ export function createSubscriptionStore(
     if (unverifiedReceipt) {
       return completePurchase(notebook, unverifiedReceipt);
     }
-    const obstacle = await findPurchaseObstacle(notebook, plan);
-    if (obstacle) {
-      return obstacle;
+    const earlyOutcome = await checkPurchasePreconditions(notebook, plan);
+    if (earlyOutcome) {
+      return earlyOutcome;
     }
     await storePendingPurchase(notebook, { receipt: null });
     const result = await billing.purchase(plan);

@@ -11,7 +11,7 @@ import { eraseRecords, type RecordReference } from '@/sync/erasure';
 import { copyGuestRows, finishGuestMerge } from '@/sync/guestMerge';
 import { downloadFile, removeErasedFiles } from '@/sync/media';
 import { listExpiredRecords } from '@/sync/retention';
-import { synchronize } from '@/sync/synchronize';
+import { synchronizeNotebook } from '@/sync/synchronize';
 import type { SyncEngineServices, SyncProgress, SyncRun } from '@/sync/syncRun';
 import { runExclusively } from '@/utils/runExclusively';
 
@@ -114,7 +114,7 @@ export function createSyncStore(
       }
       set({ status: 'syncing' });
       const [refresh] = await Promise.allSettled([notebookStore.getState().refreshEntitlement()]);
-      await synchronize(run);
+      await synchronizeNotebook(run);
       if (refresh.status === 'rejected') {
         services.logger.logError('Refreshing the entitlement failed', refresh.reason);
       }

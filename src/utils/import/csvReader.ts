@@ -23,7 +23,7 @@ export interface CsvRow {
   cells: readonly string[];
 }
 
-function normaliseColumnName(cell: string): string {
+function normalizeColumnName(cell: string): string {
   return cell.replace(/[\s_"-]/g, '').toLowerCase();
 }
 
@@ -38,7 +38,7 @@ export function findCsvHeader(
 ): CsvHeader | null {
   for (const delimiter of DELIMITERS) {
     const config = { delimiter, newline: '\n', preview: MAX_ROWS_ABOVE_HEADER + 1 } as const;
-    const rows = Papa.parse<string[]>(text, config).data.map((row) => row.map(normaliseColumnName));
+    const rows = Papa.parse<string[]>(text, config).data.map((row) => row.map(normalizeColumnName));
     const rowIndex = rows.findIndex(isHeader);
     if (rowIndex !== -1) {
       return { delimiter, rowIndex, columnNames: rows[rowIndex]! };
@@ -55,7 +55,7 @@ export function* readCsvRows(
 ): Steps {
   const parser = new Papa.Parser({ delimiter, newline: '\n' });
   const isHeader = (cells: string[]): boolean =>
-    columnNames.every((name, index) => normaliseColumnName(cells[index] ?? '') === name);
+    columnNames.every((name, index) => normalizeColumnName(cells[index] ?? '') === name);
   let pendingText = '';
   let rowCount = 0;
   for (const { text, progress, isLast } of readTextChunks(file)) {

@@ -1,5 +1,5 @@
 /** Returns a typed keyword in its canonical spelling: "Very urgent." becomes "very_urgent". */
-export function normaliseKeyword(text: string): string {
+export function normalizeKeyword(text: string): string {
   return text
     .normalize('NFKC')
     .trim()

@@ -29,7 +29,12 @@ async function openBrainDump(page: Page, preview: Preview) {
   await page.getByRole('button', { name }).last().click({ delay: 700 });
 }
 
-async function dictate(page: Page, preview: Preview, finalTexts: string[], interimText: string) {
+async function emitDictation(
+  page: Page,
+  preview: Preview,
+  finalTexts: string[],
+  interimText: string,
+) {
   const strings = preview.getStrings(dictationStrings);
   await preview.evaluate(({ services }) => {
     (services.speechRecognizer as FakeSpeechRecognizer).script = [];
@@ -99,7 +104,7 @@ defineScene(
   'dictation-error',
   { ...PREMIUM_SAMPLE, url: '/brain-dump' },
   async ({ page, preview, capture }) => {
-    await dictate(page, preview, ['Call the vet.', 'Return the drill.'], 'Podcast about');
+    await emitDictation(page, preview, ['Call the vet.', 'Return the drill.'], 'Podcast about');
     await capture('dictation-brain-dump');
     await preview.evaluate(({ services }) =>
       (services.speechRecognizer as FakeSpeechRecognizer).endSession('network'),
@@ -111,7 +116,7 @@ defineScene(
   'dictation-idea-editor',
   { ...PREMIUM_SAMPLE, url: '/idea-editor' },
   async ({ page, preview }) => {
-    await dictate(page, preview, ['Renew passport.'], 'The photo booth at the station');
+    await emitDictation(page, preview, ['Renew passport.'], 'The photo booth at the station');
   },
 );
 
@@ -120,7 +125,7 @@ defineScene(
   { ...PREMIUM_SAMPLE, url: '/entry-editor?kind=thought' },
   async ({ page, preview, capture }) => {
     const finalText = 'If it is not fixed by Friday I should write to the board';
-    await dictate(page, preview, [finalText], 'and attach the photos from');
+    await emitDictation(page, preview, [finalText], 'and attach the photos from');
     await capture('dictation-entry-editor');
     await pressButton(page, preview.getStrings(dictationStrings).stop);
   },

@@ -12,7 +12,7 @@ import {
 
 import { createContentKey, createKeyGenerator } from '../contentKeys';
 import type { ImportedIdentity, ImportedTimestamps } from '../importedRecords';
-import { normaliseKeyword } from '../keywords';
+import { normalizeKeyword } from '../keywords';
 import type { RecordCollector } from '../recordCollector';
 import { parseTimestamp } from '../timestamps';
 
@@ -167,7 +167,7 @@ export class OwnRecordReader {
     choices: readonly Choice[],
   ): Choice | null {
     return this.readValue(label, field, text, (value) => {
-      const word = normaliseKeyword(value);
+      const word = normalizeKeyword(value);
       return choices.find((choice) => choice === (SYNONYMS.get(word) ?? word)) ?? null;
     });
   }

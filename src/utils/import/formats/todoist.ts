@@ -6,7 +6,7 @@ import { joinParagraphs } from '../../joinParagraphs';
 import { createKeyGenerator } from '../contentKeys';
 import type { CsvRow } from '../csvReader';
 import { getBaseName, removeExtension } from '../inputFile';
-import { normaliseKeyword } from '../keywords';
+import { normalizeKeyword } from '../keywords';
 import { createLabel, type RecordCollector } from '../recordCollector';
 import { parseTimestamp } from '../timestamps';
 
@@ -74,7 +74,7 @@ export class TodoistReader {
   }
 
   addRow(row: CsvRow): void {
-    const type = normaliseKeyword(row.getCell('type'));
+    const type = normalizeKeyword(row.getCell('type'));
     const content = row.getCell('content').trim();
     if (type === 'task') {
       this.addTask(content.replace(UNCOMPLETABLE_TASK_MARKER, ''), row);
@@ -99,7 +99,7 @@ export class TodoistReader {
 
   private addTask(content: string, row: CsvRow): void {
     const { title, urls } = extractLinks(content);
-    const indent = Number(normaliseKeyword(row.getCell('indent'))) || 1;
+    const indent = Number(normalizeKeyword(row.getCell('indent'))) || 1;
     while ((this.openTasks.at(-1)?.indent ?? -Infinity) >= indent) {
       this.openTasks.pop();
     }
@@ -121,7 +121,7 @@ export class TodoistReader {
   }
 
   private readUrgency(title: string, cell: string): Urgency {
-    const priority = normaliseKeyword(cell);
+    const priority = normalizeKeyword(cell);
     const urgency = URGENCIES_BY_PRIORITY.get(Number(priority));
     if (urgency === undefined && priority !== '') {
       this.collector.reportReplacedValue(title, 'PRIORITY', cell);
