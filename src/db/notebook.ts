@@ -3,6 +3,7 @@ import { Mutex } from 'es-toolkit/promise';
 
 import type { CoreServices } from '@/services/coreServices';
 import { MAX_KEYS_PER_CALL, type KeyValueDatabase } from '@/services/storage';
+import { runExclusively } from '@/utils/runExclusively';
 import { yieldToEventLoop } from '@/utils/scheduling';
 import type { CollectionName } from '@domain/records';
 
@@ -94,7 +95,7 @@ export class Notebook extends NotebookContents {
    * their parent. If `mutate` throws, nothing is stored.
    */
   transact<Result>(mutate: (transaction: Transaction) => Result): Promise<Result> {
-    return this.runExclusively(async () => {
+    return this.queueWrite(async () => {
       const transaction = new Transaction(this, this.ownerId, this.services);
       const result = mutate(transaction);
       await this.store(this.listKeyWrites(transaction));
@@ -109,14 +110,14 @@ export class Notebook extends NotebookContents {
   saveDraft<Draft>(key: ValueKey<Draft>, draft: NoInfer<Draft> | null): Promise<void> {
     this.setValue(key, draft);
     this.notifyListeners();
-    return this.runExclusively(() =>
+    return this.queueWrite(() =>
       this.store([{ key: VALUE_KEY_PREFIX + key, value: this.getValue(key) ?? null, apply() {} }]),
     );
   }
 
   /** Stores the unreadable values of `source` unchanged, under keys that no row or value uses. */
   copyUnreadableValues(source: Notebook): Promise<void> {
-    return this.runExclusively(async () => {
+    return this.queueWrite(async () => {
       for (const sourceKey of source.unreadableKeys) {
         const storedValues = await source.database.getMany([sourceKey]);
         const key = UNREADABLE_KEY_PREFIX + sourceKey;
@@ -139,16 +140,13 @@ export class Notebook extends NotebookContents {
     await this.database.clear();
   }
 
-  private async runExclusively<Result>(write: () => Promise<Result>): Promise<Result> {
-    await this.writeMutex.acquire();
-    try {
+  private queueWrite<Result>(write: () => Promise<Result>): Promise<Result> {
+    return runExclusively(this.writeMutex, () => {
       if (this.isClosed) {
         throw new NotebookClosedError(this.ownerId);
       }
-      return await write();
-    } finally {
-      this.writeMutex.release();
-    }
+      return write();
+    });
   }
 
   private listKeyWrites({ rowChanges, valueChanges }: Transaction): KeyWrite[] {
@@ -225,7 +223,7 @@ export class Notebook extends NotebookContents {
       }
     });
     for (const keys of chunk(removedKeys, MAX_KEYS_PER_CALL)) {
-      this.runExclusively(() => this.database.removeMany(keys)).catch((error: unknown) =>
+      this.queueWrite(() => this.database.removeMany(keys)).catch((error: unknown) =>
         this.services.logger.logError('Removing null values failed', error),
       );
     }

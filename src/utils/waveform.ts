@@ -4,6 +4,9 @@ import { MAX_LENGTHS } from '@domain/limits';
 
 const MAX_DIGIT = 9;
 
+/** How many of the latest input levels a live meter keeps. */
+export const METER_LEVEL_COUNT = 100;
+
 /** Returns exactly `count` levels, each the peak of its share of `levels`. */
 export function resampleLevels(levels: readonly number[], count: number): number[] {
   return range(count).map((index) => {

@@ -1,9 +1,8 @@
 import type { Billing, PlanId } from '@/services/billing';
 import type { Services } from '@/services/services';
-import { createStores } from '@/store/createStores';
 import { selectSubscriptionStatus } from '@/store/premium/subscriptionStatus';
 
-import { createFakeBackend, EMAIL, PASSWORD } from '../account/devices';
+import { createFakeBackend, EMAIL, launchDevice, PASSWORD } from '../account/devices';
 import { createFakeSubscriptionServices } from '../fakes/fakeSubscriptionServer';
 
 /** Returns a guest's fake services whose server verifies the receipts of `FakeBilling`. */
@@ -18,14 +17,12 @@ export async function createSignedInServices() {
   return services;
 }
 
-/** Starts an app instance without screens. Pass another one's `services` to simulate a restart. */
+/** Like `launchDevice`, followed by one sync, with the subscription store's actions. */
 export async function launchSubscriber<AppServices extends Services & { billing: Billing }>(
   services: AppServices,
 ) {
   const { billing, clock } = services;
-  const stores = createStores(services);
-  await stores.notebookStore.getState().openLastNotebook();
-  await stores.sessionStore.getState().checkSession();
+  const { stores } = await launchDevice(services);
   await stores.syncStore.getState().syncNow();
   const subscription = stores.subscriptionStore.getState();
   const { notebook } = stores.notebookStore.getState();

@@ -2,14 +2,12 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { RecordedAudio, Recording } from '@/services/audio';
 import type { DeviceServices } from '@/services/deviceServices';
-import { encodeWaveform } from '@/utils/waveform';
+import { encodeWaveform, METER_LEVEL_COUNT } from '@/utils/waveform';
 import { MINUTE_MS } from '@domain/units';
 
 /** The recorder's 64 kbit/s reach `MAX_FILE_SIZE_BYTES` after about 54 minutes. */
 export const MAX_RECORDING_MINUTES = 50;
 export const MAX_RECORDING_DURATION_MS = MAX_RECORDING_MINUTES * MINUTE_MS;
-
-const METER_LEVEL_COUNT = 100;
 
 export type StopReason = 'user' | 'interruption' | 'durationLimit';
 

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Services } from '@/services/services';
 import type { SpeechFailure, SpeechOptions, SpeechOutcome, SpeechSession } from '@/services/speech';
 import { splitAtWord } from '@/utils/textLimits';
-import { encodeWaveform } from '@/utils/waveform';
+import { encodeWaveform, METER_LEVEL_COUNT } from '@/utils/waveform';
 import { MAX_LENGTHS } from '@domain/limits';
 import { MINUTE_MS } from '@domain/units';
 
@@ -13,7 +13,6 @@ export const MAX_DICTATION_MINUTES = 12;
 const MAX_DICTATION_DURATION_MS = MAX_DICTATION_MINUTES * MINUTE_MS;
 /** A shorter recording without recognised words comes from a failed or accidental start. */
 const MIN_AUDIO_DURATION_MS = 3000;
-const METER_LEVEL_COUNT = 100;
 
 export type DictationProblem = SpeechFailure | 'unavailable' | 'durationLimit';
 

@@ -11,6 +11,7 @@ import {
 } from '@/store/attachments/fileIngestion';
 import type { NotebookStore } from '@/store/notebookStore';
 import { markPendingFiles } from '@/sync/pendingFiles';
+import { runExclusively } from '@/utils/runExclusively';
 import type { FileRefusal } from '@domain/fileRefusal';
 
 import {
@@ -67,7 +68,7 @@ export class EntryDraftEditor {
 
   /** Copies the accepted `sources` into the draft and returns why the others were refused. */
   addFiles(sources: readonly SourceFile[], details: AudioDetails = {}): Promise<FileRefusal[]> {
-    return this.runExclusively(async () => {
+    return runExclusively(this.fileMutex, async () => {
       const { files, refusals } = await ingestFiles(this.services, sources, this.getNotebook());
       const draft = this.getDraft();
       const addedFiles = files.map((file) => ({ ...file, ...details }));
@@ -90,7 +91,7 @@ export class EntryDraftEditor {
 
   /** Resolves once the files of earlier `addFiles` calls are in the draft. */
   waitForFiles(): Promise<void> {
-    return this.runExclusively(async () => {});
+    return runExclusively(this.fileMutex, async () => {});
   }
 
   /**
@@ -98,7 +99,7 @@ export class EntryDraftEditor {
    * @throws FreeLimitError
    */
   save(): Promise<string> {
-    return this.runExclusively(() =>
+    return runExclusively(this.fileMutex, () =>
       this.notebookStore
         .getState()
         .writeWithHistory((transaction) => saveEntryDraft(transaction, this.getDraft())),
@@ -106,7 +107,7 @@ export class EntryDraftEditor {
   }
 
   discard(): Promise<void> {
-    return this.runExclusively(() =>
+    return runExclusively(this.fileMutex, () =>
       this.storeDraftAndDeleteFiles(this.unchangedDraft, this.getDraft().files),
     );
   }
@@ -133,14 +134,5 @@ export class EntryDraftEditor {
     const notebook = this.getNotebook();
     const key = getEntryDraftKey(this.target);
     return notebook.saveDraft(key, isEntryDraftChanged(draft) ? draft : null);
-  }
-
-  private async runExclusively<Result>(operation: () => Promise<Result>): Promise<Result> {
-    await this.fileMutex.acquire();
-    try {
-      return await operation();
-    } finally {
-      this.fileMutex.release();
-    }
   }
 }

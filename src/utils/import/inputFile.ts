@@ -53,7 +53,7 @@ export function getBaseName(path: string): string {
 }
 
 /** Returns the extension in lower case without its dot, or "" if there is none. */
-export function getExtension(path: string): string {
+export function getPathExtension(path: string): string {
   return /\.([^./]*)$/.exec(path)?.[1]?.toLowerCase() ?? '';
 }
 

@@ -4,7 +4,7 @@ import { runToCompletion, type Steps } from '../steps';
 import type { ImportedRecords, ImportFormat, NoteLabels } from './importedRecords';
 import { ImportError } from './importError';
 import { checkLimit } from './importLimits';
-import { createByteSource, getExtension, readRange, type ByteSource } from './inputFile';
+import { createByteSource, getPathExtension, readRange, type ByteSource } from './inputFile';
 import { readArchive } from './readArchive';
 import { CSV_EXTENSIONS, LIST_EXTENSIONS, readTextFile } from './readTextFile';
 import { RecordCollector } from './recordCollector';
@@ -31,7 +31,7 @@ function readRecords(
   collector: RecordCollector,
 ): Steps<ImportFormat> {
   const { sizeBytes } = source;
-  const extension = getExtension(fileName);
+  const extension = getPathExtension(fileName);
   if (sizeBytes === 0) {
     throw new ImportError('emptyFile', `"${fileName}" has 0 bytes`);
   }

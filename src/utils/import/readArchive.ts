@@ -5,7 +5,7 @@ import { ArchiveIndex } from './archiveIndex';
 import type { ImportFormat } from './importedRecords';
 import { ImportError, type ImportErrorCode } from './importError';
 import { checkLimit } from './importLimits';
-import { getBaseName, getExtension, type ByteSource } from './inputFile';
+import { getBaseName, getPathExtension, type ByteSource } from './inputFile';
 import { CSV_EXTENSIONS, LIST_EXTENSIONS, readTextFile } from './readTextFile';
 import type { RecordCollector } from './recordCollector';
 import { listZipEntries, openZipEntry, type ZipEntry } from './zipReader';
@@ -36,7 +36,7 @@ class ArchiveReader {
   ) {}
 
   classifyEntry(entry: ZipEntry): void {
-    const extension = getExtension(entry.path);
+    const extension = getPathExtension(entry.path);
     if (
       RESOURCE_FORK.test(entry.path) ||
       KEEP_LABEL_LIST.test(entry.path) ||

@@ -9,7 +9,7 @@ import { readTextList } from './formats/textList';
 import { isTodoistHeader, TodoistReader } from './formats/todoist';
 import type { ImportFormat } from './importedRecords';
 import { ImportError } from './importError';
-import { CHUNK_SIZE_BYTES, getExtension, readTextChunks, type InputFile } from './inputFile';
+import { CHUNK_SIZE_BYTES, getPathExtension, readTextChunks, type InputFile } from './inputFile';
 import { readJson } from './jsonReader';
 import type { RecordCollector } from './recordCollector';
 
@@ -91,7 +91,7 @@ export function* readTextFile(
   collector: RecordCollector,
   findSibling: FindSibling,
 ): Steps<ImportFormat> {
-  const extension = getExtension(file.path);
+  const extension = getPathExtension(file.path);
   if (extension === 'json') {
     return yield* readJsonFile(file, collector, findSibling);
   }
