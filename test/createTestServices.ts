@@ -29,8 +29,8 @@ export type TestServices = ReturnType<typeof createFakeServices>;
 
 /** Returns the fake services of one device, with `overrides` in place of the same keys. */
 export function createTestServices<Overrides extends Partial<Services> = Record<never, never>>(
-  overrides?: Overrides,
+  overrides = {} as Overrides,
 ) {
-  return { ...createFakeServices(), ...overrides } as Omit<TestServices, keyof Overrides> &
-    Overrides;
+  const services: Omit<TestServices, keyof Overrides> = createFakeServices();
+  return { ...services, ...overrides };
 }
