@@ -39,11 +39,7 @@ export function EntryChoiceSheet({ actions, children }: EntryChoiceSheetProps): 
       {/* With the keyboard open, the files would leave no room for the results. */}
       {!isKeyboardVisible && children}
       <SectionHeader title={strings.orAddTo(actions.files.length)} />
-      <SearchField
-        label={strings.search}
-        value={query}
-        onChangeText={setQuery}
-      />
+      <SearchField label={strings.search} value={query} onChangeText={setQuery} />
     </View>
   );
 

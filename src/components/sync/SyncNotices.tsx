@@ -1,7 +1,11 @@
 import type { ReactNode } from 'react';
 
 import { useNotebook } from '@/hooks/useNotebook';
-import { selectConflictCopies, selectRefusalReason, type NoteReference } from '@/store/sync/syncIssues';
+import {
+  selectConflictCopies,
+  selectRefusalReason,
+  type NoteReference,
+} from '@/store/sync/syncIssues';
 
 import { ConflictNotice } from './ConflictNotice';
 import { RefusalNotice } from './RefusalNotice';

@@ -4,7 +4,11 @@ import type { IconName } from '@/components/ui/Icon';
 import { syncStrings } from '@/constants/strings/sync';
 import { useNotebook } from '@/hooks/useNotebook';
 import { useStrings } from '@/hooks/useStrings';
-import { selectConflictCopies, selectRefusalReason, type NoteReference } from '@/store/sync/syncIssues';
+import {
+  selectConflictCopies,
+  selectRefusalReason,
+  type NoteReference,
+} from '@/store/sync/syncIssues';
 
 export interface SyncMark {
   icon: IconName;
