@@ -42,6 +42,7 @@ export const SIZES = {
   listPaneMaxWidth: 400,
   dialogMaxWidth: 360,
   messageMaxWidth: 340,
+  heroActionMinWidth: 160,
   formMaxWidth: 400,
   sheetMaxWidth: 560,
   contentMaxWidth: 680,

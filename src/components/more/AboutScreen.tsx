@@ -50,7 +50,7 @@ export function AboutScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.lg, paddingTop: SPACING.sm },
+  content: { gap: SPACING.lg },
   statement: {
     flexDirection: 'row',
     gap: SPACING.md,

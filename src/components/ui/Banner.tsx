@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SIZES, SPACING, type AccentColor } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Icon, type IconName } from './Icon';
@@ -17,6 +18,7 @@ interface BannerProps {
 
 export function Banner({ icon, message, color = 'primary', action }: BannerProps): ReactNode {
   const { tints } = useTheme();
+  const isActionBelowMessage = useHasLargeText();
 
   return (
     <View aria-live="polite" style={[styles.banner, { backgroundColor: tints[color] }]}>
@@ -25,7 +27,11 @@ export function Banner({ icon, message, color = 'primary', action }: BannerProps
         {message}
       </Text>
       {action && (
-        <Touchable label={action.label} onPress={action.onPress} style={styles.action}>
+        <Touchable
+          label={action.label}
+          onPress={action.onPress}
+          style={[styles.action, isActionBelowMessage ? styles.actionBelow : styles.actionBeside]}
+        >
           <Text variant="section" color={color} align="right" style={styles.actionLabel}>
             {action.label}
           </Text>
@@ -38,8 +44,9 @@ export function Banner({ icon, message, color = 'primary', action }: BannerProps
 const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.sm,
+    columnGap: SPACING.sm,
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.control,
   },
@@ -47,8 +54,9 @@ const styles = StyleSheet.create({
   action: {
     justifyContent: 'center',
     minWidth: SIZES.touchTarget,
-    maxWidth: '40%',
     minHeight: SIZES.touchTarget,
   },
+  actionBeside: { maxWidth: '40%' },
+  actionBelow: { width: '100%' },
   actionLabel: { textDecorationLine: 'underline' },
 });

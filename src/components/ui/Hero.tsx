@@ -55,5 +55,10 @@ const styles = StyleSheet.create({
     maxWidth: SIZES.messageMaxWidth,
   },
   title: { marginTop: SPACING.sm },
-  actions: { gap: SPACING.sm, maxWidth: '100%', marginTop: SPACING.lg },
+  actions: {
+    gap: SPACING.sm,
+    minWidth: SIZES.heroActionMinWidth,
+    maxWidth: '100%',
+    marginTop: SPACING.lg,
+  },
 });

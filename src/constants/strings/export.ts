@@ -36,7 +36,7 @@ export const exportStrings = defineCatalog({
     exportAll: 'Alles exportieren',
     backupSection: 'Mit Fotos, Dokumenten und Audio',
     backup: 'Komplettes Backup',
-    backupDescription: 'Stellt beim Import alles wieder her',
+    backupDescription: 'Zum Wiederherstellen',
     singleFileSection: 'Nur eine Datei',
     documents: {
       'ideas.csv': 'Ideen',

@@ -39,10 +39,9 @@ export const subscriptionStrings = defineCatalog({
       ended: 'Premium has ended',
     },
     statusMessages: {
-      free: 'Premium lifts every limit and unlocks every feature.',
+      free: 'Premium unlocks every feature, with no limits.',
       active: 'Everything is unlocked, with no limits.',
-      gracePeriod:
-        'Everything still works. If your plan has renewed, go online to confirm it. Otherwise, choose a plan.',
+      gracePeriod: 'Everything still works. Go online to confirm a renewal, or choose a plan.',
       ended: 'Everything you saved is still here. The free limits apply only to what you add.',
     },
     plan: 'Plan',
