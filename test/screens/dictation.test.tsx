@@ -62,7 +62,7 @@ describe.each(EDITORS)('in $url', ({ url, fieldLabel }) => {
 
     await pressButton('Dictate');
 
-    expect(await screen.findByText('Dictation has no access')).toBeOnTheScreen();
+    expect(await screen.findByText('Dictation access is off')).toBeOnTheScreen();
   });
 });
 

@@ -158,7 +158,7 @@ describe('a timeline', () => {
       }
     };
     await renderApp({ services, records, initialUrl: '/events' });
-    await screen.findByText('Events and thoughts did not load');
+    await screen.findByText('Couldn’t load your events and thoughts');
 
     services.storage.stopFailing();
     await pressButton('Try again');

@@ -106,7 +106,7 @@ export function EntryEditor({ target }: { target: EntryTarget }): ReactNode {
         <Banner
           key={index}
           icon="alert-circle-outline"
-          color="danger"
+          color="warning"
           message={describeRefusal(refusal)}
         />
       ))}

@@ -15,7 +15,7 @@ export const dictationStrings = defineCatalog({
     problems: {
       unavailable: 'This device has no speech recognition. Check that dictation is on in Settings.',
       permission:
-        'Dictation has no access. Allow the microphone and speech recognition in Settings.',
+        'Dictation access is off. Allow the microphone and speech recognition in Settings.',
       network: 'The speech service can’t be reached. Check your connection and try again.',
       language: 'Speech recognition lacks this language. Add it in your device’s Settings.',
       interrupted: 'Dictation was interrupted. What you said so far is kept.',

@@ -36,7 +36,7 @@ export const entryStrings = defineCatalog({
     history: 'History',
     emptyHistory: 'Nothing here yet. Add what happened and what you think, and it builds up here.',
     loading: 'Loading events and thoughts',
-    loadFailedTitle: 'Events and thoughts did not load',
+    loadFailedTitle: 'Couldn’t load your events and thoughts',
     loadFailedMessage: 'Nothing has been lost. They are still stored on this device.',
     continueDraft: 'Continue draft',
     countAttachments: (count: number) =>

@@ -11,7 +11,7 @@ export const permissionStrings = defineCatalog({
       message: 'Turn it on in Settings to record a voice note. Everything else keeps working.',
     },
     speech: {
-      title: 'Dictation has no access',
+      title: 'Dictation access is off',
       message: 'Allow the microphone and speech recognition in Settings. You can still type.',
     },
     calendar: {
