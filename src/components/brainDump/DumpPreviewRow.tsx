@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
     minHeight: SIZES.touchTarget,
-    paddingVertical: SPACING.xs,
+    paddingVertical: SPACING.sm,
   },
   text: { flex: 1 },
   category: { maxWidth: '40%' },
