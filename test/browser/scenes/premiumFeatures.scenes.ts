@@ -187,6 +187,8 @@ defineScene('idea-report', { isPremium: true, sampleData: 'sample' }, async ({ p
   const html = await preview.evaluate(
     ({ services }) => (services.pdfPrinter as FakePdfPrinter).printedHtml[0]!,
   );
+  // In the dark colour scheme, about:blank has a dark canvas, which a printed page does not.
+  await page.emulateMedia({ colorScheme: 'light' });
   await page.goto('about:blank');
   await page.setContent(html);
   await page.pdf({ path: 'screenshots/idea-report.pdf', format: 'A4' });
