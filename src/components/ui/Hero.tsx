@@ -37,7 +37,7 @@ export function Hero({
         {title}
       </Text>
       {message !== undefined && (
-        <Text color="textSecondary" align="center">
+        <Text color="textSecondary" align="center" style={styles.message}>
           {message}
         </Text>
       )}
@@ -54,7 +54,8 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: SIZES.messageMaxWidth,
   },
-  title: { marginTop: SPACING.sm },
+  title: { alignSelf: 'stretch', marginTop: SPACING.sm },
+  message: { alignSelf: 'stretch' },
   actions: {
     gap: SPACING.sm,
     minWidth: SIZES.heroActionMinWidth,
