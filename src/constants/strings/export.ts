@@ -8,7 +8,7 @@ export const exportStrings = defineCatalog({
     exportAll: 'Export everything',
     backupSection: 'With photos, documents and audio',
     backup: 'Full backup',
-    backupDescription: 'Import it to restore everything',
+    backupDescription: 'Restores everything',
     singleFileSection: 'One file only',
     documents: {
       'ideas.csv': 'Ideas',
