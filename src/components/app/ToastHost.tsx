@@ -30,8 +30,8 @@ function ToastFrame({ children }: { children: ReactNode }): ReactNode {
   const isAboveSheet = group === '(modals)';
   const hasAddButton = group === '(tabs)' && tab !== 'more';
   const barHeight = useIsShortLayout() && hasAddButton ? SIZES.touchTarget : SIZES.tabBar;
-  const left = insets.left + SPACING.lg;
   const width = paneWidth - 2 * SPACING.lg - (hasAddButton ? SIZES.addButton + SPACING.md : 0);
+  const left = hasAddButton ? insets.left + SPACING.lg : (windowWidth - width) / 2;
   const verticalPosition = isAboveSheet
     ? { top: insets.top + SPACING.sm }
     : { bottom: insets.bottom + barHeight + SPACING.lg + SPACING.xs };
