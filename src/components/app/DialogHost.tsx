@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { commonStrings } from '@/constants/strings/common';
 import { ANIMATION_DURATION_MS, RADIUS, SIZES, SPACING } from '@/constants/theme';
 import { useStores } from '@/hooks/useAppContext';
+import { useIsShortLayout } from '@/hooks/useIsShortLayout';
 import { useStrings } from '@/hooks/useStrings';
 import { useTheme } from '@/hooks/useTheme';
 import type { DialogRequest } from '@/store/dialogStore';
@@ -22,6 +23,8 @@ interface DialogProps {
 function Dialog({ dialog, onAnswer }: DialogProps): ReactNode {
   const { colors, shadows } = useTheme();
   const strings = useStrings(commonStrings);
+  const isShort = useIsShortLayout();
+  const buttonStyle = isShort && styles.shortButton;
 
   useEffect(() => Keyboard.dismiss(), []);
 
@@ -32,25 +35,31 @@ function Dialog({ dialog, onAnswer }: DialogProps): ReactNode {
         role="alertdialog"
         aria-label={dialog.title}
         onAccessibilityEscape={() => onAnswer(null)}
-        style={[styles.panel, { backgroundColor: colors.surface, boxShadow: shadows.floating }]}
+        style={[
+          styles.panel,
+          isShort && styles.shortPanel,
+          { backgroundColor: colors.surface, boxShadow: shadows.floating },
+        ]}
       >
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           <Text variant="sheetTitle" role="heading">
             {dialog.title}
           </Text>
           {dialog.message !== undefined && <Text color="textSecondary">{dialog.message}</Text>}
-          <View style={styles.choices}>
+          <View style={[styles.choices, isShort && styles.shortChoices]}>
             {dialog.choices.map(({ value, label, variant }, index) => (
               <Button
                 key={value}
                 label={label}
                 variant={variant ?? (index === 0 ? 'primary' : 'secondary')}
+                style={buttonStyle}
                 onPress={() => onAnswer(value)}
               />
             ))}
             <Button
               label={dialog.cancelLabel ?? strings.cancel}
               variant={dialog.choices.length === 0 ? 'primary' : 'secondary'}
+              style={buttonStyle}
               onPress={() => onAnswer(null)}
             />
           </View>
@@ -95,4 +104,9 @@ const styles = StyleSheet.create({
   },
   content: { padding: SPACING.xl, gap: SPACING.sm },
   choices: { marginTop: SPACING.md, gap: SPACING.sm },
+  // A short window has no room for four stacked buttons, so they form two columns.
+  // The first choice is on the right, like the confirm button of a sheet.
+  shortPanel: { maxWidth: SIZES.sheetMaxWidth },
+  shortChoices: { flexDirection: 'row-reverse', flexWrap: 'wrap' },
+  shortButton: { flexGrow: 1, flexBasis: '40%' },
 });

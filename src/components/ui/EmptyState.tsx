@@ -16,7 +16,7 @@ export function EmptyState(props: HeroProps): ReactNode {
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, isShort && styles.shortContent]}
     >
-      <Hero {...props} />
+      <Hero titleVariant={isShort ? 'sheetTitle' : 'heading'} {...props} />
     </ScrollView>
   );
 }

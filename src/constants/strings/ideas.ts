@@ -13,7 +13,7 @@ export const ideaStrings = defineCatalog({
     emptyTitle: 'Nothing on your mind yet',
     emptyMessage: 'Catch an idea, a task or a nagging thought before it slips away.',
     allDoneTitle: 'Everything’s done',
-    allDoneMessage: 'Enjoy the quiet. The next idea will turn up soon enough.',
+    allDoneMessage: 'Enjoy the quiet until the next idea.',
     noResultsTitle: 'Nothing found',
     noResultsMessage: 'Try a shorter word, or check the spelling.',
     noFilterResultsTitle: 'No ideas here',
