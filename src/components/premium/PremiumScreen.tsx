@@ -6,6 +6,7 @@ import { OutcomeBanner } from '@/components/paywall/OutcomeBanner';
 import { RestoreButton } from '@/components/paywall/RestoreButton';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Header } from '@/components/ui/Header';
 import { Hero } from '@/components/ui/Hero';
 import { Screen } from '@/components/ui/Screen';
@@ -19,6 +20,7 @@ import { usePurchaseFlow } from '@/hooks/paywall/usePurchaseFlow';
 import { useOpenPaywall } from '@/hooks/premium/usePremiumGate';
 import { useEntitlement, useSubscriptionStatus } from '@/hooks/premium/useSubscription';
 import { useServices } from '@/hooks/useAppContext';
+import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { useStrings } from '@/hooks/useStrings';
 
 import { SubscriptionDetails } from './SubscriptionDetails';
@@ -38,6 +40,11 @@ export function PremiumScreen(): ReactNode {
   const entitlement = useEntitlement();
   const status = useSubscriptionStatus();
   const flow = usePurchaseFlow(billing);
+  const isWide = useIsWideLayout();
+  const buttons = [
+    <Button key="plans" label={strings.seePlans} onPress={() => openPaywall('upgrade')} />,
+    <RestoreButton key="restore" flow={flow} />,
+  ];
 
   return (
     <Screen>
@@ -60,12 +67,7 @@ export function PremiumScreen(): ReactNode {
         <ScreenFooter>
           {flow.outcome && <OutcomeBanner outcome={flow.outcome} />}
           {!billing && <Banner icon="information-outline" color="neutral" message={unavailable} />}
-          {billing && status !== 'active' && (
-            <>
-              <Button label={strings.seePlans} onPress={() => openPaywall('upgrade')} />
-              <RestoreButton flow={flow} />
-            </>
-          )}
+          {billing && status !== 'active' && (isWide ? <ButtonRow>{buttons}</ButtonRow> : buttons)}
         </ScreenFooter>
       )}
     </Screen>

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -14,6 +15,7 @@ import { shareIdeaStrings } from '@/constants/strings/shareIdea';
 import { SPACING } from '@/constants/theme';
 import { useShareIdea, type ShareOptions } from '@/hooks/shareIdea/useShareIdea';
 import { useGoBack } from '@/hooks/useGoBack';
+import { useIsShortLayout } from '@/hooks/useIsShortLayout';
 import { useNotebook } from '@/hooks/useNotebook';
 import { useStrings } from '@/hooks/useStrings';
 import type { Idea } from '@domain/records';
@@ -27,6 +29,7 @@ const FORMATS = [
 export function ShareIdeaForm({ idea }: { idea: Idea }): ReactNode {
   const strings = useStrings(shareIdeaStrings);
   const goBack = useGoBack();
+  const isShort = useIsShortLayout();
   const [options, setOptions] = useState<ShareOptions>({ format: 'text', includesThoughts: false });
   const { share, isSharing, progress, hasFailed } = useShareIdea(idea);
   const entryRows = useNotebook((notebook) => notebook.indexes.entriesByIdea.get(idea.id));
@@ -37,6 +40,16 @@ export function ShareIdeaForm({ idea }: { idea: Idea }): ReactNode {
   const describeThoughts = options.includesThoughts
     ? strings.describeSharedThoughts
     : strings.describePrivateThoughts;
+  const formatCards = FORMATS.map(({ format, icon }) => (
+    <RadioCard
+      key={format}
+      label={strings.formats[format].name}
+      description={strings.formats[format].description}
+      isSelected={format === options.format}
+      onPress={() => !isSharing && setOptions({ ...options, format })}
+      trailing={!isShort && <Icon name={icon} color="textSecondary" />}
+    />
+  ));
 
   return (
     <>
@@ -52,16 +65,7 @@ export function ShareIdeaForm({ idea }: { idea: Idea }): ReactNode {
         </View>
       </Card>
       <View role="radiogroup" style={styles.group}>
-        {FORMATS.map(({ format, icon }) => (
-          <RadioCard
-            key={format}
-            label={strings.formats[format].name}
-            description={strings.formats[format].description}
-            isSelected={format === options.format}
-            onPress={() => !isSharing && setOptions({ ...options, format })}
-            trailing={<Icon name={icon} color="textSecondary" />}
-          />
-        ))}
+        {isShort ? <ButtonRow>{formatCards}</ButtonRow> : formatCards}
       </View>
       {thoughtCount > 0 && (
         <SwitchRow
