@@ -84,6 +84,6 @@ export const commonStrings = defineCatalog({
     errorTitle: 'Etwas ist schiefgelaufen',
     errorMessage: 'Deine Notizen sind sicher. Bitte versuche es erneut.',
     notFoundTitle: 'Das gibt es nicht mehr',
-    notFoundMessage: 'Vielleicht wurde es gelöscht, oder der Link ist veraltet.',
+    notFoundMessage: 'Vielleicht wurde der Inhalt gelöscht, oder der Link ist veraltet.',
   },
 });

@@ -116,7 +116,7 @@ export const entryStrings = defineCatalog({
     ideaCreated: 'Idee erstellt',
     attachments: 'Anhänge',
     deletedMessage: 'Das lässt sich 30 Tage lang rückgängig machen.',
-    notFoundTitle: 'Dieser Eintrag ist nicht mehr da',
+    notFoundTitle: 'Diesen Eintrag gibt es nicht mehr',
     notFoundMessage: 'Vielleicht wurde er endgültig gelöscht, hier oder auf einem anderen Gerät.',
     textLabel: 'Text',
     date: 'Datum',
