@@ -79,9 +79,9 @@ export const importStrings = defineCatalog({
     sourceSection: 'Funktioniert mit',
     formats: {
       brainDumpNotes: { name: 'Brain Dump Notes', hint: 'Export oder Backup: ZIP, JSON oder CSV' },
-      googleKeep: { name: 'Google Notizen', hint: 'Die ZIP-Datei aus Google Takeout, mit Bildern' },
-      todoist: { name: 'Todoist', hint: 'Die CSV-Datei eines Projekts oder ein Backup' },
-      simplenote: { name: 'Simplenote', hint: 'Die ZIP-Datei aus „Notizen exportieren“' },
+      googleKeep: { name: 'Google Notizen', hint: 'ZIP aus Google Takeout, mit Bildern' },
+      todoist: { name: 'Todoist', hint: 'CSV eines Projekts oder ein Backup' },
+      simplenote: { name: 'Simplenote', hint: 'ZIP aus „Notizen exportieren“' },
       textList: { name: 'Text oder Markdown', hint: 'Eine Idee pro Zeile' },
     },
     chooseFile: 'Datei auswählen',

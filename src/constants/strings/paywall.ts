@@ -115,7 +115,7 @@ export const paywallStrings = defineCatalog({
       voiceToText: 'Das Live-Diktat gehört zu Premium.',
       archive: 'Das Archiv gehört zu Premium.',
       statistics: 'Die Statistik gehört zu Premium.',
-      shareOut: 'Mit Premium sendest du Ideen an andere Apps.',
+      shareOut: 'Das Teilen von Ideen gehört zu Premium.',
       export: 'Der Export gehört zu Premium.',
       upgrade: 'Premium hebt alle Limits auf und schaltet alle Funktionen frei.',
     },
@@ -129,7 +129,7 @@ export const paywallStrings = defineCatalog({
     },
     draftKept: (title: string): string => `Dein Entwurf „${title}“ bleibt erhalten.`,
     benefits: {
-      unlimited: 'Unbegrenzt Ideen, Ereignisse und Gedanken',
+      unlimited: 'Unbegrenzt Ideen, Ereignisse, Gedanken',
       attachments: 'Anhänge öffnen, ohne Dateilimit',
       voiceToText: 'Live-Diktat',
       archive: 'Foto- und Dateiarchiv, Statistik',

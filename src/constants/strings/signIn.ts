@@ -84,7 +84,7 @@ export const signInStrings = defineCatalog({
     confirmTitle: 'Bestätige deine Adresse',
     resetTitle: 'Wähle ein neues Passwort',
     codeSent: (email: string) =>
-      `Wir haben einen Code an ${email} gesendet.\nEr gilt ${CODE_LIFETIME_MINUTES} Minuten.`,
+      `Dein Code ging an ${email}.\nEr gilt ${CODE_LIFETIME_MINUTES} Minuten.`,
     code: `${EMAIL_CODE_LENGTH}-stelliger Code`,
     checkingCode: 'Du wirst angemeldet …',
     resendIn: (countdown: string) => `Neuer Code in ${countdown}`,

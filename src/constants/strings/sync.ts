@@ -53,7 +53,7 @@ export const syncStrings = defineCatalog({
     },
     pendingCount: (count: number) =>
       `${count} ${selectPlural(count, 'Änderung steht', 'Änderungen stehen')} aus`,
-    progressTitles: { upload: 'Notizen werden hochgeladen', download: 'Notizen werden geladen' },
+    progressTitles: { upload: 'Wird hochgeladen', download: 'Wird geladen' },
     progressCount: (completedCount: string, totalCount: string) =>
       `${completedCount} von ${totalCount}`,
     refusalMarks: { limit: 'Nur hier: Limit erreicht', denied: 'Nur hier: abgelehnt' },
