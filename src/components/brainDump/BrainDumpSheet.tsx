@@ -1,5 +1,5 @@
 import { useDeferredValue, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, type TextInputInstance } from 'react-native';
+import { useWindowDimensions, type TextInputInstance } from 'react-native';
 
 import { DictateButton } from '@/components/dictation/DictateButton';
 import { DictationField } from '@/components/dictation/DictationField';
@@ -19,9 +19,15 @@ import { DumpPreview } from './DumpPreview';
 /** Longer text scrolls inside its field, so the preview stays in view above the keyboard. */
 const VISIBLE_LINE_COUNT = 5;
 
+/** Larger text shows fewer lines, rounded up so that none is clipped. */
+function getFieldHeight(fontScale: number): number {
+  return Math.ceil(VISIBLE_LINE_COUNT / fontScale) * TYPOGRAPHY.body.lineHeight * fontScale;
+}
+
 export function BrainDumpSheet(): ReactNode {
   const strings = useStrings(brainDumpStrings);
   const { draft, dictation, isClosing, setText, cycleUrgency, save, cancel } = useBrainDump();
+  const { fontScale } = useWindowDimensions();
   const input = useRef<TextInputInstance>(null);
   const [cursorIndex, setCursorIndex] = useState<number | null>(null);
   // A keystroke reaches the field before the text is parsed again.
@@ -78,13 +84,9 @@ export function BrainDumpSheet(): ReactNode {
         onSelectionChange={({ nativeEvent }) => setCursorIndex(nativeEvent.selection.end)}
         autoFocus
         multiline
-        style={styles.field}
+        style={{ height: getFieldHeight(fontScale) }}
       />
       {rows.length > 0 && <DumpPreview rows={rows} onPressRow={cycleUrgency} />}
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { height: VISIBLE_LINE_COUNT * TYPOGRAPHY.body.lineHeight },
-});
