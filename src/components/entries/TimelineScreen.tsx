@@ -10,6 +10,7 @@ import { TabHeader } from '@/components/ui/TabHeader';
 import { entryStrings } from '@/constants/strings/entries';
 import { useOpenEntryEditor } from '@/hooks/entries/useOpenEntryEditor';
 import { useDetailSelection } from '@/hooks/useDetailSelection';
+import { useNotebook } from '@/hooks/useNotebook';
 import { useStrings } from '@/hooks/useStrings';
 import type { EntryKind } from '@domain/records';
 
@@ -21,6 +22,7 @@ export function TimelineScreen({ kind }: { kind: EntryKind }): ReactNode {
   const strings = useStrings(entryStrings);
   const openEditor = useOpenEntryEditor();
   const { selectedId, openDetail, clearSelection } = useDetailSelection((id) => `/entry/${id}`);
+  const hasEntries = useNotebook(({ indexes }) => indexes.entries.get(kind).length > 0);
 
   const list = (
     <>
@@ -36,12 +38,14 @@ export function TimelineScreen({ kind }: { kind: EntryKind }): ReactNode {
   const detail = selectedId ? (
     <EntryDetail key={selectedId} entryId={selectedId} leading="none" onDeleted={clearSelection} />
   ) : (
-    <EmptyState
-      icon="text-box-outline"
-      color="neutral"
-      title={strings[kind].selectTitle}
-      message={strings.selectMessage}
-    />
+    hasEntries && (
+      <EmptyState
+        icon="text-box-outline"
+        color="neutral"
+        title={strings[kind].selectTitle}
+        message={strings.selectMessage}
+      />
+    )
   );
 
   return (

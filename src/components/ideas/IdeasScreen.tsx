@@ -61,12 +61,14 @@ export function IdeasScreen(): ReactNode {
 
   const detail =
     selectedId === null ? (
-      <EmptyState
-        icon="lightbulb-outline"
-        color="neutral"
-        title={strings.selectTitle}
-        message={strings.selectMessage}
-      />
+      hasNotes && (
+        <EmptyState
+          icon="lightbulb-outline"
+          color="neutral"
+          title={strings.selectTitle}
+          message={strings.selectMessage}
+        />
+      )
     ) : (
       <IdeaDetail key={selectedId} ideaId={selectedId} leading="none" onClose={clearSelection} />
     );
