@@ -21,6 +21,7 @@ const [babelJestPath] = iosPreset.transform[SOURCE_FILE_PATTERN];
 const sharedOptions = {
   modulePathIgnorePatterns: ['<rootDir>/(.cache|dist)/'],
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/browser/'],
+  setupFilesAfterEnv: ['<rootDir>/test/setupFetch.ts'],
 };
 
 /** Logic tests in plain Node. Only types and module syntax are transformed. */
@@ -64,7 +65,7 @@ function createNativeProject(displayName, preset, testMatch) {
       '/node_modules/react-native-reanimated/plugin/',
       '/node_modules/@react-native/babel-preset/',
     ],
-    setupFilesAfterEnv: ['<rootDir>/test/setupNative.ts'],
+    setupFilesAfterEnv: [...sharedOptions.setupFilesAfterEnv, '<rootDir>/test/setupNative.ts'],
   };
 }
 

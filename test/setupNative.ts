@@ -1,5 +1,4 @@
 import { format } from 'node:util';
-import { runInThisContext } from 'node:vm';
 
 import '@shopify/flash-list/jestSetup';
 import { configure } from '@testing-library/react-native';
@@ -10,18 +9,6 @@ jest.mock('react-native-keyboard-controller', () =>
 );
 // The router's testing library selects Reanimated's mock, whose shared values lack `addListener`.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
-
-// jest-expo replaces the Fetch API with one that needs a native module. The emulators need Node's.
-const { fetch, Headers, Request, Response, AbortController, AbortSignal } =
-  runInThisContext('globalThis');
-Object.assign(globalThis, { Headers, Request, Response, AbortController, AbortSignal });
-
-// A long render delays Node's keep-alive timer, so it could reuse a socket that the server closed.
-globalThis.fetch = (url, options) => {
-  const headers = new Headers(options?.headers);
-  headers.set('Connection', 'close');
-  return fetch(url, { ...options, headers });
-};
 
 configure({ asyncUtilTimeout: 10_000 });
 
