@@ -18,6 +18,15 @@ export interface CalendarReminder {
   alertOffsetMinutes: number | null;
 }
 
+/** The record in an imported file from which a row was created. */
+export interface ImportSource<C extends CollectionName = CollectionName> {
+  /** The record's id in this app's export, or else a hash. */
+  key: string | null;
+  updatedAt: number | null;
+  /** The row's `baseValues` in the guest's notebook, which a guest merge does not keep. */
+  guestBaseValues?: Partial<RecordOf<C>>;
+}
+
 export type UploadState = 'pending' | 'uploaded' | 'failed';
 
 /**
@@ -26,7 +35,7 @@ export type UploadState = 'pending' | 'uploaded' | 'failed';
  */
 export interface Row<C extends CollectionName = CollectionName> {
   record: RecordOf<C>;
-  /** False until the server has acknowledged the record. */
+  /** False until the server has acknowledged the record, or `replacedById` is set. */
   isOnServer: boolean;
   /** For each field with an unpushed edit, its value before the first such edit. */
   baseValues?: Partial<RecordOf<C>>;
@@ -34,6 +43,10 @@ export interface Row<C extends CollectionName = CollectionName> {
   sentValues?: Partial<RecordOf<C>>[];
   /** Set from a guest merge until the server has acknowledged the record. */
   isFromGuest?: true;
+  /** Set from an import until the server has acknowledged the record. */
+  importSource?: ImportSource<C>;
+  /** On the device-only tombstone of an imported duplicate: the record that it was merged into. */
+  replacedById?: string;
   refusalReason?: RefusalReason;
   conflictCopies?: ConflictCopy[];
   /** Ideas only. */
