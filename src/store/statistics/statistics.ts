@@ -6,6 +6,7 @@ import type { IdeaRow } from '@/db/rows';
 import { selectCategory } from '@/db/selectors';
 import { createNotebookSelector } from '@/store/createNotebookSelector';
 import { LIVE_IDEA_GROUPS } from '@/store/search';
+import { concatenateArrays } from '@/utils/concatenate';
 import { URGENCIES, type Category, type Urgency } from '@domain/records';
 
 interface CategoryTotal {
@@ -65,7 +66,7 @@ function calculateMedian(values: number[]): number | null {
 export const selectIdeaTotals = createNotebookSelector(
   (notebook) => [notebook.indexes.categories.get('live'), ...listIdeaGroups(notebook)],
   (notebook): IdeaTotals => {
-    const rows = listIdeaGroups(notebook).flat();
+    const rows = concatenateArrays(listIdeaGroups(notebook));
     const countsByUrgency = Object.fromEntries(
       URGENCIES.map((urgency) => [urgency, 0]),
     ) as IdeaTotals['countsByUrgency'];
@@ -121,7 +122,7 @@ export const selectWeeklyCounts = createNotebookSelector(
       }
     }
 
-    for (const { record } of listIdeaGroups(notebook).flat()) {
+    for (const { record } of concatenateArrays(listIdeaGroups(notebook))) {
       incrementCount(record.createdAt, 'capturedCount');
       incrementCount(record.completedAt, 'completedCount');
     }
