@@ -1,3 +1,5 @@
+import { partition } from 'es-toolkit/array';
+import { range } from 'es-toolkit/math';
 import * as fc from 'fast-check';
 
 import { GroupedIndex } from './groupedIndex';
@@ -38,4 +40,28 @@ it('keeps the identity of a group when another group changes', () => {
   index.replace(undefined, { id: 2, group: 1, rank: 0 });
 
   expect(index.get(0)).toBe(group);
+});
+
+it('counts the unmerged changes of a group in its size', () => {
+  const index = createIndex();
+  const movedItem = { id: 1, group: 0, rank: 0 };
+  index.replace(undefined, movedItem);
+  index.sortGroups();
+
+  index.replace(movedItem, { ...movedItem, group: 1 });
+  index.replace(undefined, { id: 2, group: 1, rank: 0 });
+
+  expect([0, 1, 2].map((key) => index.getSize(key))).toEqual([0, 2, 0]);
+});
+
+it('merges more interleaved additions than one call takes arguments', () => {
+  const index = createIndex();
+  const items = range(200_000).map((id) => ({ id, group: 0, rank: 0 }));
+  const [evenItems, oddItems] = partition(items, ({ id }) => id % 2 === 0);
+  evenItems.forEach((item) => index.replace(undefined, item));
+  index.sortGroups();
+
+  oddItems.forEach((item) => index.replace(undefined, item));
+
+  expect(index.get(0)).toEqual(items);
 });

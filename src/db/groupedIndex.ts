@@ -1,4 +1,4 @@
-import { mergeSorted, type Comparator } from '@/utils/mergeSorted';
+import { mergeSorted, removeSorted, type Comparator } from '@/utils/sortedArrays';
 
 interface Group<Item> {
   sortedItems: readonly Item[];
@@ -16,7 +16,7 @@ const NO_ITEMS: readonly never[] = [];
 export class GroupedIndex<Item, Key> {
   private readonly groups = new Map<Key, Group<Item>>();
 
-  /** `getKey` returns null for an item that belongs to no group. */
+  /** `getKey` returns null for an item that belongs to no group. `compare` is a total order. */
   constructor(
     private readonly getKey: (item: Item) => Key | null,
     private readonly compare: Comparator<Item>,
@@ -41,6 +41,14 @@ export class GroupedIndex<Item, Key> {
     return group.sortedItems;
   }
 
+  /** Equals `get(key).length`, without sorting the group. */
+  getSize(key: Key): number {
+    const group = this.groups.get(key);
+    return group
+      ? group.sortedItems.length + group.addedItems.length - group.removedItems.length
+      : 0;
+  }
+
   /** Merges the buffered changes of every group. */
   sortGroups(): void {
     for (const key of this.groups.keys()) {
@@ -49,14 +57,15 @@ export class GroupedIndex<Item, Key> {
   }
 
   private mergeChanges(group: Group<Item>): void {
-    const removedItems = new Set(group.removedItems);
-    const omitRemoved = (items: readonly Item[]): readonly Item[] =>
-      removedItems.size === 0 ? items : items.filter((item) => !removedItems.has(item));
-    group.sortedItems = mergeSorted(
-      omitRemoved(group.sortedItems),
-      omitRemoved(group.addedItems.sort(this.compare)),
-      this.compare,
-    );
+    const { compare } = this;
+    let { sortedItems } = group;
+    let addedItems = group.addedItems.sort(compare);
+    if (group.removedItems.length > 0) {
+      const removedItems = new Set(group.removedItems);
+      addedItems = addedItems.filter((item) => !removedItems.has(item));
+      sortedItems = removeSorted(sortedItems, group.removedItems.sort(compare), compare);
+    }
+    group.sortedItems = mergeSorted(sortedItems, addedItems, compare);
     group.addedItems = [];
     group.removedItems = [];
   }

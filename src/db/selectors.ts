@@ -44,5 +44,5 @@ export function selectIsPremium(notebook: NotebookContents, now: number): boolea
 export function countIdeaAttachments({ indexes }: NotebookContents, ideaId: string): number {
   return indexes.entriesByIdea
     .get(ideaId)
-    .reduce((count, { record }) => count + indexes.attachmentsByEntry.get(record.id).length, 0);
+    .reduce((count, { record }) => count + indexes.attachmentsByEntry.getSize(record.id), 0);
 }

@@ -2,7 +2,7 @@ import { compareLatestEntryFirst, type IdeaGroup } from '@/db/indexes';
 import type { Notebook } from '@/db/notebook';
 import type { AttachmentRow, EntryRow, IdeaRow } from '@/db/rows';
 import { concatenateArrays } from '@/utils/concatenate';
-import { mergeSorted } from '@/utils/mergeSorted';
+import { mergeSorted } from '@/utils/sortedArrays';
 import { yieldToEventLoop } from '@/utils/scheduling';
 import { foldQuery } from '@/utils/search';
 import { URGENCIES } from '@domain/records';

@@ -22,7 +22,7 @@ export function TimelineScreen({ kind }: { kind: EntryKind }): ReactNode {
   const strings = useStrings(entryStrings);
   const openEditor = useOpenEntryEditor();
   const { selectedId, openDetail, clearSelection } = useDetailSelection((id) => `/entry/${id}`);
-  const hasEntries = useNotebook(({ indexes }) => indexes.entries.get(kind).length > 0);
+  const hasEntries = useNotebook(({ indexes }) => indexes.entries.getSize(kind) > 0);
 
   const list = (
     <>

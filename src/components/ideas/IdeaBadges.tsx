@@ -35,7 +35,7 @@ export function useIdeaBadges({ record, reminder }: IdeaRow): Badges {
   const { uncategorised, urgencies } = useStrings(commonStrings);
   const { formatUpcomingTime } = useFormatter();
   const category = useCategory(record.categoryId);
-  const entryCount = useNotebook(({ indexes }) => indexes.entriesByIdea.get(record.id).length);
+  const entryCount = useNotebook(({ indexes }) => indexes.entriesByIdea.getSize(record.id));
   const fileCount = useNotebook((notebook) => countIdeaAttachments(notebook, record.id));
   const syncMarks = useSyncMarks({ collection: 'ideas', id: record.id });
   const categoryName = category?.name ?? uncategorised;

@@ -26,7 +26,7 @@ export function IdeaListEmptyState({
   const strings = useStrings(ideaStrings);
   const { formatNumber } = useFormatter();
   const { updateFilters } = useStores().ideaFilterStore.getState();
-  const hasCompletedIdeas = useNotebook(({ indexes }) => indexes.ideas.get('completed').length > 0);
+  const hasCompletedIdeas = useNotebook(({ indexes }) => indexes.ideas.getSize('completed') > 0);
 
   if (isSearching(filters)) {
     const hasHiddenMatches = hiddenMatchCount > 0;

@@ -24,7 +24,7 @@ function getIdeaPath(id: string): `/idea/${string}` {
 function selectHasNotes(notebook: Notebook): boolean {
   return (
     Object.values(notebook.getUsage()).some((count) => count > 0) ||
-    notebook.indexes.ideas.get('completed').length > 0
+    notebook.indexes.ideas.getSize('completed') > 0
   );
 }
 

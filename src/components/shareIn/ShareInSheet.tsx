@@ -30,7 +30,7 @@ export function ShareInSheet(): ReactNode {
   const { describeRefusal } = useStrings(fileStrings);
   const hasNoEntries = useNotebook(
     ({ historyStatus, indexes }) =>
-      historyStatus === 'ready' && indexes.allEntries.get('live').length === 0,
+      historyStatus === 'ready' && indexes.allEntries.getSize('live') === 0,
   );
 
   useEffect(() => clearRefusals, [clearRefusals]);

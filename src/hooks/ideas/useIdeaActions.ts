@@ -62,7 +62,7 @@ export function useIdeaActions(): IdeaActions {
     if (!(await runWrite(() => notebook.loadHistory()))) {
       return false;
     }
-    const entryCount = notebook.indexes.entriesByIdea.get(id).length;
+    const entryCount = notebook.indexes.entriesByIdea.getSize(id);
     const entryChoice = entryCount === 0 ? 'keep' : await askAboutEntries(entryCount);
     if (entryChoice === null) {
       return false;

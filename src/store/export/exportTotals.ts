@@ -7,11 +7,11 @@ import type { RecordCounts } from '../import/importPlan';
 export function selectLiveCounts(notebook: NotebookContents): RecordCounts {
   const { activeIdeaCount, eventCount, thoughtCount, attachmentCount } = notebook.getUsage();
   return {
-    idea: activeIdeaCount + notebook.indexes.ideas.get('completed').length,
+    idea: activeIdeaCount + notebook.indexes.ideas.getSize('completed'),
     event: eventCount,
     thought: thoughtCount,
     file: attachmentCount,
-    category: notebook.indexes.categories.get('live').length,
+    category: notebook.indexes.categories.getSize('live'),
   };
 }
 

@@ -10,7 +10,7 @@ import {
 } from '@/store/search';
 import { concatenateArrays } from '@/utils/concatenate';
 import { foldQuery } from '@/utils/search';
-import type { Idea, Urgency } from '@domain/records';
+import { URGENCIES, type Idea, type Urgency } from '@domain/records';
 
 export interface IdeaFilters {
   query: string;
@@ -132,7 +132,9 @@ export const selectIdeaList = createNotebookSelector(
     filters.urgency,
     filters.showCompleted,
     notebook.indexes.categories.get('live'),
-    ...LIVE_IDEA_GROUPS.map((group) => notebook.indexes.ideas.get(group)),
+    ...URGENCIES.map((urgency) => notebook.indexes.ideas.get(urgency)),
+    // Reading a group sorts it, so start-up does not read the hidden completed ideas.
+    (filters.showCompleted || isSearching(filters)) && notebook.indexes.ideas.get('completed'),
     isSearching(filters) && searchEntries(notebook, filters.query),
   ],
   (notebook, filters): IdeaList =>
