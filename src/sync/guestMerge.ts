@@ -12,7 +12,7 @@ import { storeInBatches } from './storeInBatches';
 function copyRow<C extends CollectionName>(
   transaction: Transaction,
   collection: C,
-  { record: guestRecord, baseValues, ...deviceFields }: Row<C>,
+  { record: guestRecord, baseValues, importSource, ...deviceFields }: Row<C>,
   ownerId: string,
 ): void {
   const record = { ...guestRecord, ownerId };
@@ -27,6 +27,7 @@ function copyRow<C extends CollectionName>(
     record,
     ...mergedRow,
     ...deviceFields,
+    ...(importSource && { importSource: { ...importSource, guestBaseValues: baseValues ?? {} } }),
     isOnServer: false,
     isFromGuest: true,
   };

@@ -7,6 +7,7 @@ import { COLLECTION_NAMES, type CollectionName, type RecordOf } from '@domain/re
 
 import { mergeServerRecord } from './merge';
 import { parseRemoteDocument } from './remoteRecords';
+import { markGuestTextAsEdited } from './rowState';
 import { storeInBatches } from './storeInBatches';
 import type { SyncRun } from './syncRun';
 import { selectSyncState, SYNC_STATE_KEY } from './syncState';
@@ -21,7 +22,7 @@ function storeRecord<C extends CollectionName>(
 ): void {
   const row = transaction.getRow(collection, record.id);
   const mergedRow = row
-    ? mergeServerRecord(collection, row, record, transaction.now)
+    ? mergeServerRecord(collection, markGuestTextAsEdited(collection, row), record, transaction.now)
     : { record, isOnServer: true };
   if (!isEqual(mergedRow, row)) {
     transaction.putRow(collection, mergedRow);

@@ -1,4 +1,4 @@
-import { isRowPending, type RefusalReason, type Row } from '@/db/rows';
+import { isRowPending, type RefusalReason } from '@/db/rows';
 import { selectIsPremium } from '@/db/selectors';
 import { isRemoteError, type RemoteDocument } from '@/services/remoteDatabase';
 import type { CollectionName, RecordOf } from '@domain/records';
@@ -9,10 +9,10 @@ import {
   type UsageCounter,
 } from '@domain/usage';
 
-import { listChangedFields, listFields, pickFields, TEXT_FIELDS } from './fields';
+import { listChangedFields, listFields, pickFields } from './fields';
 import { mergeServerRecord } from './merge';
 import { MalformedRecordError, parseRemoteDocument } from './remoteRecords';
-import { acknowledgePush, addSentValues } from './rowState';
+import { acknowledgePush, addSentValues, markGuestTextAsEdited } from './rowState';
 import type { SyncRun } from './syncRun';
 
 /** The server also denies a write that races another device's, so a first denial is retried. */
@@ -32,19 +32,6 @@ interface Attempt<C extends CollectionName> {
   /** Null if the server already holds `record`. */
   write: { record: RecordOf<C>; usage: Usage } | null;
   exceededCounter: UsageCounter | null;
-}
-
-/**
- * The server can already have a guest's record if a phone backup restored the guest's notebook.
- * Their common version is unknown, so all of the guest's text counts as edited.
- */
-function markGuestTextAsEdited<C extends CollectionName>(collection: C, row: Row<C>): Row<C> {
-  const fields = TEXT_FIELDS[collection].filter((field) => row.record[field] !== '');
-  if (!row.isFromGuest || fields.length === 0) {
-    return row;
-  }
-  const emptyValues = Object.fromEntries(fields.map((field) => [field, '']));
-  return { ...row, baseValues: { ...emptyValues, ...row.baseValues } as Partial<RecordOf<C>> };
 }
 
 /** Merges the server's record into the row and stores that, with its conflict copies, first. */

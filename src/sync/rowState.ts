@@ -3,7 +3,7 @@ import { isEqual } from 'es-toolkit/predicate';
 import type { Row } from '@/db/rows';
 import type { CollectionName, RecordOf } from '@domain/records';
 
-import { listChangedFields, listFields, pickFields, type FieldOf } from './fields';
+import { listChangedFields, listFields, pickFields, TEXT_FIELDS, type FieldOf } from './fields';
 
 /**
  * Returns `row` holding `record`, with `pendingFields` queued as edits of `serverRecord`. Without
@@ -15,7 +15,15 @@ export function rebaseRow<C extends CollectionName>(
   serverRecord: RecordOf<C>,
   pendingFields: readonly FieldOf<C>[] = listChangedFields(record, serverRecord),
 ): Row<C> {
-  const { baseValues, sentValues, refusalReason, isFromGuest, conflictCopies, ...rest } = row;
+  const {
+    baseValues,
+    sentValues,
+    refusalReason,
+    isFromGuest,
+    importSource,
+    conflictCopies,
+    ...rest
+  } = row;
   if (pendingFields.length === 0) {
     const keptCopies = conflictCopies && !serverRecord.erased && { conflictCopies };
     return { ...rest, ...keptCopies, record: serverRecord, isOnServer: true };
@@ -48,4 +56,22 @@ export function acknowledgePush<C extends CollectionName>(
 ): Row<C> {
   const settledRow = { ...row, sentValues: undefined, refusalReason: undefined };
   return rebaseRow(settledRow, row.record, sentRecord);
+}
+
+/** For a row whose common version with the server's record is unknown, so that no text is lost. */
+export function markTextAsEdited<C extends CollectionName>(collection: C, row: Row<C>): Row<C> {
+  const fields = TEXT_FIELDS[collection].filter((field) => row.record[field] !== '');
+  if (fields.length === 0) {
+    return row;
+  }
+  const emptyValues = Object.fromEntries(fields.map((field) => [field, '']));
+  return { ...row, baseValues: { ...emptyValues, ...row.baseValues } as Partial<RecordOf<C>> };
+}
+
+/** The server can already have a guest's record if a phone backup restored the guest's notebook. */
+export function markGuestTextAsEdited<C extends CollectionName>(
+  collection: C,
+  row: Row<C>,
+): Row<C> {
+  return row.isFromGuest ? markTextAsEdited(collection, row) : row;
 }

@@ -1,5 +1,6 @@
 import { mergeEqualCategories } from '@/db/categoryRepository';
 
+import { mergeDuplicates } from './duplicates/mergeDuplicates';
 import { removeErasedFiles, uploadFiles } from './media';
 import { deleteOrphanAttachments } from './orphanAttachments';
 import { pullChanges } from './pull';
@@ -8,6 +9,7 @@ import { eraseExpiredAccountRecords, renewOldDeletions } from './retention';
 import type { SyncRun } from './syncRun';
 
 async function exchangeRecords(run: SyncRun): Promise<void> {
+  await mergeDuplicates(run);
   const writeCount = await pushChanges(run);
   await pullChanges(run, writeCount);
   await removeErasedFiles(run.services, run.notebook);

@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -10,7 +9,6 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SettingsGroup } from '@/components/ui/SettingsGroup';
 import { SettingsRow } from '@/components/ui/SettingsRow';
-import { accountStrings } from '@/constants/strings/account';
 import { importStrings } from '@/constants/strings/import';
 import { useCountText } from '@/hooks/import/useCountText';
 import { useStores } from '@/hooks/useAppContext';
@@ -34,8 +32,6 @@ interface ImportPreviewViewProps {
 export function ImportPreviewView(props: ImportPreviewViewProps): ReactNode {
   const { fileName, preview, onPickFile } = props;
   const strings = useStrings(importStrings);
-  const { signIn } = useStrings(accountStrings);
-  const router = useRouter();
   const { formatNumber } = useFormatter();
   const describeCounts = useCountText();
   const { importStore } = useStores();
@@ -65,13 +61,6 @@ export function ImportPreviewView(props: ImportPreviewViewProps): ReactNode {
             description={fileName}
           />
         </SettingsGroup>
-        {isRestore && ownerId === null && addedText !== '' && (
-          <Banner
-            icon="account-outline"
-            message={strings.signInFirst}
-            action={{ label: signIn, onPress: () => router.navigate('/sign-in') }}
-          />
-        )}
         {sumCounts(preview.foundCounts) > 0 && (
           <View>
             <SectionHeader title={strings.foundSection} />

@@ -19,7 +19,6 @@ export const importStrings = defineCatalog({
     importing: 'Adding your notes',
     importingMessage: 'You can keep using the app meanwhile.',
     stop: 'Stop',
-    signInFirst: 'Are these notes in your account? Sign in first, or you’ll have them twice.',
     foundSection: 'In this file',
     describeMoreIdeas: (countText: string) => `and ${countText} more`,
     limitTitle: 'More than the free plan holds',
@@ -90,8 +89,6 @@ export const importStrings = defineCatalog({
     importing: 'Notizen werden importiert',
     importingMessage: 'Du kannst die App inzwischen weiter nutzen.',
     stop: 'Anhalten',
-    signInFirst:
-      'Sind diese Notizen in deinem Konto? Melde dich erst an, sonst hast du sie doppelt.',
     foundSection: 'In dieser Datei',
     describeMoreIdeas: (countText) => `und ${countText} weitere`,
     limitTitle: 'Zu viel für den kostenlosen Tarif',

@@ -7,7 +7,7 @@ import type {
   ImportedIdea,
   ImportedTimestamps,
 } from '@/utils/import/importedRecords';
-import { CATEGORY_COLORS } from '@domain/records';
+import { CATEGORY_COLORS, type CollectionName } from '@domain/records';
 
 import {
   createZeroCounts,
@@ -20,6 +20,18 @@ import {
 
 type EntryOperation = Extract<ImportOperation, { type: 'saveEntry' }>;
 export type UnpackedFiles = ReadonlyMap<PackedAttachment, StoredFile>;
+
+/** Lets sync merge the new record into one that the account turns out to have. */
+function setImportSource(
+  transaction: Transaction,
+  collection: CollectionName,
+  id: string,
+  key: string | null,
+  { updatedAt }: ImportedTimestamps,
+): void {
+  const importSource = { key, updatedAt };
+  transaction.putRow(collection, { ...transaction.requireRow(collection, id), importSource });
+}
 
 /** Writes the operations of one plan, in order, over any number of transactions. */
 export class RecordWriter {
@@ -71,6 +83,7 @@ export class RecordWriter {
       mergedIntoId: null,
       ...this.resolveTimestamps(category),
     });
+    setImportSource(transaction, 'categories', id, category.sourceId, category);
     categoryIdsByNameKey.set(getCategoryNameKey(category.name), id);
     this.addedCounts.category += 1;
   }
@@ -90,6 +103,7 @@ export class RecordWriter {
       createdAt,
       updatedAt,
     });
+    setImportSource(transaction, 'ideas', id, idea.key, idea);
     this.plan.ideaIdsByKey.set(idea.key, id);
     this.addedCounts.idea += 1;
   }
@@ -97,16 +111,17 @@ export class RecordWriter {
   /** The first thought takes the idea's `importKey`, so that a later import skips the idea. */
   private createThoughts(transaction: Transaction, idea: ImportedIdea, texts: string[]): void {
     const timestamps = this.resolveTimestamps(idea);
-    texts.forEach((text, index) =>
-      transaction.createRecord('entries', {
+    texts.forEach((text, index) => {
+      const { id } = transaction.createRecord('entries', {
         kind: 'thought',
         ideaId: null,
         text,
         occurredAt: timestamps.updatedAt + texts.length - index,
         importKey: index === 0 ? idea.importKey : null,
         ...timestamps,
-      }),
-    );
+      });
+      setImportSource(transaction, 'entries', id, idea.key, idea);
+    });
     this.addedCounts.thought += texts.length;
   }
 
@@ -138,7 +153,7 @@ export class RecordWriter {
   private createEntry(transaction: Transaction, entry: ImportedEntry): string {
     const { kind, text, importKey } = entry;
     const { createdAt, updatedAt } = this.resolveTimestamps(entry);
-    return transaction.createRecord('entries', {
+    const { id } = transaction.createRecord('entries', {
       kind,
       ideaId: this.plan.ideaIdsByKey.get(entry.ideaKey ?? '') ?? null,
       text,
@@ -146,7 +161,9 @@ export class RecordWriter {
       importKey,
       createdAt,
       updatedAt,
-    }).id;
+    });
+    setImportSource(transaction, 'entries', id, entry.key, entry);
+    return id;
   }
 
   private saveAttachment(
@@ -171,6 +188,9 @@ export class RecordWriter {
         remoteKey: null,
         ...this.resolveTimestamps(source),
       }).id;
+    if (existingId === null) {
+      setImportSource(transaction, 'attachments', id, source.sourceId, source);
+    }
     const row = transaction.requireRow('attachments', id);
     const uploadState = row.record.remoteKey === null ? 'pending' : 'uploaded';
     transaction.putRow('attachments', { ...row, localUri, uploadState });

@@ -7,6 +7,7 @@ import { isRemoteError, RemoteError } from '@/services/remoteDatabase';
 import type { NotebookStore } from '@/store/notebookStore';
 import { selectUndoRecordIds, type ToastStore } from '@/store/toastStore';
 import { promoteQueuedDrafts } from '@/sync/drafts';
+import { redirectDrafts } from '@/sync/duplicates/references';
 import { eraseRecords, type RecordReference } from '@/sync/erasure';
 import { copyGuestRows, finishGuestMerge } from '@/sync/guestMerge';
 import { downloadFile, removeErasedFiles } from '@/sync/media';
@@ -104,6 +105,7 @@ export function createSyncStore(
       if (!binding.isGuestMergeFinished) {
         await finishGuestMerge(await Notebook.open(null, services), notebook);
         // In a later run, an open editor could be about to write to the draft's key.
+        await notebook.transact(redirectDrafts);
         await notebook.transact(promoteQueuedDrafts);
         binding.isGuestMergeFinished = true;
       }
