@@ -12,6 +12,10 @@ export function pressButton(name: string | RegExp) {
   return pressControl(name, 'button');
 }
 
+export function findButton(name: string | RegExp) {
+  return screen.findByRole('button', { name });
+}
+
 export function openTab(name: string) {
   return pressControl(name, 'tab');
 }
@@ -26,6 +30,10 @@ export function enterQuery(query: string) {
 
 export function enterEntryText(text: string) {
   return fillField('Text', text);
+}
+
+export function waitForPathname(app: { getPathname(): string }, pathname: string) {
+  return waitFor(() => expect(app.getPathname()).toBe(pathname));
 }
 
 export function waitForTextRemoval(text: string) {

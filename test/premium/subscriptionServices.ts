@@ -4,6 +4,7 @@ import { selectSubscriptionStatus } from '@/store/premium/subscriptionStatus';
 
 import { createFakeBackend, EMAIL, launchDevice, PASSWORD } from '../account/devices';
 import { createFakeSubscriptionServices } from '../fakes/fakeSubscriptionServer';
+import { seedNotebook, type SeedRecords } from '../seedNotebook';
 
 /** Returns a guest's fake services whose server verifies the receipts of `FakeBilling`. */
 export function createSubscriptionServices() {
@@ -43,4 +44,18 @@ export async function launchSubscriber<AppServices extends Services & { billing:
       );
     },
   };
+}
+
+export const TRIAL_START_TIME = new Date(2027, 0, 6, 15, 30).getTime();
+
+/** Returns the services of a signed-in device whose trial started at `TRIAL_START_TIME`. */
+export async function createTrialServices(records: SeedRecords = {}) {
+  const services = await createSignedInServices();
+  services.clock.freezeAt(TRIAL_START_TIME);
+  await seedNotebook(services, records);
+  const { purchase, stores } = await launchSubscriber(services);
+  await purchase('monthly');
+  await stores.syncStore.getState().syncNow();
+  await stores.syncStore.getState().stop();
+  return services;
 }
