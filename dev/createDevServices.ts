@@ -13,6 +13,7 @@ import { FakeHaptics, FakeSystemAppearance } from '@test/fakes/interfaceServices
 import { createEmulatorServices } from './account/createEmulatorServices';
 import { createFakeAccountServices } from './account/createFakeAccountServices';
 import { addDeviceOverrides } from './device/deviceOverrides';
+import { EXAMPLE_LEGAL_URLS } from './exampleLegalUrls';
 import { addPlanOverride } from './planOverride';
 import { createFakeSyncServices } from './sync/createFakeSyncServices';
 
@@ -44,6 +45,7 @@ export function createDevServices(
     ...serverServices,
     entitlements: addPlanOverride(serverServices.entitlements, coreServices.storage),
     haptics: isPreview ? new FakeHaptics() : createHaptics(),
+    legalUrls: EXAMPLE_LEGAL_URLS,
     locale: createLocaleService(),
     systemAppearance: isPreview ? new FakeSystemAppearance() : createSystemAppearance(),
     billing: new FakeBilling(coreServices),

@@ -1,6 +1,7 @@
 import type { Services } from '@/services/services';
 import { createFakeAccountServices } from '@dev/account/createFakeAccountServices';
 import { createDeviceStandIns } from '@dev/device/createDeviceStandIns';
+import { EXAMPLE_LEGAL_URLS } from '@dev/exampleLegalUrls';
 import { createFakeSyncServices } from '@dev/sync/createFakeSyncServices';
 
 import { createFakeCoreServices } from './fakes/coreServices';
@@ -19,6 +20,7 @@ function createFakeServices() {
     ...createFakeSyncServices(accountServices, deviceServices.files),
     entitlements: new FakeEntitlements(),
     haptics: new FakeHaptics(),
+    legalUrls: EXAMPLE_LEGAL_URLS,
     locale: new FakeLocale(),
     systemAppearance: new FakeSystemAppearance(),
     billing: new FakeBilling(coreServices),

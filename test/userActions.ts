@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-type Role = 'button' | 'checkbox' | 'radio' | 'tab';
+type Role = 'button' | 'checkbox' | 'link' | 'radio' | 'tab';
 
 /** Presses the topmost control with `name`, since a sheet leaves the screen below it mounted. */
 export async function pressControl(name: string | RegExp, role: Role) {

@@ -15,7 +15,7 @@ import { readReleaseSettings } from './releaseSettings';
 import type { Services } from './services';
 
 export function createReleaseServices(): Services {
-  const { firebaseOptions, googleClientIds } = readReleaseSettings();
+  const { firebaseOptions, googleClientIds, legalUrls } = readReleaseSettings();
   const coreServices = createCoreServices();
   const persistence = createSecurePersistence(coreServices.storage);
   return {
@@ -27,6 +27,7 @@ export function createReleaseServices(): Services {
       Platform.OS === 'ios' ? googleClientIds.ios : googleClientIds.android,
     ),
     haptics: createHaptics(),
+    legalUrls,
     locale: createLocaleService(),
     systemAppearance: createSystemAppearance(),
     appVersion: `${nativeApplicationVersion} (${nativeBuildVersion})`,

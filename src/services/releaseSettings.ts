@@ -1,8 +1,11 @@
 import type { FirebaseOptions } from 'firebase/app';
 
+import type { LegalUrls } from './legalUrls';
+
 export interface ReleaseSettings {
   firebaseOptions: FirebaseOptions;
   googleClientIds: { ios: string; android: string };
+  legalUrls: LegalUrls;
 }
 
 /**
@@ -17,6 +20,8 @@ export function readReleaseSettings(): ReleaseSettings {
     EXPO_PUBLIC_FIREBASE_APP_ID: process.env.EXPO_PUBLIC_FIREBASE_APP_ID ?? '',
     EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID: process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID ?? '',
     EXPO_PUBLIC_GOOGLE_ANDROID_CLIENT_ID: process.env.EXPO_PUBLIC_GOOGLE_ANDROID_CLIENT_ID ?? '',
+    EXPO_PUBLIC_TERMS_OF_USE_URL: process.env.EXPO_PUBLIC_TERMS_OF_USE_URL ?? '',
+    EXPO_PUBLIC_PRIVACY_POLICY_URL: process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL ?? '',
   };
   const missingNames = Object.entries(variables)
     .filter(([, value]) => value.trim() === '')
@@ -33,6 +38,10 @@ export function readReleaseSettings(): ReleaseSettings {
     googleClientIds: {
       ios: variables.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,
       android: variables.EXPO_PUBLIC_GOOGLE_ANDROID_CLIENT_ID,
+    },
+    legalUrls: {
+      termsOfUse: variables.EXPO_PUBLIC_TERMS_OF_USE_URL,
+      privacyPolicy: variables.EXPO_PUBLIC_PRIVACY_POLICY_URL,
     },
   };
 }

@@ -4,6 +4,7 @@ import type { CoreServices } from './coreServices';
 import type { DeviceServices } from './deviceServices';
 import type { EntitlementService } from './entitlements';
 import type { Haptics } from './haptics';
+import type { LegalUrls } from './legalUrls';
 import type { LocaleService } from './locale';
 import type { SystemAppearance } from './systemAppearance';
 import type { SyncServices } from './syncServices';
@@ -12,6 +13,7 @@ import type { SyncServices } from './syncServices';
 export interface Services extends CoreServices, SyncServices, DeviceServices, AccountServices {
   entitlements: EntitlementService;
   haptics: Haptics;
+  legalUrls: LegalUrls;
   locale: LocaleService;
   systemAppearance: SystemAppearance;
   /** Null in a build without a billing vendor. */

@@ -5,6 +5,7 @@ import { subscriptionStrings } from '@/constants/strings/subscription';
 import { ENTITLEMENT_KEY } from '@/db/selectors';
 import { ServerError } from '@/services/serverError';
 import { findLatestNewIdeaDraft } from '@/store/ideas/ideaDrafts';
+import { EXAMPLE_LEGAL_URLS } from '@dev/exampleLegalUrls';
 import { DAY_MS } from '@domain/units';
 import { FREE_LIMITS } from '@domain/usage';
 import { buildIdea } from '@test/builders';
@@ -17,7 +18,7 @@ import {
 } from '@test/premium/subscriptionServices';
 import { renderApp } from '@test/renderApp';
 import type { SeedRecords } from '@test/seedNotebook';
-import { findButton, pressButton, waitForPathname } from '@test/userActions';
+import { findButton, pressButton, pressControl, waitForPathname } from '@test/userActions';
 
 const { outcomes } = subscriptionStrings.en;
 const START_TRIAL = 'Start my free week';
@@ -135,6 +136,31 @@ describe('the Paywall', () => {
 
     expect(await screen.findByText(outcomes.activated)).toBeOnTheScreen();
     expect(app.getNotebook().getValue(ENTITLEMENT_KEY)).toMatchObject({ plan: 'premium' });
+  });
+});
+
+describe.each([
+  { initialUrl: '/paywall', role: 'link' },
+  { initialUrl: '/about', role: 'button' },
+] as const)('the legal links on $initialUrl', ({ initialUrl, role }) => {
+  it.each([
+    ['Terms of use', EXAMPLE_LEGAL_URLS.termsOfUse],
+    ['Privacy policy', EXAMPLE_LEGAL_URLS.privacyPolicy],
+  ])('open %s at its configured URL', async (name, expectedUrl) => {
+    const { services } = await renderApp({ initialUrl });
+
+    await pressControl(name, role);
+
+    expect(services.openedUrls).toEqual([expectedUrl]);
+  });
+
+  it('report a URL that no app opens', async () => {
+    const openUrl = () => Promise.reject(new Error('No activity found'));
+    await renderApp({ initialUrl, services: createTestServices({ openUrl }) });
+
+    await pressControl('Terms of use', role);
+
+    expect(await screen.findByText(/^No app on this device can open/)).toBeOnTheScreen();
   });
 });
 

@@ -77,7 +77,7 @@ describe('a trial that ends with 40 active ideas', () => {
   it.each([
     ['the end of the trial', /^Your free trial has ended/],
     ['the real count', /holds 5 active ideas, and you have 40/],
-    ['how many ideas to complete', /complete 36 ideas to make room/],
+    ['how many ideas to complete', /To make room, complete 36 ideas/],
   ])('states %s on the Paywall', async (_description, message) => {
     await renderLapsedApp('/idea-editor');
 

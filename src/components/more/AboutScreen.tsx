@@ -7,12 +7,15 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SettingsGroup } from '@/components/ui/SettingsGroup';
+import { SettingsRow } from '@/components/ui/SettingsRow';
 import { Text } from '@/components/ui/Text';
 import { commonStrings } from '@/constants/strings/common';
 import { moreStrings } from '@/constants/strings/more';
 import { SPACING } from '@/constants/theme';
 import { useServices } from '@/hooks/useAppContext';
+import { useOpenLink } from '@/hooks/useOpenLink';
 import { useStrings } from '@/hooks/useStrings';
+import { LEGAL_DOCUMENTS } from '@/services/legalUrls';
 
 const PRIVACY_TOPICS = [
   { topic: 'guest', icon: 'cellphone', color: 'primary' },
@@ -22,9 +25,10 @@ const PRIVACY_TOPICS = [
 ] as const;
 
 export function AboutScreen(): ReactNode {
-  const { appVersion } = useServices();
+  const { appVersion, legalUrls } = useServices();
   const strings = useStrings(moreStrings);
-  const { appName } = useStrings(commonStrings);
+  const { appName, legalDocuments } = useStrings(commonStrings);
+  const openLink = useOpenLink();
 
   return (
     <Screen>
@@ -42,6 +46,17 @@ export function AboutScreen(): ReactNode {
                 </Text>
               </View>
             </View>
+          ))}
+        </SettingsGroup>
+        <SettingsGroup title={strings.legal}>
+          {LEGAL_DOCUMENTS.map((name) => (
+            <SettingsRow
+              key={name}
+              icon="open-in-new"
+              color="neutral"
+              label={legalDocuments[name]}
+              onPress={() => openLink(legalUrls[name])}
+            />
           ))}
         </SettingsGroup>
       </ScrollContent>

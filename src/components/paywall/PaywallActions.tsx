@@ -18,6 +18,7 @@ import { useStrings } from '@/hooks/useStrings';
 import type { Plan } from '@/services/billing';
 
 import { KeepAsThoughtButton } from './KeepAsThoughtButton';
+import { LegalLinks } from './LegalLinks';
 import { OutcomeBanner } from './OutcomeBanner';
 
 function StatusBanner({ offer, flow }: { offer: PlanOffer; flow: PurchaseFlow }): ReactNode {
@@ -119,6 +120,7 @@ export function PaywallActions({
       <StatusBanner offer={offer} flow={flow} />
       {isWide ? <ButtonRow>{buttons}</ButtonRow> : buttons}
       {plan && <PlanTerms plan={plan} />}
+      <LegalLinks />
     </>
   );
 }

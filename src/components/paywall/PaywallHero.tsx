@@ -9,19 +9,34 @@ import { SPACING } from '@/constants/theme';
 import { useEntitlement, useSubscriptionStatus } from '@/hooks/premium/useSubscription';
 import { useNotebook } from '@/hooks/useNotebook';
 import { useStrings } from '@/hooks/useStrings';
-import { FREE_LIMITS } from '@domain/usage';
+import { FREE_LIMITS, type UsageCounter } from '@domain/usage';
+
+/** States `count`, and how many records to complete or delete so that one more fits the limit. */
+function describeLimit(
+  counter: UsageCounter,
+  count: number,
+  strings: typeof paywallStrings.en,
+): string {
+  const limit = FREE_LIMITS[counter];
+  const excessCount = count + 1 - limit;
+  return compact([
+    strings.limitMessages[counter](count, limit),
+    excessCount > 0 && strings.freeAlternatives[counter](excessCount),
+  ]).join(' ');
+}
 
 interface PaywallHeroProps {
   reason: PaywallReason;
   draftTitle: string | undefined;
+  isCompact: boolean;
 }
 
 /** Names the reason for the Paywall, with the real count if it is a free limit. */
-export function PaywallHero({ reason, draftTitle }: PaywallHeroProps): ReactNode {
+export function PaywallHero({ reason, draftTitle, isCompact }: PaywallHeroProps): ReactNode {
   const strings = useStrings(paywallStrings);
   const explanation = useNotebook((notebook) =>
     isUsageCounter(reason)
-      ? strings.limitMessages[reason](notebook.getUsage()[reason], FREE_LIMITS[reason])
+      ? describeLimit(reason, notebook.getUsage()[reason], strings)
       : strings.featureMessages[reason],
   );
   const hasEnded = useSubscriptionStatus() === 'ended';
@@ -40,6 +55,7 @@ export function PaywallHero({ reason, draftTitle }: PaywallHeroProps): ReactNode
         color="premium"
         title={strings.titles[reason]}
         message={message}
+        isCompact={isCompact}
       />
     </View>
   );

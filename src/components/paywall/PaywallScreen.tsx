@@ -6,7 +6,7 @@ import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { isUsageCounter, type PaywallReason } from '@/constants/paywall';
+import type { PaywallReason } from '@/constants/paywall';
 import { usePlans } from '@/hooks/paywall/usePlans';
 import { usePurchaseFlow } from '@/hooks/paywall/usePurchaseFlow';
 import { useSubscriptionStatus } from '@/hooks/premium/useSubscription';
@@ -17,7 +17,6 @@ import type { PlanId } from '@/services/billing';
 import { canKeepDraftAsThought } from '@/store/ideas/ideaDraftThoughts';
 
 import { BenefitList } from './BenefitList';
-import { FreeAlternative } from './FreeAlternative';
 import { PaywallActions } from './PaywallActions';
 import { PaywallHero } from './PaywallHero';
 import { PaywallSuccess } from './PaywallSuccess';
@@ -78,7 +77,7 @@ export function PaywallScreen({ reason, draftTitle }: PaywallScreenProps): React
     <Screen>
       <Header leading="close">{billing && <RestoreButton flow={flow} />}</Header>
       <ScrollContent>
-        <PaywallHero reason={reason} draftTitle={draftTitle} />
+        <PaywallHero reason={reason} draftTitle={draftTitle} isCompact={offersThought} />
         {hasFixedFooter && <BenefitList />}
         {offer.status === 'loading' && <LoadingState />}
         {selectedPlan && (
@@ -94,7 +93,6 @@ export function PaywallScreen({ reason, draftTitle }: PaywallScreenProps): React
             <BenefitList />
           </>
         )}
-        {isUsageCounter(reason) && <FreeAlternative counter={reason} />}
       </ScrollContent>
       {hasFixedFooter && <ScreenFooter>{actions}</ScreenFooter>}
     </Screen>

@@ -3,12 +3,11 @@ import { Platform } from 'react-native';
 
 import { SettingsGroup } from '@/components/ui/SettingsGroup';
 import { SettingsRow } from '@/components/ui/SettingsRow';
-import { commonStrings } from '@/constants/strings/common';
 import { subscriptionStrings } from '@/constants/strings/subscription';
 import { useServices } from '@/hooks/useAppContext';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useOpenLink } from '@/hooks/useOpenLink';
 import { useStrings } from '@/hooks/useStrings';
-import { useToast } from '@/hooks/useToast';
 import type { SubscriptionStatus } from '@/store/premium/subscriptionStatus';
 import { PREMIUM_GRACE_PERIOD_MS, type Entitlement } from '@domain/entitlement';
 
@@ -23,19 +22,11 @@ interface SubscriptionDetailsProps {
 }
 
 export function SubscriptionDetails({ entitlement, status }: SubscriptionDetailsProps): ReactNode {
-  const { billing, logger, openUrl } = useServices();
+  const { billing } = useServices();
   const strings = useStrings(subscriptionStrings);
-  const { linkFailed } = useStrings(commonStrings);
   const { formatDate } = useFormatter();
-  const { showToast } = useToast();
+  const openLink = useOpenLink();
   const { source, expiresAt } = entitlement;
-
-  function openManagementPage(): void {
-    openUrl(MANAGEMENT_URL).catch((error: unknown) => {
-      logger.logError('Opening the subscription management page failed', error);
-      showToast(linkFailed);
-    });
-  }
 
   return (
     <SettingsGroup>
@@ -66,7 +57,7 @@ export function SubscriptionDetails({ entitlement, status }: SubscriptionDetails
           color="neutral"
           label={strings.manage}
           description={strings.manageDescription}
-          onPress={openManagementPage}
+          onPress={() => openLink(MANAGEMENT_URL)}
         />
       )}
     </SettingsGroup>

@@ -15,6 +15,8 @@ export interface HeroProps {
   /** Inside a sheet, use `sheetTitle`. */
   titleVariant?: 'heading' | 'sheetTitle';
   message?: string;
+  /** Shows the small icon, as a short layout always does. */
+  isCompact?: boolean;
   /** Buttons. */
   children?: ReactNode;
 }
@@ -26,13 +28,14 @@ export function Hero({
   title,
   titleVariant = 'heading',
   message,
+  isCompact,
   children,
 }: HeroProps): ReactNode {
   const isShort = useIsShortLayout();
 
   return (
     <View style={styles.hero}>
-      <IconTile icon={icon} color={color} size={isShort ? 'medium' : 'large'} />
+      <IconTile icon={icon} color={color} size={isShort || isCompact ? 'medium' : 'large'} />
       <Text role="heading" variant={titleVariant} align="center" style={styles.title}>
         {title}
       </Text>

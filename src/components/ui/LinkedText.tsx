@@ -2,11 +2,8 @@ import { tokenize } from 'linkifyjs';
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 
-import { commonStrings } from '@/constants/strings/common';
-import { useServices } from '@/hooks/useAppContext';
-import { useStrings } from '@/hooks/useStrings';
+import { useOpenLink } from '@/hooks/useOpenLink';
 import { useTheme } from '@/hooks/useTheme';
-import { useToast } from '@/hooks/useToast';
 
 import { Text, type TextProps } from './Text';
 
@@ -19,14 +16,8 @@ interface LinkedTextProps extends Omit<TextProps, 'children'> {
 
 /** Shows `text` with its web and e-mail addresses as links. */
 export function LinkedText({ text, ...props }: LinkedTextProps): ReactNode {
-  const { openUrl } = useServices();
   const { colors } = useTheme();
-  const strings = useStrings(commonStrings);
-  const { showToast } = useToast();
-
-  function openLink(url: string): void {
-    openUrl(url).catch(() => showToast(strings.linkFailed));
-  }
+  const openLink = useOpenLink();
 
   return (
     <Text {...props}>

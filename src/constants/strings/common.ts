@@ -38,6 +38,7 @@ export const commonStrings = defineCatalog({
     saveFailed: 'Couldn’t save. Free up some storage and try again.',
     draftSaveFailed: 'Couldn’t store your draft. Keep the app open and free up some storage.',
     linkFailed: 'No app on this device can open that link.',
+    legalDocuments: { termsOfUse: 'Terms of use', privacyPolicy: 'Privacy policy' },
     errorTitle: 'Something went wrong',
     errorMessage: 'Your notes are safe. Please try again.',
     notFoundTitle: 'This is no longer here',
@@ -81,6 +82,7 @@ export const commonStrings = defineCatalog({
     draftSaveFailed:
       'Dein Entwurf wurde nicht gesichert. Lass die App geöffnet und gib Speicherplatz frei.',
     linkFailed: 'Keine App auf diesem Gerät kann den Link öffnen.',
+    legalDocuments: { termsOfUse: 'Nutzungsbedingungen', privacyPolicy: 'Datenschutzerklärung' },
     errorTitle: 'Etwas ist schiefgelaufen',
     errorMessage: 'Deine Notizen sind sicher. Bitte versuche es erneut.',
     notFoundTitle: 'Das gibt es nicht mehr',

@@ -19,6 +19,7 @@ export const moreStrings = defineCatalog({
     followsDevice: 'Follows your device’s setting',
     about: 'About',
     version: (version: string): string => `Version ${version}`,
+    legal: 'Legal',
     privacy: 'Your privacy',
     privacyStatements: {
       guest: {
@@ -64,6 +65,7 @@ export const moreStrings = defineCatalog({
     followsDevice: 'Folgt der Einstellung deines Geräts',
     about: 'Über die App',
     version: (version: string): string => `Version ${version}`,
+    legal: 'Rechtliches',
     privacy: 'Datenschutz',
     privacyStatements: {
       guest: {

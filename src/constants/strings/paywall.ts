@@ -19,8 +19,7 @@ function describeAlternativeInEnglish(
   singular: string,
   plural: string,
 ): (count: number) => string {
-  return (count) =>
-    `On the free plan, ${verb} ${count} ${selectPlural(count, singular, plural)} to make room.`;
+  return (count) => `To make room, ${verb} ${count} ${selectPlural(count, singular, plural)}.`;
 }
 
 function describeAlternativeInGerman(
@@ -29,7 +28,7 @@ function describeAlternativeInGerman(
   plural: string,
 ): (count: number) => string {
   return (count) =>
-    `Kostenlos geht es weiter, wenn du ${count} ${selectPlural(count, singular, plural)} ${verb}.`;
+    `Platz schaffst du, wenn du ${count} ${selectPlural(count, singular, plural)} ${verb}.`;
 }
 
 export const paywallStrings = defineCatalog({
