@@ -19,7 +19,7 @@ export const exportStrings = defineCatalog({
     preparing: 'Preparing your export',
     preparingBackup: 'Packing your backup',
     failed: 'Couldn’t export. Free up some storage and try again.',
-    backupTooLarge: 'A backup holds up to 4 GB of files. Remove some, or export without them.',
+    backupTooLarge: 'A backup holds up to 20 GB of files. Remove some, or export without them.',
     describeMissingFiles: (count: number) =>
       selectPlural(
         count,
@@ -48,7 +48,7 @@ export const exportStrings = defineCatalog({
     preparingBackup: 'Backup wird gepackt',
     failed: 'Export fehlgeschlagen. Gib Speicherplatz frei und versuche es erneut.',
     backupTooLarge:
-      'Ein Backup fasst bis zu 4 GB an Dateien. Entferne einige oder exportiere ohne sie.',
+      'Ein Backup fasst bis zu 20 GB an Dateien. Entferne einige oder exportiere ohne sie.',
     describeMissingFiles: (count) =>
       selectPlural(
         count,

@@ -6,7 +6,7 @@ import type { FileSystem } from '@/services/files';
 import type { OutgoingFile } from '@/services/shareOut';
 import { deleteStoredFiles } from '@/store/attachments/fileIngestion';
 import { findLocalFiles } from '@/store/attachments/localFiles';
-import { MAX_ATTACHMENT_BYTES, MAX_ATTACHMENT_COUNT } from '@/utils/export/zipWriter';
+import { IMPORT_LIMITS } from '@/utils/import/importLimits';
 import type { Task } from '@/utils/task';
 
 import { createExportSnapshot, type ExportSnapshot } from './exportSnapshot';
@@ -24,16 +24,17 @@ export interface ExportFile extends OutgoingFile {
 }
 
 export class BackupTooLargeError extends Error {
-  constructor(fileCount: number, byteCount: number) {
-    super(`${fileCount} files with ${byteCount} bytes do not fit in one ZIP archive`);
+  constructor(byteCount: number) {
+    super(`byteCount is ${byteCount}, above the import limit of ${IMPORT_LIMITS.attachmentBytes}`);
     this.name = 'BackupTooLargeError';
   }
 }
 
+/** Refuses a backup that could not be imported again. */
 function checkBackupSize(backupFiles: BackupFile[]): void {
   const byteCount = sumBy(backupFiles, ({ attachment }) => attachment.sizeBytes);
-  if (byteCount > MAX_ATTACHMENT_BYTES || backupFiles.length > MAX_ATTACHMENT_COUNT) {
-    throw new BackupTooLargeError(backupFiles.length, byteCount);
+  if (byteCount > IMPORT_LIMITS.attachmentBytes) {
+    throw new BackupTooLargeError(byteCount);
   }
 }
 

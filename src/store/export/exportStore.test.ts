@@ -4,6 +4,7 @@ import { strFromU8, unzipSync } from 'fflate';
 import Papa from 'papaparse';
 
 import { writeFile } from '@/services/files';
+import { IMPORT_LIMITS } from '@/utils/import/importLimits';
 import { COLLECTION_NAMES, type Idea } from '@domain/records';
 import { buildAttachment, buildCategory, buildEntry, buildIdea } from '@test/builders';
 import { TransferDevice } from '@test/transfer/transferDevice';
@@ -144,10 +145,12 @@ describe('a full backup', () => {
     expect(files[`attachments/${attachment.id}-Quote.pdf`]).toEqual(FILE_BYTES);
   });
 
-  it('is refused if its files exceed what a ZIP archive can address', async () => {
+  it('is refused if its files exceed what an import accepts', async () => {
     const { device, attachment } = await createDeviceWithAttachment('Quote.pdf', true);
     await device.write((transaction) =>
-      transaction.updateRecord('attachments', attachment.id, { sizeBytes: 2 ** 32 }),
+      transaction.updateRecord('attachments', attachment.id, {
+        sizeBytes: IMPORT_LIMITS.attachmentBytes + 1,
+      }),
     );
 
     await device.exportState.shareExport('backup');
