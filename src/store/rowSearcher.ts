@@ -55,8 +55,9 @@ export class RowSearcher<Row extends object> {
   /** Folds `rows` in the background, so that the first keystroke does not have to. */
   async prepare(rows: readonly Row[]): Promise<void> {
     if (!this.matchStacks.has(rows)) {
-      await forEachInTimeSlices(rows, (row) => this.getFoldedText(row));
-      this.getMatchStack(rows);
+      const foldedTexts: string[] = [];
+      await forEachInTimeSlices(rows, (row) => foldedTexts.push(this.getFoldedText(row)));
+      this.getMatchStack(rows, foldedTexts);
     }
   }
 
@@ -69,10 +70,11 @@ export class RowSearcher<Row extends object> {
     return foldedText;
   }
 
-  private getMatchStack(rows: readonly Row[]): Matches<Row>[] {
+  private getMatchStack(rows: readonly Row[], preparedTexts?: string[]): Matches<Row>[] {
     let stack = this.matchStacks.get(rows);
     if (!stack) {
-      stack = [{ foldedQuery: '', rows, foldedTexts: rows.map((row) => this.getFoldedText(row)) }];
+      const foldedTexts = preparedTexts ?? rows.map((row) => this.getFoldedText(row));
+      stack = [{ foldedQuery: '', rows, foldedTexts }];
       this.matchStacks.set(rows, stack);
     }
     return stack;
