@@ -131,6 +131,21 @@ describe('a full backup', () => {
     expect(files[path]).toEqual(FILE_BYTES);
   });
 
+  it('marks its entries as Unix files, so that unzip keeps their accented names', async () => {
+    const { device } = await createDeviceWithAttachment('Café.pdf', true);
+
+    const { bytes } = await device.exportFile('backup');
+
+    const modes = new Set<number>();
+    unzipSync(bytes, {
+      filter: ({ attrs }) => {
+        modes.add(attrs >>> 16);
+        return false;
+      },
+    });
+    expect([...modes]).toEqual([0o100644]);
+  });
+
   it('downloads a file that is only in the media store', async () => {
     const { device, attachment } = await createDeviceWithAttachment('Quote.pdf', false);
     const localUri = device.services.files.generatePath('pdf');

@@ -1,8 +1,11 @@
-import { Zip } from 'fflate';
+import { Zip, type ZipAttributes } from 'fflate';
 
 import { UncompressedZipFile } from './uncompressedZipFile';
 
 export type WriteChunk = (chunk: Uint8Array) => Promise<void>;
+
+/** Info-ZIP's `unzip` decodes the name of an MS-DOS entry, fflate's default, as code page 437. */
+const UNIX_FILE_ATTRIBUTES: ZipAttributes = { os: 3, attrs: 0o100644 << 16 };
 
 /** Writes a ZIP archive as a stream, one file after the other. */
 export class ZipWriter {
@@ -22,7 +25,7 @@ export class ZipWriter {
   /** `writeContent` passes the file's bytes, in order, to the function that it receives. */
   async addFile(path: string, writeContent: (write: WriteChunk) => Promise<void>): Promise<void> {
     const file = new UncompressedZipFile(path);
-    file.mtime = this.modifiedAt;
+    Object.assign(file, UNIX_FILE_ATTRIBUTES, { mtime: this.modifiedAt });
     this.zip.add(file);
     await writeContent((chunk) => {
       file.push(chunk);
