@@ -22,7 +22,8 @@ export function TimelineScreen({ kind }: { kind: EntryKind }): ReactNode {
   const strings = useStrings(entryStrings);
   const openEditor = useOpenEntryEditor();
   const { selectedId, openDetail, clearSelection } = useDetailSelection((id) => `/entry/${id}`);
-  const hasEntries = useNotebook(({ indexes }) => indexes.entries.getSize(kind) > 0);
+  // The usage counts are known before the history loads, so loading does not change the layout.
+  const hasEntries = useNotebook((notebook) => notebook.getUsage()[`${kind}Count`] > 0);
 
   const list = (
     <>
@@ -35,18 +36,25 @@ export function TimelineScreen({ kind }: { kind: EntryKind }): ReactNode {
       <AddButton label={strings[kind].add} onPress={() => openEditor({ kind })} />
     </>
   );
-  const detail = selectedId ? (
-    <EntryDetail key={selectedId} entryId={selectedId} leading="none" onDeleted={clearSelection} />
-  ) : (
-    hasEntries && (
-      <EmptyState
-        icon="text-box-outline"
-        color="neutral"
-        title={strings[kind].selectTitle}
-        message={strings.selectMessage}
+  const selectionPrompt = hasEntries ? (
+    <EmptyState
+      icon="text-box-outline"
+      color="neutral"
+      title={strings[kind].selectTitle}
+      message={strings.selectMessage}
+    />
+  ) : null;
+  const detail =
+    selectedId === null ? (
+      selectionPrompt
+    ) : (
+      <EntryDetail
+        key={selectedId}
+        entryId={selectedId}
+        leading="none"
+        onDeleted={clearSelection}
       />
-    )
-  );
+    );
 
   return (
     <Screen isTab>

@@ -21,11 +21,14 @@ function getIdeaPath(id: string): `/idea/${string}` {
   return `/idea/${id}`;
 }
 
-function selectHasNotes(notebook: Notebook): boolean {
+function selectHasIdeas(notebook: Notebook): boolean {
   return (
-    Object.values(notebook.getUsage()).some((count) => count > 0) ||
-    notebook.indexes.ideas.getSize('completed') > 0
+    notebook.getUsage().activeIdeaCount > 0 || notebook.indexes.ideas.get('completed').length > 0
   );
+}
+
+function selectHasNotes(notebook: Notebook): boolean {
+  return selectHasIdeas(notebook) || Object.values(notebook.getUsage()).some((count) => count > 0);
 }
 
 export function IdeasScreen(): ReactNode {
@@ -34,6 +37,7 @@ export function IdeasScreen(): ReactNode {
   const dumpStrings = useStrings(brainDumpStrings);
   const { filters } = useIdeaFilters();
   const { selectedId, openDetail, clearSelection } = useDetailSelection(getIdeaPath);
+  const hasIdeas = useNotebook(selectHasIdeas);
   const hasNotes = useNotebook(selectHasNotes);
 
   function openEditor(): void {
@@ -59,16 +63,17 @@ export function IdeasScreen(): ReactNode {
     </>
   );
 
+  const selectionPrompt = hasIdeas ? (
+    <EmptyState
+      icon="lightbulb-outline"
+      color="neutral"
+      title={strings.selectTitle}
+      message={strings.selectMessage}
+    />
+  ) : null;
   const detail =
     selectedId === null ? (
-      hasNotes && (
-        <EmptyState
-          icon="lightbulb-outline"
-          color="neutral"
-          title={strings.selectTitle}
-          message={strings.selectMessage}
-        />
-      )
+      selectionPrompt
     ) : (
       <IdeaDetail key={selectedId} ideaId={selectedId} leading="none" onClose={clearSelection} />
     );

@@ -7,28 +7,33 @@ import { useTheme } from '@/hooks/useTheme';
 
 interface SplitViewProps {
   list: ReactNode;
-  /** Rendered only in a wide layout. */
+  /** Rendered only in a wide layout. With null, `list` is a centred column. */
   detail: ReactNode;
 }
 
 /** `list` keeps its position in the tree, and so its state, when the layout changes. */
 export function SplitView({ list, detail }: SplitViewProps): ReactNode {
   const { colors } = useTheme();
-  const isWide = useIsWideLayout();
+  const hasDetailPane = useIsWideLayout() && detail !== null;
   const width = useListPaneWidth();
 
   return (
     <View style={styles.container}>
-      <View style={isWide ? [styles.listPane, { width, borderColor: colors.border }] : styles.fill}>
+      <View
+        style={
+          hasDetailPane ? [styles.listPane, { width, borderColor: colors.border }] : styles.column
+        }
+      >
         {list}
       </View>
-      {isWide && <View style={styles.fill}>{detail}</View>}
+      {hasDetailPane && <View style={styles.fill}>{detail}</View>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, flexDirection: 'row' },
+  container: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
+  column: { flex: 1, maxWidth: SIZES.contentMaxWidth },
   listPane: { borderRightWidth: SIZES.border },
   fill: { flex: 1 },
 });
