@@ -4,8 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { ReminderLink } from '@/components/calendar/ReminderLink';
 import { SyncNotices } from '@/components/sync/SyncNotices';
 import { Chip } from '@/components/ui/Chip';
+import { IconButton } from '@/components/ui/IconButton';
 import { LinkedText } from '@/components/ui/LinkedText';
 import { MetaText } from '@/components/ui/MetaText';
+import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { commonStrings } from '@/constants/strings/common';
 import { ideaStrings } from '@/constants/strings/ideas';
@@ -15,6 +17,7 @@ import type { IdeaRow } from '@/db/rows';
 import { useCategory } from '@/hooks/categories/useCategories';
 import { useIdeaActions } from '@/hooks/ideas/useIdeaActions';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useStrings } from '@/hooks/useStrings';
 
 /** The fields of an idea, above its history. */
@@ -25,17 +28,18 @@ export function IdeaSummary({ row }: { row: IdeaRow }): ReactNode {
   const { formatDayAndTime } = useFormatter();
   const { toggleCompleted } = useIdeaActions();
   const category = useCategory(idea.categoryId);
+  const StatusControl = useHasLargeText() ? IconButton : Chip;
   const isCompleted = idea.status === 'completed';
 
   return (
     <View style={styles.summary}>
-      <View style={styles.chips}>
+      <View style={styles.statusRow}>
         <View style={styles.properties}>
-          <Chip {...URGENCY_STYLES[idea.urgency]} label={urgencies[idea.urgency]} />
-          <Chip label={category?.name ?? uncategorised} dotColor={category?.color} />
+          <Tag {...URGENCY_STYLES[idea.urgency]} label={urgencies[idea.urgency]} />
+          <Tag label={category?.name ?? uncategorised} dotColor={category?.color} />
         </View>
-        <Chip
-          icon={isCompleted ? 'restore' : 'check'}
+        <StatusControl
+          icon={isCompleted ? 'restore' : 'check-circle-outline'}
           label={isCompleted ? strings.reopen : strings.complete}
           onPress={() => toggleCompleted(idea)}
         />
@@ -59,13 +63,6 @@ export function IdeaSummary({ row }: { row: IdeaRow }): ReactNode {
 
 const styles = StyleSheet.create({
   summary: { gap: SPACING.sm },
-  chips: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    alignItems: 'flex-start',
-    gap: SPACING.sm,
-    marginBottom: SPACING.xs,
-  },
-  properties: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, maxWidth: '100%' },
+  statusRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  properties: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
 });
