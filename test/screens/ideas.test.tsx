@@ -38,6 +38,16 @@ describe('completing', () => {
     await waitFor(() => expect(app.getNotebook().getUsage().activeIdeaCount).toBe(7));
   });
 
+  test('hides the toast when its message is pressed, and keeps the completion', async () => {
+    const app = await renderApp({ records: { ideas: [idea] } });
+    await pressControl('Complete Fix bike', 'checkbox');
+
+    await fireEvent.press(await screen.findByText('Idea completed'));
+
+    expect(screen.queryByText('Idea completed')).toBeNull();
+    expect(app.getNotebook().getUsage().activeIdeaCount).toBe(0);
+  });
+
   test('opens the Paywall with the real count instead of reopening above the limit', async () => {
     const ideas = [completedIdea, ...buildActiveIdeas(40)];
     await renderApp({ records: { ideas }, initialUrl: `/idea/${completedIdea.id}` });

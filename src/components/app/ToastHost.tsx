@@ -1,9 +1,7 @@
-import { useSegments } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, useWindowDimensions } from 'react-native';
+import { AccessibilityInfo, Platform, Pressable, StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { useStore } from 'zustand';
 
@@ -11,44 +9,18 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { commonStrings } from '@/constants/strings/common';
 import { ANIMATION_DURATION_MS, RADIUS, SIZES, SPACING } from '@/constants/theme';
+import { useToastPosition } from '@/hooks/app/useToastPosition';
 import { useStores } from '@/hooks/useAppContext';
-import { useIsShortLayout } from '@/hooks/useIsShortLayout';
-import { useIsWideLayout, useListPaneWidth } from '@/hooks/useIsWideLayout';
 import { useStrings } from '@/hooks/useStrings';
 import { useTheme } from '@/hooks/useTheme';
 import type { Toast } from '@/store/toastStore';
 
 const TOAST_DURATION_MS = 6000;
 
-/** Keeps its children clear of the tab bar, a footer, the + button, a sheet and the keyboard. */
-function ToastFrame({ children }: { children: ReactNode }): ReactNode {
-  const insets = useSafeAreaInsets();
-  const windowWidth = useWindowDimensions().width;
-  const listPaneWidth = useListPaneWidth();
-  const paneWidth = useIsWideLayout() ? listPaneWidth : windowWidth;
-  const [group, tab]: string[] = useSegments();
-  const isAboveSheet = group === '(modals)';
-  const hasAddButton = group === '(tabs)' && tab !== 'more';
-  const barHeight = useIsShortLayout() && hasAddButton ? SIZES.touchTarget : SIZES.tabBar;
-  const width = paneWidth - 2 * SPACING.lg - (hasAddButton ? SIZES.addButton + SPACING.md : 0);
-  const left = hasAddButton ? insets.left + SPACING.lg : (windowWidth - width) / 2;
-  const verticalPosition = isAboveSheet
-    ? { top: insets.top + SPACING.sm }
-    : { bottom: insets.bottom + barHeight + SPACING.lg + SPACING.xs };
-
-  return (
-    <KeyboardStickyView
-      enabled={!isAboveSheet}
-      style={[styles.frame, verticalPosition, { left, width }]}
-    >
-      {children}
-    </KeyboardStickyView>
-  );
-}
-
 function ToastView({ toast, onHide }: { toast: Toast; onHide(): void }): ReactNode {
   const { colors, shadows } = useTheme();
   const strings = useStrings(commonStrings);
+  const position = useToastPosition();
 
   function handleUndo(): void {
     // The write is queued first, so sync never sees the record released but not yet restored.
@@ -57,14 +29,17 @@ function ToastView({ toast, onHide }: { toast: Toast; onHide(): void }): ReactNo
   }
 
   return (
-    <ToastFrame>
+    <KeyboardStickyView enabled={'bottom' in position} style={[styles.frame, position]}>
       <Animated.View
         entering={FadeInDown.duration(ANIMATION_DURATION_MS)}
         style={[styles.toast, { backgroundColor: colors.text, boxShadow: shadows.floating }]}
       >
-        <Text variant="secondary" color="background" style={styles.message}>
-          {toast.message}
-        </Text>
+        {/* A press uncovers what is below, which a screen reader can reach anyway. */}
+        <Pressable accessible={false} tabIndex={-1} onPress={onHide} style={styles.message}>
+          <Text variant="secondary" color="background">
+            {toast.message}
+          </Text>
+        </Pressable>
         {toast.undo && (
           <Touchable label={strings.undo} onPress={handleUndo} style={styles.action}>
             <Text variant="button" color="background">
@@ -73,7 +48,7 @@ function ToastView({ toast, onHide }: { toast: Toast; onHide(): void }): ReactNo
           </Touchable>
         )}
       </Animated.View>
-    </ToastFrame>
+    </KeyboardStickyView>
   );
 }
 
@@ -107,19 +82,12 @@ export function ToastHost({ overlayKey }: { overlayKey: number }): ReactNode {
 
 const styles = StyleSheet.create({
   frame: { position: 'absolute' },
-  toast: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    minHeight: SIZES.button,
-    paddingHorizontal: SPACING.lg,
-    borderRadius: RADIUS.control,
-  },
-  message: { flex: 1, paddingVertical: SPACING.sm },
-  action: {
-    alignSelf: 'stretch',
+  toast: { flexDirection: 'row', minHeight: SIZES.button, borderRadius: RADIUS.control },
+  message: {
+    flex: 1,
     justifyContent: 'center',
-    marginRight: -SPACING.lg,
-    paddingLeft: SPACING.sm,
-    paddingRight: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
   },
+  action: { justifyContent: 'center', paddingRight: SPACING.lg },
 });
