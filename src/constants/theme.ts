@@ -6,6 +6,9 @@ export const RADIUS = { control: 12, card: 14, sheet: 24, full: 999 } as const;
 
 export const ICON_SIZES = { xs: 14, sm: 16, md: 20, lg: 24, xl: 48 } as const;
 
+/** Icons follow the text size up to these factors, beyond which they would crowd out the text. */
+export const MAX_ICON_SCALES = { xs: 1.75, sm: 1.75, md: 1.5, lg: 1.25, xl: 1 } as const;
+
 export const SIZES = {
   touchTarget: 44,
   button: 48,

@@ -78,7 +78,11 @@ export function TabBar({ state, emitter, navigateToTab, insets }: BottomTabBarPr
                   isSelected && { backgroundColor: tints.primary },
                 ]}
               >
-                <Icon name={isSelected ? selectedIcon : icon} color={color} />
+                <Icon
+                  name={isSelected ? selectedIcon : icon}
+                  color={color}
+                  allowFontScaling={false}
+                />
               </View>
               <Text
                 variant="captionMedium"

@@ -49,7 +49,7 @@ export function ThumbnailButton({ icon, color, ...props }: ThumbnailButtonProps)
   return (
     <Touchable {...props} style={styles.button}>
       <View style={[styles.badge, { backgroundColor: colors.surface, boxShadow: shadows.card }]}>
-        <Icon name={icon} size="sm" color={color} />
+        <Icon name={icon} size="sm" color={color} allowFontScaling={false} />
       </View>
     </Touchable>
   );

@@ -71,7 +71,8 @@ const styles = StyleSheet.create({
   meters: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: SPACING.sm,
+    columnGap: SPACING.sm,
+    rowGap: SPACING.lg,
     paddingHorizontal: SPACING.md,
     paddingTop: SPACING.xs,
     paddingBottom: SPACING.sm,

@@ -39,6 +39,7 @@ interface PaywallScreenProps {
 
 export function PaywallScreen({ reason, draftTitle }: PaywallScreenProps): ReactNode {
   const { billing } = useServices();
+  const isWide = useIsWideLayout();
   const hasFixedFooter = useHasFixedFooter();
   // In the grace period Premium still works, and the user can already subscribe again.
   const isActive = useSubscriptionStatus() === 'active';
@@ -53,6 +54,7 @@ export function PaywallScreen({ reason, draftTitle }: PaywallScreenProps): React
       canKeepDraftAsThought(notebook, draftTitle),
   );
   const selectedPlan = offer.plans.find(({ id }) => id === selectedPlanId) ?? offer.plans[0];
+  const hasStackedButtons = offersThought && !isWide;
   const hasDraft = Boolean(draftTitle);
 
   if (isActive) {
@@ -77,7 +79,7 @@ export function PaywallScreen({ reason, draftTitle }: PaywallScreenProps): React
     <Screen>
       <Header leading="close">{billing && <RestoreButton flow={flow} />}</Header>
       <ScrollContent>
-        <PaywallHero reason={reason} draftTitle={draftTitle} isCompact={offersThought} />
+        <PaywallHero reason={reason} draftTitle={draftTitle} isCompact={hasStackedButtons} />
         {hasFixedFooter && <BenefitList />}
         {offer.status === 'loading' && <LoadingState />}
         {selectedPlan && (

@@ -11,6 +11,7 @@ import { entryStrings } from '@/constants/strings/entries';
 import { trashStrings } from '@/constants/strings/trash';
 import { SPACING } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useStrings } from '@/hooks/useStrings';
 import type { TrashItem } from '@/store/trash/trash';
 
@@ -27,6 +28,7 @@ export function TrashCard({ item, daysLeft, onRestore, onErase }: TrashCardProps
   const strings = useStrings(trashStrings);
   const kindStrings = useStrings(entryStrings);
   const { formatDay, formatFileSize } = useFormatter();
+  const hasLargeText = useHasLargeText();
 
   let title: string;
   let description: string;
@@ -52,7 +54,7 @@ export function TrashCard({ item, daysLeft, onRestore, onErase }: TrashCardProps
 
   return (
     <Card style={styles.card}>
-      {tile}
+      {!hasLargeText && <View style={styles.tile}>{tile}</View>}
       <View style={styles.labels}>
         <Text variant="bodyMedium" numberOfLines={2}>
           {title}
@@ -90,5 +92,6 @@ const styles = StyleSheet.create({
     marginBottom: SPACING.sm,
     paddingRight: SPACING.xs,
   },
-  labels: { flex: 1, gap: SPACING.xxs, paddingLeft: SPACING.md },
+  tile: { marginRight: SPACING.md },
+  labels: { flex: 1, gap: SPACING.xxs },
 });

@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     minHeight: SIZES.button,
     paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.xs,
+    paddingVertical: SPACING.sm,
     borderRadius: RADIUS.control,
   },
   textButton: { minHeight: SIZES.touchTarget },

@@ -78,6 +78,7 @@ const styles = StyleSheet.create({
     gap: SPACING.xs + SPACING.xxs,
     minHeight: SIZES.chip,
     paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
     borderRadius: RADIUS.full,
   },
   label: { flexShrink: 1 },

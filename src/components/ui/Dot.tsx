@@ -1,21 +1,25 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { RADIUS, SIZES } from '@/constants/theme';
+import { MAX_ICON_SCALES, RADIUS, SIZES } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import type { CategoryColor } from '@domain/records';
 
+const DIAMETERS = { small: SIZES.dot, large: SIZES.largeDot } as const;
+
 interface DotProps {
   color: CategoryColor;
-  size?: 'small' | 'large';
+  size?: keyof typeof DIAMETERS;
 }
 
 export function Dot({ color, size = 'small' }: DotProps): ReactNode {
-  const { categoryColors } = useTheme();
-  return <View style={[styles[size], { backgroundColor: categoryColors[color] }]} />;
-}
+  const backgroundColor = useTheme().categoryColors[color];
+  const { fontScale } = useWindowDimensions();
+  const diameter = DIAMETERS[size] * Math.min(fontScale, MAX_ICON_SCALES.sm);
 
-const styles = StyleSheet.create({
-  small: { width: SIZES.dot, height: SIZES.dot, borderRadius: RADIUS.full },
-  large: { width: SIZES.largeDot, height: SIZES.largeDot, borderRadius: RADIUS.full },
-});
+  return (
+    <View
+      style={{ width: diameter, height: diameter, borderRadius: RADIUS.full, backgroundColor }}
+    />
+  );
+}

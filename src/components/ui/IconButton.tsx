@@ -29,7 +29,7 @@ export function IconButton({
       <Icon name={icon} color={color} size={size} />
       {isLocked && (
         <View style={styles.lock}>
-          <LockMark size="xs" />
+          <LockMark isBadge />
         </View>
       )}
     </Touchable>

@@ -29,7 +29,7 @@ export function IconTile({ icon, color = 'primary', size = 'medium' }: IconTileP
         { width: length, height: length, borderRadius, backgroundColor: tints[color] },
       ]}
     >
-      <Icon name={icon} size={iconSize} color={color} />
+      <Icon name={icon} size={iconSize} color={color} allowFontScaling={false} />
     </View>
   );
 }

@@ -6,11 +6,12 @@ import { useStrings } from '@/hooks/useStrings';
 
 import { Icon } from './Icon';
 
-export function LockMark({ size = 'sm' }: { size?: 'xs' | 'sm' }): ReactNode {
+/** `isBadge` selects the small, fixed size for the corner of another icon. */
+export function LockMark({ isBadge = false }: { isBadge?: boolean }): ReactNode {
   const strings = useStrings(commonStrings);
   return (
     <View role="img" aria-label={strings.needsPremium}>
-      <Icon name="lock" size={size} color="premium" />
+      <Icon name="lock" size={isBadge ? 'xs' : 'sm'} color="premium" allowFontScaling={!isBadge} />
     </View>
   );
 }

@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     minHeight: SIZES.searchField,
     paddingLeft: SPACING.sm,
     paddingRight: 0,
-    paddingVertical: 0,
+    paddingVertical: SPACING.sm,
     fontSize: TYPOGRAPHY.body.fontSize,
     outlineStyle: 'solid',
     outlineWidth: 0,

@@ -130,7 +130,7 @@ const styles = StyleSheet.create({
     minHeight: SIZES.button,
     paddingHorizontal: SPACING.lg,
   },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, paddingVertical: SPACING.xs },
   scrollView: { flexGrow: 0 },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
   // The footer holds most of the gap, so scrolled content never touches its buttons.

@@ -36,5 +36,6 @@ const styles = StyleSheet.create({
     maxWidth: SIZES.contentMaxWidth,
     minHeight: SIZES.header,
     paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
   },
 });

@@ -42,6 +42,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     minHeight: SIZES.tag,
     paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xxs,
     borderRadius: RADIUS.full,
   },
   label: { flexShrink: 1 },
