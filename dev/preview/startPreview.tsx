@@ -13,6 +13,7 @@ import { writePlanOverride } from '../planOverride';
 import { loadLargeNotebook, loadSampleNotebook } from '../sampleData/loadNotebooks';
 import { storeSampleRecords } from '../sampleData/sampleRecords';
 import { cancelPressAfterDrag } from './cancelPressAfterDrag';
+import { moveCursorToEndOnFocus } from './moveCursorToEndOnFocus';
 import type { PreviewSetup } from './previewSetup';
 import { simulateFontScale } from './simulateFontScale';
 
@@ -56,6 +57,7 @@ export async function startPreview(): Promise<void> {
     services.clock.now = () => Date.now() + offsetMs;
   }
   cancelPressAfterDrag();
+  moveCursorToEndOnFocus();
   if (setup.fontScale !== undefined) {
     simulateFontScale(setup.fontScale);
   }

@@ -1,4 +1,5 @@
 import { expect, test } from './fixtures';
+import { fillField, pressButton } from './pageActions';
 
 test('finds a captured idea after a reload', async ({ page, preview }) => {
   await preview.open();
@@ -13,4 +14,17 @@ test('finds a captured idea after a reload', async ({ page, preview }) => {
   // The matching part of a title is highlighted in an element of its own.
   await expect(page.getByText('bike', { exact: true })).toBeVisible();
   await expect(page.getByRole('checkbox', { name: 'Complete Fix bike' })).toBeVisible();
+});
+
+test('continues typing after the title that moved to the brain dump', async ({ page, preview }) => {
+  await preview.open();
+  await pressButton(page, 'New idea');
+  await fillField(page, 'Title', 'Fix bike');
+  await pressButton(page, 'Brain dump');
+  const field = page.getByRole('dialog', { name: 'Brain dump' }).getByRole('textbox');
+  await expect(field).toBeFocused();
+
+  await page.keyboard.type('\nPay rent');
+
+  await expect(field).toHaveValue('Fix bike\nPay rent');
 });
