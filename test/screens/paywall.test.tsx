@@ -59,6 +59,16 @@ describe('the Paywall', () => {
     expect(await screen.findByText(message)).toBeOnTheScreen();
   });
 
+  it('quotes only the start of a long draft title', async () => {
+    const draftTitle = encodeURIComponent(
+      'Ask the housing association whether the boiler is insured',
+    );
+
+    await renderApp({ initialUrl: `/paywall?reason=activeIdeaCount&draftTitle=${draftTitle}` });
+
+    expect(await screen.findByText(/“Ask the housing association…” is kept/)).toBeOnTheScreen();
+  });
+
   it('says that there is nothing to restore', async () => {
     await renderPaywall();
 

@@ -9,7 +9,16 @@ import { SPACING } from '@/constants/theme';
 import { useEntitlement, useSubscriptionStatus } from '@/hooks/premium/useSubscription';
 import { useNotebook } from '@/hooks/useNotebook';
 import { useStrings } from '@/hooks/useStrings';
+import { splitAtWord } from '@/utils/textLimits';
 import { FREE_LIMITS, type UsageCounter } from '@domain/usage';
+
+/** A longer draft title would push the plans out of view. */
+const MAX_QUOTED_TITLE_LENGTH = 32;
+
+function shortenTitle(title: string): string {
+  const [head, tail] = splitAtWord(title, MAX_QUOTED_TITLE_LENGTH);
+  return tail === '' ? head : `${head}…`;
+}
 
 /** States `count`, and how many records to complete or delete so that one more fits the limit. */
 function describeLimit(
@@ -45,7 +54,7 @@ export function PaywallHero({ reason, draftTitle, isCompact }: PaywallHeroProps)
   const message = compact([
     hasEnded && endNotice,
     explanation,
-    draftTitle && strings.draftKept(draftTitle),
+    draftTitle && strings.draftKept(shortenTitle(draftTitle)),
   ]).join(' ');
 
   return (

@@ -21,7 +21,7 @@ export const brainDumpStrings = defineCatalog({
   en: {
     title: 'Brain dump',
     textLabel: 'Ideas, one a line',
-    placeholder: 'call the vet !! #health\nreturn the drill\nWhat else is on your mind?',
+    placeholder: 'call the vet !! #health\nreturn the drill\nAnything else?',
     hint: 'One idea a line. Add ! or !! for urgency and # for a category.',
     dictationHint: 'Pause between ideas. Each one gets its own line.',
     changeUrgency: 'Changes the urgency',
@@ -58,7 +58,7 @@ export const brainDumpStrings = defineCatalog({
   de: {
     title: 'Brain Dump',
     textLabel: 'Ideen, eine pro Zeile',
-    placeholder: 'Tierarzt anrufen !! #Gesundheit\nBohrer zurückbringen\nWas fällt dir noch ein?',
+    placeholder: 'Tierarzt anrufen !! #Gesundheit\nBohrer zurückbringen\nWas noch?',
     hint: 'Eine Idee pro Zeile. Mit ! oder !! wird sie dringend, mit # wählst du die Kategorie.',
     dictationHint: 'Mach nach jeder Idee eine Pause. Jede bekommt eine eigene Zeile.',
     changeUrgency: 'Ändert die Dringlichkeit',
