@@ -17,6 +17,7 @@ const REASON_STYLES: Record<SkipReason, { icon: IconName; color: AccentColor }> 
   trashed: { icon: 'trash-can-outline', color: 'neutral' },
   empty: { icon: 'file-hidden', color: 'neutral' },
   emptyHeading: { icon: 'format-header-pound', color: 'neutral' },
+  frontMatter: { icon: 'tag-outline', color: 'neutral' },
   invalidRecord: { icon: 'note-alert-outline', color: 'warning' },
   unreadableFile: { icon: 'file-alert-outline', color: 'warning' },
   missingFile: { icon: 'paperclip-off', color: 'warning' },

@@ -63,7 +63,7 @@ export function* createImportReport(
   yield* visitInSteps(skippedRecords, ({ reason, label }) => {
     const group = groups.get(reason) ?? { reason, count: 0, examples: [] };
     group.count += 1;
-    if (label !== '' && group.examples.length < EXAMPLE_COUNT) {
+    if (label !== '' && group.examples.length < EXAMPLE_COUNT && !group.examples.includes(label)) {
       group.examples.push(label);
     }
     groups.set(reason, group);

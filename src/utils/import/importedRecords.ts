@@ -59,6 +59,7 @@ export type SkipReason =
   | 'trashed'
   | 'empty'
   | 'emptyHeading'
+  | 'frontMatter'
   | 'invalidRecord'
   | 'unreadableFile'
   | 'missingFile'

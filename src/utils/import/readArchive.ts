@@ -10,8 +10,8 @@ import { CSV_EXTENSIONS, LIST_EXTENSIONS, readTextFile } from './readTextFile';
 import type { RecordCollector } from './recordCollector';
 import { listZipEntries, openZipEntry, type ZipEntry } from './zipReader';
 
-/** The metadata files that macOS adds to an archive. */
-const RESOURCE_FORK = /(?:^|\/)(?:__MACOSX\/|\._)/;
+/** The metadata that macOS adds to an archive, and the settings and bin of an Obsidian vault. */
+const METADATA_PATH = /(?:^|\/)(?:(?:__MACOSX|\.obsidian|\.trash)\/|\._)/;
 /** Keep's list of label names, which a Takeout archive can hold without any note. */
 const KEEP_LABEL_LIST = /^Takeout\/[^/]+\/Labels\.txt$/;
 /** These mark a file of another product, such as the rest of a Takeout archive. */
@@ -38,7 +38,7 @@ class ArchiveReader {
   classifyEntry(entry: ZipEntry): void {
     const extension = getPathExtension(entry.path);
     if (
-      RESOURCE_FORK.test(entry.path) ||
+      METADATA_PATH.test(entry.path) ||
       KEEP_LABEL_LIST.test(entry.path) ||
       extension === 'html'
     ) {

@@ -7,6 +7,7 @@ import { isOwnExport, readOwnExport } from './formats/ownJson';
 import { isSimplenoteExport, readSimplenoteExport } from './formats/simplenote';
 import { readTextList } from './formats/textList';
 import { isTodoistHeader, TodoistReader } from './formats/todoist';
+import { findFrontMatter } from './frontMatter';
 import type { ImportFormat } from './importedRecords';
 import { ImportError } from './importError';
 import { CHUNK_SIZE_BYTES, getPathExtension, readTextChunks, type InputFile } from './inputFile';
@@ -109,6 +110,6 @@ export function* readTextFile(
   if (CSV_EXTENSIONS.includes(extension)) {
     throw new ImportError('unknownColumns', `"${file.path}" has no supported header row`);
   }
-  yield* readTextList(file, collector);
+  yield* readTextList(file, findFrontMatter(head), collector);
   return 'textList';
 }

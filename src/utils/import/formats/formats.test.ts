@@ -333,6 +333,46 @@ describe('a text list', () => {
   });
 });
 
+describe('front matter', () => {
+  const LIST = '# Home\n- mop\n- call mum: urgent\n';
+
+  it.each([
+    ['Obsidian', '---\ntags:\n  - home\naliases: [chores]\ndate created: 2027-01-04\n---\n'],
+    ['Joplin', '---\ntitle: Chores\nupdated: 2027-01-04 09:00:00Z\ncompleted?: no\n---\n\n'],
+    ['Windows', '\ufeff---\r\ntags:\r\n- home\r\n\r\n# comment\r\n---\r\n'],
+    ['Pandoc', '---\nabstract: |\n  Two\n  lines\n...\n'],
+  ])('gives the ideas of the clean file when written as by %s', (_, frontMatter) => {
+    expect(parseText('list.md', frontMatter + LIST).ideas).toEqual(
+      parseText('list.md', LIST).ideas,
+    );
+  });
+
+  it('is reported with the names of its properties', () => {
+    expect(parseText('list.md', '---\ntitle: A\ntags: [b]\n---\nmop').skippedRecords).toEqual([
+      { reason: 'frontMatter', label: 'title, tags' },
+    ]);
+  });
+
+  it.each([
+    ['a list between two rules', '---\n- milk\n- eggs\n---\n'],
+    ['other text after a line with a colon', '---\nshop: milk\neggs\n---\n'],
+    ['a block that is never closed', '---\nshop: milk\nfarm: eggs\n'],
+    ['a block below the first line', 'milk\n---\nfarm: eggs\n---\n'],
+  ])('is not assumed for %s', (_, text) => {
+    expect(parseText('list.md', text).ideas).toHaveLength(2);
+  });
+
+  it('is skipped in a zipped Obsidian vault, as are its settings and its bin', () => {
+    const bytes = buildZip({
+      'Vault/.obsidian/app.json': '',
+      'Vault/.trash/Old.md': 'deleted',
+      'Vault/Chores.md': '---\ntags: [home]\n---\nmop',
+    });
+
+    expect(parseImportFile('Vault.zip', bytes).ideas).toMatchObject([{ title: 'mop' }]);
+  });
+});
+
 describe('an edited ideas.csv', () => {
   it.each([
     '2027-01-31T09:05:00.000Z',

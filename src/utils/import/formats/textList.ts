@@ -1,6 +1,7 @@
 import { IdeaLineReader } from '../../ideaLines';
 import { scaleProgress, visitInSteps, type Steps } from '../../steps';
 import { createKeyGenerator } from '../contentKeys';
+import type { FrontMatter } from '../frontMatter';
 import { checkLimit } from '../importLimits';
 import { readTextChunks, type InputFile } from '../inputFile';
 import type { RecordCollector } from '../recordCollector';
@@ -17,12 +18,14 @@ interface Section {
   reader: IdeaLineReader;
 }
 
-function* readSections(file: InputFile): Steps<Section[]> {
+function* readSections(file: InputFile, startOffset: number): Steps<Section[]> {
   const sections: Section[] = [{ heading: null, reader: new IdeaLineReader() }];
   let earlierRecordCount = 0;
   let incompleteLine = '';
+  let skipLength = startOffset;
   for (const { text, progress, isLast } of readTextChunks(file)) {
-    const lines = (incompleteLine + text).split(LINE_BREAKS);
+    const lines = (incompleteLine + text.slice(skipLength)).split(LINE_BREAKS);
+    skipLength = Math.max(0, skipLength - text.length);
     incompleteLine = isLast ? '' : lines.pop()!;
     checkLimit('recordLength', incompleteLine.length);
     for (const line of lines) {
@@ -43,8 +46,15 @@ function* readSections(file: InputFile): Steps<Section[]> {
 }
 
 /** Reads one idea a line, as in a brain dump. A heading is the category of the lines below it. */
-export function* readTextList(file: InputFile, collector: RecordCollector): Steps {
-  const sections = yield* scaleProgress(readSections(file), 0, 0.5);
+export function* readTextList(
+  file: InputFile,
+  frontMatter: FrontMatter | null,
+  collector: RecordCollector,
+): Steps {
+  if (frontMatter) {
+    collector.skip('frontMatter', frontMatter.propertyNames.join(', '));
+  }
+  const sections = yield* scaleProgress(readSections(file, frontMatter?.length ?? 0), 0, 0.5);
   const generateKey = createKeyGenerator('text');
   for (const [index, { heading, reader }] of sections.entries()) {
     const addIdeas = visitInSteps(reader.ideas, (idea) => {
