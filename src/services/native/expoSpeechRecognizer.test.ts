@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import type { FakeNativeEmitter } from '@test/fakes/fakeNativeEmitter';
 
-import { expoSpeechRecognizer } from './expoSpeechRecognizer';
+import { expoSpeechRecognizer, STOP_TIMEOUT_MS } from './expoSpeechRecognizer';
 
 jest.mock('react-native', () => ({ Platform: { OS: 'android' } }));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'de' }] }));
@@ -13,6 +13,8 @@ jest.mock('expo-speech-recognition', () => {
     ExpoSpeechRecognitionModule: Object.assign(new Emitter(), {
       start: jest.fn(),
       stop: jest.fn(),
+      abort: jest.fn(),
+      setAudioSessionActiveIOS: jest.fn(),
       isRecognitionAvailable: () => true,
       supportsOnDeviceRecognition: () => true,
       supportsRecording: () => true,
@@ -26,11 +28,19 @@ jest.mock('expo-speech-recognition', () => {
 
 const emitter = ExpoSpeechRecognitionModule as unknown as FakeNativeEmitter;
 
-function startSession() {
+function requestSession() {
   const listener = { onResult: jest.fn(), onLevel: jest.fn(), onEnd: jest.fn() };
   const options = { locale: 'en-GB', requiresOnDevice: true, persistsAudio: true };
   return { ...listener, session: expoSpeechRecognizer.start(options, listener) };
 }
+
+function startSession() {
+  const result = requestSession();
+  emitter.emit('audiostart');
+  return result;
+}
+
+jest.useFakeTimers();
 
 afterEach(() => {
   emitter.emit('end');
@@ -113,4 +123,62 @@ it('does not stop the native recognizer for a session that has ended', () => {
   session.stop();
 
   expect(ExpoSpeechRecognitionModule.stop).not.toHaveBeenCalled();
+});
+
+it('defers a stop until the microphone has started', () => {
+  requestSession().session.stop();
+  expect(ExpoSpeechRecognitionModule.stop).not.toHaveBeenCalled();
+
+  emitter.emit('audiostart');
+
+  expect(ExpoSpeechRecognitionModule.stop).toHaveBeenCalledTimes(1);
+});
+
+it('aborts a recognizer that does not end after stop', () => {
+  startSession().session.stop();
+
+  jest.advanceTimersByTime(STOP_TIMEOUT_MS);
+
+  expect(ExpoSpeechRecognitionModule.abort).toHaveBeenCalledTimes(1);
+});
+
+it('does not abort the next session after one that ended in time', () => {
+  startSession().session.stop();
+  emitter.emit('end');
+  startSession();
+
+  jest.advanceTimersByTime(STOP_TIMEOUT_MS);
+
+  expect(ExpoSpeechRecognitionModule.abort).not.toHaveBeenCalled();
+});
+
+it('ends a session whose start fails without an "end" event', () => {
+  const { onEnd } = requestSession();
+
+  emitter.emit('error', { error: 'not-allowed' });
+
+  expect(onEnd).toHaveBeenCalledWith({ audioUri: null, failure: 'permission' });
+});
+
+it("lets other apps' audio resume on iOS when the session ends", () => {
+  Object.assign(Platform, { OS: 'ios' });
+  startSession();
+
+  emitter.emit('end');
+
+  expect(ExpoSpeechRecognitionModule.setAudioSessionActiveIOS).toHaveBeenCalledWith(false, {
+    notifyOthersOnDeactivation: true,
+  });
+});
+
+it('ends although iOS refuses to deactivate the audio session', () => {
+  Object.assign(Platform, { OS: 'ios' });
+  jest.mocked(ExpoSpeechRecognitionModule.setAudioSessionActiveIOS).mockImplementationOnce(() => {
+    throw new Error('Session deactivation failed');
+  });
+  const { onEnd } = startSession();
+
+  emitter.emit('end');
+
+  expect(onEnd).toHaveBeenCalledTimes(1);
 });

@@ -12,6 +12,9 @@ const LEVEL_INTERVAL_MS = 100;
 /** "volumechange" values run from -2 to 10, and those below 0 are inaudible. */
 const MAX_VOLUME = 10;
 
+/** After `stop`, the library waits for the recognizer's last result without a timeout. */
+export const STOP_TIMEOUT_MS = 5000;
+
 const FAILURES_BY_ERROR_CODE: Record<ExpoSpeechRecognitionErrorCode, SpeechFailure | null> = {
   aborted: null,
   'no-speech': null,
@@ -44,6 +47,18 @@ async function isModelInstalled(locale: string): Promise<boolean> {
   }
 }
 
+/** The library leaves the iOS audio session active, which keeps other apps' audio paused. */
+function releaseAudioSession(): void {
+  if (Platform.OS !== 'ios') {
+    return;
+  }
+  try {
+    speechModule.setAudioSessionActiveIOS(false, { notifyOthersOnDeactivation: true });
+  } catch {
+    // iOS refuses while this app plays other audio, whose player then owns the session.
+  }
+}
+
 export const expoSpeechRecognizer: SpeechRecognizer = {
   async getSupport(locale) {
     return {
@@ -57,8 +72,34 @@ export const expoSpeechRecognizer: SpeechRecognizer = {
     const outcome: SpeechOutcome = { audioUri: null, failure: null };
     let interimTranscript = '';
     let isActive = true;
+    let hasStarted = false;
+    let stopTimeout: ReturnType<typeof setTimeout> | undefined;
+
+    function stopRecognizer(): void {
+      stopTimeout = setTimeout(() => speechModule.abort(), STOP_TIMEOUT_MS);
+      speechModule.stop();
+    }
+
+    function finishSession(): void {
+      isActive = false;
+      clearTimeout(stopTimeout);
+      subscriptions.forEach((subscription) => subscription.remove());
+      releaseAudioSession();
+      // A session can end without a final result for the words that were already shown.
+      if (interimTranscript !== '') {
+        listener.onResult({ transcript: interimTranscript, isFinal: true });
+      }
+      listener.onEnd(outcome);
+    }
 
     const subscriptions = [
+      // On iOS, an earlier `stop` emits "end" and the microphone then starts all the same.
+      speechModule.addListener('audiostart', () => {
+        hasStarted = true;
+        if (!isActive) {
+          stopRecognizer();
+        }
+      }),
       speechModule.addListener('result', ({ results, isFinal }) => {
         // Segments after the first start with a space.
         const transcript = results[0]?.transcript.trim() || interimTranscript;
@@ -76,16 +117,12 @@ export const expoSpeechRecognizer: SpeechRecognizer = {
       speechModule.addListener('error', ({ error }) => {
         // Android reports "client" when a continuous session is stopped.
         outcome.failure = isActive ? FAILURES_BY_ERROR_CODE[error] : outcome.failure;
-      }),
-      speechModule.addListener('end', () => {
-        isActive = false;
-        subscriptions.forEach((subscription) => subscription.remove());
-        // A session can end without a final result for the words that were already shown.
-        if (interimTranscript !== '') {
-          listener.onResult({ transcript: interimTranscript, isFinal: true });
+        // iOS emits no "end" after this error if it could not create the recognizer.
+        if (error === 'not-allowed' && !hasStarted) {
+          finishSession();
         }
-        listener.onEnd(outcome);
       }),
+      speechModule.addListener('end', finishSession),
     ];
 
     speechModule.start({
@@ -105,10 +142,10 @@ export const expoSpeechRecognizer: SpeechRecognizer = {
 
     return {
       stop() {
-        if (isActive) {
-          isActive = false;
-          speechModule.stop();
+        if (isActive && hasStarted) {
+          stopRecognizer();
         }
+        isActive = false;
       },
     };
   },
