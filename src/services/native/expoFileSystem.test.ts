@@ -1,23 +1,55 @@
 import { createExpoFileSystem } from './expoFileSystem';
 
+type Part = string | { uri: string };
+
 const mockContents = new Map<string, Uint8Array>();
+const mockDirectoryUris = new Set<string>();
 const mockDocumentDirectory = { uri: '' };
 const mockCloseHandle = jest.fn();
+const mockFetch = jest.fn<Promise<Uint8Array>, [url: string]>();
 
-jest.mock('expo-file-system', () => ({
-  FileMode: { ReadOnly: 'r' },
-  Paths: {
-    get document() {
-      return mockDocumentDirectory;
-    },
-    cache: { uri: 'file:///var/app/Caches/' },
-    appleSharedContainers: { group: { uri: 'file:///private/var/group/' } },
-  },
-  File: class {
+// Like the native modules, these classes create no parent directory and overwrite only on request.
+jest.mock('expo-file-system', () => {
+  const joinParts = (parts: Part[]) =>
+    parts.map((part) => (typeof part === 'string' ? part : part.uri).replace(/\/$/, '')).join('/');
+
+  class Directory {
     readonly uri: string;
 
-    constructor(...parts: (string | { uri: string })[]) {
-      this.uri = parts.map((part) => (typeof part === 'string' ? part : part.uri)).join('');
+    constructor(...parts: Part[]) {
+      this.uri = `${joinParts(parts)}/`;
+    }
+
+    get exists() {
+      return [...mockDirectoryUris, ...mockContents.keys()].some((uri) => uri.startsWith(this.uri));
+    }
+
+    create({ idempotent }: { idempotent?: boolean }) {
+      if (this.exists && !idempotent) {
+        throw new Error(`uri '${this.uri}' already exists`);
+      }
+      mockDirectoryUris.add(this.uri);
+    }
+
+    delete() {
+      if (!this.exists) {
+        throw new Error(`uri '${this.uri}' does not exist`);
+      }
+      [...mockContents.keys()]
+        .filter((uri) => uri.startsWith(this.uri))
+        .forEach((uri) => mockContents.delete(uri));
+    }
+  }
+
+  class File {
+    readonly uri: string;
+
+    constructor(...parts: Part[]) {
+      this.uri = joinParts(parts);
+    }
+
+    static async downloadFileAsync(url: string, target: File, options?: { idempotent?: boolean }) {
+      target.store(await mockFetch(url), options?.idempotent);
     }
 
     get exists() {
@@ -28,28 +60,69 @@ jest.mock('expo-file-system', () => ({
       return mockContents.get(this.uri)?.length ?? 0;
     }
 
+    get parentDirectory() {
+      return new Directory(this.uri.slice(0, this.uri.lastIndexOf('/')));
+    }
+
     delete() {
-      if (!mockContents.delete(this.uri)) {
-        throw new Error(`uri '${this.uri}' does not exist`);
-      }
+      this.requireBytes();
+      mockContents.delete(this.uri);
+    }
+
+    async copy(target: File, options?: { overwrite?: boolean }) {
+      target.store(this.requireBytes(), options?.overwrite);
     }
 
     open() {
-      let offset = 0;
-      const readBytes = async (length: number) => {
-        offset += length;
-        return mockContents.get(this.uri)!.slice(offset - length, offset);
+      const bytes = this.requireBytes();
+      const handle = {
+        offset: 0,
+        readBytesSync(length: number) {
+          const chunk = bytes.slice(handle.offset, handle.offset + length);
+          handle.offset += chunk.length;
+          return chunk;
+        },
+        readBytes: async (length: number) => handle.readBytesSync(length),
+        close: mockCloseHandle,
       };
-      return { readBytes, close: mockCloseHandle };
+      return handle;
     }
-  },
-}));
+
+    private requireBytes() {
+      if (!this.exists) {
+        throw new Error(`uri '${this.uri}' does not exist`);
+      }
+      return mockContents.get(this.uri)!;
+    }
+
+    private store(bytes: Uint8Array, canOverwrite = false) {
+      if (!this.parentDirectory.exists || (this.exists && !canOverwrite)) {
+        throw new Error(`uri '${this.uri}' cannot be written`);
+      }
+      mockContents.set(this.uri, bytes);
+    }
+  }
+
+  return {
+    Directory,
+    File,
+    FileMode: { ReadOnly: 'r' },
+    Paths: {
+      get document() {
+        return mockDocumentDirectory;
+      },
+      cache: { uri: 'file:///var/app/Caches/' },
+      appleSharedContainers: { group: { uri: 'file:///private/var/group/' } },
+    },
+  };
+});
 
 const files = createExpoFileSystem(() => 'id');
 
 beforeEach(() => {
   mockContents.clear();
-  mockCloseHandle.mockClear();
+  mockDirectoryUris.clear();
+  jest.resetAllMocks();
   mockDocumentDirectory.uri = 'file:///var/app/Documents/';
 });
 
@@ -112,5 +185,90 @@ describe('readChunks', () => {
     await iterator.return?.();
 
     expect(mockCloseHandle).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('openReader', () => {
+  const uri = 'file:///var/app/Caches/backup.zip';
+
+  beforeEach(() => {
+    mockContents.set(uri, Uint8Array.of(0, 1, 2, 3, 4));
+  });
+
+  it('reads at any offset, in any order', async () => {
+    const reader = await files.openReader(uri);
+
+    expect([reader.read(3, 2), reader.read(0, 2)]).toEqual([
+      Uint8Array.of(3, 4),
+      Uint8Array.of(0, 1),
+    ]);
+  });
+
+  it('reports the size of the file', async () => {
+    expect((await files.openReader(uri)).sizeBytes).toBe(5);
+  });
+
+  it('closes its handle', async () => {
+    (await files.openReader(uri)).close();
+
+    expect(mockCloseHandle).toHaveBeenCalledTimes(1);
+  });
+
+  it('rejects for a missing file', async () => {
+    await expect(files.openReader('attachments/missing.pdf')).rejects.toThrow('does not exist');
+  });
+});
+
+describe('download', () => {
+  const url = 'https://media.example/user-1/file';
+  const target = 'attachments/id.pdf';
+  const targetUri = `file:///var/app/Documents/${target}`;
+  const bytes = Uint8Array.of(1, 2);
+
+  it('creates the directory of the first attachment', async () => {
+    mockFetch.mockResolvedValue(bytes);
+
+    await files.download(url, target);
+
+    expect(mockContents.get(targetUri)).toEqual(bytes);
+  });
+
+  it('replaces a partial file', async () => {
+    mockContents.set(targetUri, Uint8Array.of(1));
+    mockFetch.mockResolvedValue(bytes);
+
+    await files.download(url, target);
+
+    expect(mockContents.get(targetUri)).toEqual(bytes);
+  });
+
+  it('copies a file URL, which the native downloaders reject', async () => {
+    mockContents.set('file:///var/app/media/file', bytes);
+
+    await files.download('file:///var/app/media/file', target);
+
+    expect(mockContents.get(targetUri)).toEqual(bytes);
+  });
+
+  it('rejects when the request fails', async () => {
+    mockFetch.mockRejectedValue(new Error('response has status 404'));
+
+    await expect(files.download(url, target)).rejects.toThrow('404');
+  });
+});
+
+describe('deleteTemporaryFiles', () => {
+  it('deletes only the files from createTemporaryUri', async () => {
+    const pickedUri = 'file:///var/app/Caches/DocumentPicker/notes.zip';
+    mockContents.set(pickedUri, new Uint8Array(1));
+    mockContents.set(files.createTemporaryUri('export.zip'), new Uint8Array(1));
+
+    await files.deleteTemporaryFiles();
+
+    expect([...mockContents.keys()]).toEqual([pickedUri]);
+  });
+
+  it('resolves when there are none', async () => {
+    await expect(files.deleteTemporaryFiles()).resolves.toBeUndefined();
   });
 });
