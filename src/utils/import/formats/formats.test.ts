@@ -322,6 +322,12 @@ describe('a text list', () => {
     expect(parseText('list.txt', 'milk\ntitle, note\neggs').ideas).toHaveLength(3);
   });
 
+  it('reads a heading with a no-break space, as copied from a web page', () => {
+    expect(parseText('list.md', '#\u00a0Home\n- mop').ideas).toMatchObject([
+      { categoryName: 'Home' },
+    ]);
+  });
+
   it('drops the closing marks of a heading', () => {
     expect(parseText('list.md', '## Home ##\n- mop').ideas[0]?.categoryName).toBe('Home');
   });

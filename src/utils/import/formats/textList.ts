@@ -7,7 +7,7 @@ import { readTextChunks, type InputFile } from '../inputFile';
 import type { RecordCollector } from '../recordCollector';
 
 const LINE_BREAKS = /[\n\u2028\u2029]+/;
-const HEADING = /^#{1,6}[ \t]+(?=\S)/;
+const HEADING = /^#{1,6}\s+(?=\S)/;
 const HEADING_END = /\s#+$/;
 /** A horizontal rule, a heading's underline or a code fence. */
 const DECORATION = /^(?:[-*_=]{3,}|(?:[-*_] ){2,}[-*_]|```\w*)$/;
