@@ -8,6 +8,7 @@ import { COLLECTION_NAMES } from '@domain/records';
 import { RECORD_SCHEMAS } from '@domain/schemas';
 
 import { buildAttachment, buildEntry, buildIdea } from '../builders';
+import { UID } from '../sync/testDevice';
 import { createArbitraryNotebook } from './arbitraryNotebook';
 import { buildKeepNote, buildTakeout, buildZip } from './importFiles';
 import { TransferDevice, type PickedFile } from './transferDevice';
@@ -65,6 +66,34 @@ describe('export followed by import', () => {
         const report = await target.importFile(backup);
 
         expect(sumCounts(report.addedCounts)).toBe(0);
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+
+  it('leaves any account unchanged when a guest imports its backup and signs in', async () => {
+    await fc.assert(
+      fc.asyncProperty(createArbitraryNotebook(['\r', '\0']), async (notebook) => {
+        fc.pre(notebook.records.entries.length > 0);
+        const source = await TransferDevice.create(notebook);
+        await source.signIn();
+        await source.sync();
+        const { sequence } = source.server.getAccount(UID);
+        const guest = new TransferDevice(source.server, source.mediaFiles);
+        await guest.launch();
+        await guest.importFile(await source.exportFile('backup'), 'keepAsThoughts');
+
+        await guest.signIn();
+        await guest.sync();
+
+        expect(guest.notebook.getUsage()).toEqual(source.notebook.getUsage());
+        for (const collection of ['ideas', 'entries', 'attachments'] as const) {
+          const query = { ownerId: UID, collection, afterSequence: sequence, limit: 1 };
+          expect(source.server.listChanges(query)).toEqual([]);
+          expect(guest.notebook.listRows(collection).filter((row) => row.conflictCopies)).toEqual(
+            [],
+          );
+        }
       }),
       PROPERTY_OPTIONS,
     );

@@ -114,6 +114,14 @@ defineScene(
   },
 );
 
+defineScene('import-front-matter', { url: '/import' }, async ({ page, preview }) => {
+  const markdown = '---\ntitle: Chores\ntags: [home]\n---\n- Fix the gate !\n- Book the dentist';
+  await pickFile(page, preview, 'Chores.md', Buffer.from(markdown));
+  await page
+    .getByText(preview.getStrings(importStrings).skipReasons.frontMatter)
+    .scrollIntoViewIfNeeded();
+});
+
 defineScene('import-failed', { url: '/import' }, async ({ page, preview, capture }) => {
   const showStage = (stage: ImportStage) =>
     preview.evaluate(
