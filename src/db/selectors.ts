@@ -19,6 +19,11 @@ export function selectLiveRecord<C extends CollectionName>(
   return record && !record.deleted ? record : null;
 }
 
+/** Returns the id of the original if sync has replaced an imported duplicate, or else `id`. */
+export function resolveRecordId(source: RowSource, collection: CollectionName, id: string): string {
+  return source.getRow(collection, id)?.replacedById ?? id;
+}
+
 /** Resolves an entry's `ideaId`. A deleted or missing idea resolves to null. */
 export function selectIdea(source: RowSource, ideaId: string | null): Idea | null {
   return selectLiveRecord(source, 'ideas', ideaId);

@@ -2,6 +2,7 @@ import { ensureCategory, updateCategory } from '@/db/categoryRepository';
 import { deleteEntry } from '@/db/entryRepository';
 import { deleteIdea, setIdeaReminder } from '@/db/ideaRepository';
 import { selectCategory } from '@/db/selectors';
+import { applyDraftValues, createEntryDraft, saveEntryDraft } from '@/store/entries/entryDrafts';
 import { saveIdeaForm, startIdeaEdit } from '@/store/ideas/ideaDrafts';
 import { MINUTE_MS } from '@domain/units';
 
@@ -187,6 +188,29 @@ describe('a guest who imports a backup and then signs in to its account', () => 
     await guest.write((transaction) => saveIdeaForm(transaction, session, session.values));
     expect(guest.getIdea(ideaId).note).toBe('unsaved');
     expect(guest.notebook.listValueKeys('draft/')).toEqual([]);
+  });
+
+  it("saves an idea editor that was open during the merge to the account's idea", async () => {
+    const { guest, oldPhone, ideaId, guestIdeaId } = await arrangeRestore();
+    const session = startIdeaEdit(guest.notebook, guestIdeaId)!;
+    await signInAndSync(guest, oldPhone);
+
+    await guest.write((transaction) =>
+      saveIdeaForm(transaction, session, { ...session.values, note: 'typed' }),
+    );
+
+    expect(guest.listLiveRecords('ideas')).toMatchObject([{ id: ideaId, note: 'typed' }]);
+  });
+
+  it("saves an entry editor that was open during the merge to the account's entry", async () => {
+    const { guest, oldPhone, entryId, guestEntryId } = await arrangeRestore();
+    const emptyDraft = createEntryDraft({ kind: 'event', entryId: guestEntryId }, 0);
+    const draft = applyDraftValues(guest.notebook, emptyDraft, { text: 'typed' });
+    await signInAndSync(guest, oldPhone);
+
+    await guest.write((transaction) => saveEntryDraft(transaction, draft));
+
+    expect(guest.listLiveRecords('entries')).toMatchObject([{ id: entryId, text: 'typed' }]);
   });
 
   it('keeps a calendar reminder', async () => {

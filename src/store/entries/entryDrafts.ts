@@ -10,7 +10,7 @@ import {
 } from '@/db/entryRepository';
 import type { NotebookContents } from '@/db/notebookContents';
 import type { AttachmentRow } from '@/db/rows';
-import { selectLiveRecord } from '@/db/selectors';
+import { resolveRecordId, selectLiveRecord } from '@/db/selectors';
 import type { ValueKey } from '@/db/storageKeys';
 import type { Transaction } from '@/db/transaction';
 import { keepPulledText } from '@/sync/conflictCopies';
@@ -78,10 +78,19 @@ export function selectEntryDrafts(notebook: NotebookContents, kind: EntryKind): 
     .sort((first, second) => second.startedAt - first.startedAt);
 }
 
+function selectEditedEntry(
+  source: Pick<NotebookContents, 'getRow'>,
+  { entryId }: EntryTarget,
+): Entry | undefined {
+  return entryId
+    ? source.getRow('entries', resolveRecordId(source, 'entries', entryId))?.record
+    : undefined;
+}
+
 /** Returns the values without the draft's changes: the stored entry's, or a new entry's. */
 function selectBaseValues(notebook: NotebookContents, draft: EntryDraft): EntryValues {
-  const { entryId, ideaId = null } = draft.target;
-  const entry = entryId ? notebook.getRow('entries', entryId)?.record : undefined;
+  const { ideaId = null } = draft.target;
+  const entry = selectEditedEntry(notebook, draft.target);
   return entry
     ? { text: entry.text, occurredAt: entry.occurredAt, ideaId: entry.ideaId }
     : { text: '', occurredAt: draft.startedAt, ideaId };
@@ -96,7 +105,8 @@ export function selectKeptAttachments(
   notebook: NotebookContents,
   { target, removedAttachmentIds }: EntryDraft,
 ): AttachmentRow[] {
-  const rows = target.entryId ? notebook.indexes.attachmentsByEntry.get(target.entryId) : [];
+  const entry = selectEditedEntry(notebook, target);
+  const rows = entry ? notebook.indexes.attachmentsByEntry.get(entry.id) : [];
   return rows.filter(({ record }) => !removedAttachmentIds.includes(record.id));
 }
 
@@ -125,7 +135,7 @@ export function saveEntryDraft(transaction: Transaction, draft: EntryDraft): str
   const text = changes.text?.trim();
   const savedChanges = text === undefined ? changes : { ...changes, text };
 
-  let entry = target.entryId ? transaction.getRow('entries', target.entryId)?.record : undefined;
+  let entry = selectEditedEntry(transaction, target);
   if (!entry || entry.erased) {
     const baseValues = selectBaseValues(transaction.committed, draft);
     entry = createEntry(transaction, { kind: target.kind, ...baseValues, ...savedChanges });

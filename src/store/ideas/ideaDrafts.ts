@@ -5,7 +5,7 @@ import { ensureCategory } from '@/db/categoryRepository';
 import { restoreRecord } from '@/db/entryRepository';
 import { createIdea, type IdeaFields } from '@/db/ideaRepository';
 import type { NotebookContents } from '@/db/notebookContents';
-import { selectCategory, selectIdea } from '@/db/selectors';
+import { resolveRecordId, selectCategory, selectIdea } from '@/db/selectors';
 import type { ValueKey } from '@/db/storageKeys';
 import type { Transaction } from '@/db/transaction';
 import { keepPulledText } from '@/sync/conflictCopies';
@@ -114,7 +114,8 @@ export function saveIdeaForm(
   };
   transaction.setValue(draftKey, null);
 
-  const idea = ideaId === null ? undefined : transaction.getRow('ideas', ideaId)?.record;
+  const id = ideaId && resolveRecordId(transaction, 'ideas', ideaId);
+  const idea = id === null ? undefined : transaction.getRow('ideas', id)?.record;
   if (!idea || idea.erased) {
     return createIdea(transaction, fields);
   }
