@@ -213,6 +213,17 @@ describe('a guest who imports a backup and then signs in to its account', () => 
     expect(guest.listLiveRecords('entries')).toMatchObject([{ id: entryId, text: 'typed' }]);
   });
 
+  it('keeps the text of a record from a phone backup, although the pull comes first', async () => {
+    const { guest, oldPhone } = await arrangeRestore();
+    const id = await oldPhone.addIdea({ note: 'from the account' });
+    const record = { ...oldPhone.getIdea(id), ownerId: null, note: 'from the phone backup' };
+    await guest.write((transaction) => transaction.putRow('ideas', { record, isOnServer: false }));
+
+    await signInAndSync(guest, oldPhone);
+
+    expect(guest.listConflictTexts(id)).toEqual(['from the phone backup']);
+  });
+
   it('keeps a calendar reminder', async () => {
     const { guest, oldPhone, ideaId, guestIdeaId } = await arrangeRestore();
     const reminder = { calendarEventId: '42', startsAt: 0, alertOffsetMinutes: null };
