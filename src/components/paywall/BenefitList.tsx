@@ -23,7 +23,7 @@ export function BenefitList(): ReactNode {
     <Card style={styles.card}>
       {BENEFITS.map(({ name, icon }) => (
         <View key={name} style={styles.row}>
-          <Icon name={icon} color="primary" />
+          <Icon name={icon} size="md" color="primary" />
           <Text variant="secondary" style={styles.text}>
             {benefits[name]}
           </Text>
