@@ -6,7 +6,6 @@ import type { IdeaRow } from '@/db/rows';
 import { selectCategory } from '@/db/selectors';
 import { createNotebookSelector } from '@/store/createNotebookSelector';
 import { LIVE_IDEA_GROUPS } from '@/store/search';
-import { concatenateArrays } from '@/utils/concatenate';
 import { URGENCIES, type Category, type Urgency } from '@domain/records';
 
 interface CategoryTotal {
@@ -38,6 +37,11 @@ function listIdeaGroups({ indexes }: Notebook): (readonly IdeaRow[])[] {
   return LIVE_IDEA_GROUPS.map((group) => indexes.ideas.get(group));
 }
 
+/** Rows lie in memory in load order, so a pass in that order has fewer cache misses than a sorted one. */
+function listLiveIdeas(notebook: Notebook): IdeaRow[] {
+  return notebook.listRows('ideas').filter(({ record }) => !record.deleted);
+}
+
 /** Several ids can resolve to one category: a merged one to its replacement, a deleted one to null. */
 function listCategoryTotals(
   notebook: Notebook,
@@ -66,7 +70,7 @@ function calculateMedian(values: number[]): number | null {
 export const selectIdeaTotals = createNotebookSelector(
   (notebook) => [notebook.indexes.categories.get('live'), ...listIdeaGroups(notebook)],
   (notebook): IdeaTotals => {
-    const rows = concatenateArrays(listIdeaGroups(notebook));
+    const rows = listLiveIdeas(notebook);
     const countsByUrgency = Object.fromEntries(
       URGENCIES.map((urgency) => [urgency, 0]),
     ) as IdeaTotals['countsByUrgency'];
@@ -122,7 +126,7 @@ export const selectWeeklyCounts = createNotebookSelector(
       }
     }
 
-    for (const { record } of concatenateArrays(listIdeaGroups(notebook))) {
+    for (const { record } of listLiveIdeas(notebook)) {
       incrementCount(record.createdAt, 'capturedCount');
       incrementCount(record.completedAt, 'completedCount');
     }
