@@ -13,6 +13,10 @@ export class TimeSlicer {
     return Date.now() >= this.deadline;
   }
 
+  isHalfExpired(): boolean {
+    return Date.now() >= this.deadline - TIME_SLICE_MS / 2;
+  }
+
   async startNextSlice(): Promise<void> {
     await yieldToEventLoop();
     this.deadline = Date.now() + TIME_SLICE_MS;
@@ -30,5 +34,9 @@ export async function forEachInTimeSlices<T>(
     if (slicer.isExpired()) {
       await slicer.startNextSlice();
     }
+  }
+  // Otherwise the last slice and the first one of the caller's next loop form one block.
+  if (slicer.isHalfExpired()) {
+    await yieldToEventLoop();
   }
 }
