@@ -1,4 +1,4 @@
-import { chunk } from 'es-toolkit/array';
+import { chunk, partition } from 'es-toolkit/array';
 import { Mutex } from 'es-toolkit/promise';
 
 import type { CoreServices } from '@/services/coreServices';
@@ -66,15 +66,18 @@ export class Notebook extends NotebookContents {
     const notebook = new Notebook(ownerId, services);
     await migrateDatabase(notebook.database);
     notebook.storedKeys = await notebook.database.getAllKeys();
-    // Most keys are entries. Dropping them once shortens each of the scans below.
-    const startUpKeys = notebook.storedKeys.filter((key) => !key.startsWith('entries/'));
-    notebook.hasFormatVersion = startUpKeys.includes(FORMAT_VERSION_KEY);
-    startUpKeys
+    // Most keys are entries, and then ideas. Separating them once shortens the scans below.
+    const [ideaKeys, otherKeys] = partition(
+      notebook.storedKeys.filter((key) => !key.startsWith('entries/')),
+      (key) => key.startsWith('ideas/'),
+    );
+    notebook.hasFormatVersion = otherKeys.includes(FORMAT_VERSION_KEY);
+    otherKeys
       .filter((key) => key.startsWith(UNREADABLE_KEY_PREFIX))
       .forEach((key) => notebook.unreadableKeys.add(key));
-    await notebook.loadValues(startUpKeys);
-    await notebook.loadRows('categories', startUpKeys);
-    await notebook.loadRows('ideas', startUpKeys);
+    await notebook.loadValues(otherKeys);
+    await notebook.loadRows('categories', otherKeys);
+    await notebook.loadRows('ideas', ideaKeys);
     return notebook;
   }
 
@@ -179,9 +182,10 @@ export class Notebook extends NotebookContents {
   }
 
   private async readHistory(): Promise<void> {
-    const finishBatch = (): Promise<void> => {
+    const finishBatch = async (): Promise<void> => {
+      await yieldToEventLoop();
       this.sortIndexes();
-      return yieldToEventLoop();
+      await yieldToEventLoop();
     };
     this.setHistoryStatus('loading');
     try {
