@@ -88,6 +88,23 @@ module.exports = defineConfig([
     rules: { 'no-restricted-properties': ['error', ...MISSING_HERMES_PROPERTIES] },
   },
   {
+    files: ['{src,domain}/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^es-toolkit(/\\w+)?$',
+              message: 'Metro bundles a whole index. Import a function, as es-toolkit/array/chunk.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
     files: PLAIN_NODE_FILES,
     ignores: TEST_FILES,
     rules: {

@@ -1,5 +1,6 @@
-import { chunk, partition } from 'es-toolkit/array';
-import { Mutex } from 'es-toolkit/promise';
+import { chunk } from 'es-toolkit/array/chunk';
+import { partition } from 'es-toolkit/array/partition';
+import { Mutex } from 'es-toolkit/promise/mutex';
 
 import type { CoreServices } from '@/services/coreServices';
 import { MAX_KEYS_PER_CALL, type KeyValueDatabase } from '@/services/storage';

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useFormik, type FormikErrors, type FormikValues } from 'formik';
 import { useEffect, useEffectEvent, useRef } from 'react';
 

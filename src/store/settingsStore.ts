@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 

@@ -1,4 +1,4 @@
-import { zip } from 'es-toolkit/array';
+import { zip } from 'es-toolkit/array/zip';
 
 import { isRowPending, type RefusalReason, type Row } from '@/db/rows';
 import { selectIsPremium } from '@/db/selectors';

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import type { Notebook } from '@/db/notebook';
 import type { Row } from '@/db/rows';

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import type { Transaction } from '@/db/transaction';
 import type { RemoteDocument } from '@/services/remoteDatabase';

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import type { Row } from '@/db/rows';
 import type { CollectionName, RecordOf } from '@domain/records';

@@ -1,4 +1,4 @@
-import { chunk } from 'es-toolkit/array';
+import { chunk } from 'es-toolkit/array/chunk';
 
 /** Spread arguments go on the call stack, which overflows at tens of thousands. */
 const MAX_ARGUMENT_COUNT = 4096;

@@ -1,4 +1,4 @@
-import { pickBy } from 'es-toolkit/object';
+import { pickBy } from 'es-toolkit/object/pickBy';
 
 /** Returns the fields of `values` that differ from `initial`. */
 export function pickChanges<Values extends object>(

@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array/partition';
 import { useRef, useState, type ReactNode } from 'react';
 import type { ScrollViewInstance } from 'react-native';
 

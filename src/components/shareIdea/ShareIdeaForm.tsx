@@ -1,4 +1,4 @@
-import { countBy } from 'es-toolkit/array';
+import { countBy } from 'es-toolkit/array/countBy';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 
 import { accountStrings } from '@/constants/strings/account';
 import { useServices, useStores } from '@/hooks/useAppContext';

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 
 import { attachmentStrings } from '@/constants/strings/attachments';
 import { paywallStrings } from '@/constants/strings/paywall';

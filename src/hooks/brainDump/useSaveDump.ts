@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import { useRouter } from 'expo-router';
 
 import { brainDumpStrings, type DumpCounts } from '@/constants/strings/brainDump';

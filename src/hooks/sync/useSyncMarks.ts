@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 
 import type { IconName } from '@/components/ui/Icon';
 import { syncStrings } from '@/constants/strings/sync';

@@ -1,6 +1,6 @@
-import { chunk } from 'es-toolkit/array';
-import { range } from 'es-toolkit/math';
-import { Mutex } from 'es-toolkit/promise';
+import { chunk } from 'es-toolkit/array/chunk';
+import { range } from 'es-toolkit/math/range';
+import { Mutex } from 'es-toolkit/promise/mutex';
 import * as SecureStore from 'expo-secure-store';
 
 import { runExclusively } from '@/utils/runExclusively';

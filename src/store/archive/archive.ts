@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { chunk } from 'es-toolkit/array';
+import { chunk } from 'es-toolkit/array/chunk';
 
 import type { Notebook } from '@/db/notebook';
 import type { AttachmentRow } from '@/db/rows';

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 
 import type { NotebookContents } from '@/db/notebookContents';
 import { selectCategory } from '@/db/selectors';

@@ -1,5 +1,5 @@
-import { memoize } from 'es-toolkit/function';
-import { isEqual } from 'es-toolkit/predicate';
+import { memoize } from 'es-toolkit/function/memoize';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { deleteCategory, ensureCategory } from '@/db/categoryRepository';
 import { createEntry, deleteEntry } from '@/db/entryRepository';

@@ -1,4 +1,4 @@
-import { Mutex } from 'es-toolkit/promise';
+import { Mutex } from 'es-toolkit/promise/mutex';
 
 import type { StoredFile } from '@/db/entryRepository';
 import type { Notebook } from '@/db/notebook';

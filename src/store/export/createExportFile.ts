@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { Notebook } from '@/db/notebook';
 import type { CoreServices } from '@/services/coreServices';

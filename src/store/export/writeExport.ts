@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { strToU8 } from 'fflate';
 
 import type { FileSystem } from '@/services/files';

@@ -1,5 +1,5 @@
-import { maxBy } from 'es-toolkit/array';
-import { pick } from 'es-toolkit/object';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { pick } from 'es-toolkit/object/pick';
 
 import { ensureCategory } from '@/db/categoryRepository';
 import { restoreRecord } from '@/db/entryRepository';

@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array/partition';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createAttachment, type StoredFile } from '@/db/entryRepository';

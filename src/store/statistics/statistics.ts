@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 
 import type { Notebook } from '@/db/notebook';
 import type { IdeaRow } from '@/db/rows';

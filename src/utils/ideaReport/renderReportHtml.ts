@@ -1,5 +1,5 @@
-import { partition } from 'es-toolkit/array';
-import { escape } from 'es-toolkit/string';
+import { partition } from 'es-toolkit/array/partition';
+import { escape } from 'es-toolkit/string/escape';
 
 import { LIGHT_THEME } from '@/constants/theme';
 import type { Attachment } from '@domain/records';

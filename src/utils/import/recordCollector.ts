@@ -1,4 +1,4 @@
-import { isString } from 'es-toolkit/predicate';
+import { isString } from 'es-toolkit/predicate/isString';
 
 import { MAX_LENGTHS } from '@domain/limits';
 import { DEFAULT_URGENCY } from '@domain/records';

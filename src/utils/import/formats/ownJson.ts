@@ -1,4 +1,4 @@
-import { isPlainObject } from 'es-toolkit/predicate';
+import { isPlainObject } from 'es-toolkit/predicate/isPlainObject';
 import { z } from 'zod';
 
 import { MAX_FILE_SIZE_BYTES, MAX_LENGTHS } from '@domain/limits';
