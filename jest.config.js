@@ -70,7 +70,8 @@ function createNativeProject(displayName, preset, testMatch) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  // With an empty cache, the first test of a file compiles the routes that it renders.
+  testTimeout: 240_000,
   projects: [
     unitProject,
     createNativeProject('android', androidPreset, ['**/*.test.tsx', '!**/*.ios.test.tsx']),

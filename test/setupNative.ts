@@ -10,7 +10,8 @@ jest.mock('react-native-keyboard-controller', () =>
 // The router's testing library selects Reanimated's mock, whose shared values lack `addListener`.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
 
-configure({ asyncUtilTimeout: 10_000 });
+// A wait can include the cold start of an emulated function.
+configure({ asyncUtilTimeout: 30_000 });
 
 /** With real timers, stores and animations update between a test's steps, as on a device. */
 const ACT_WARNING = /not wrapped in act|not configured to support act/;

@@ -13,8 +13,6 @@ import { buildIdea } from '../builders';
 import type { FakeBilling } from '../fakes/fakeBilling';
 import { launchSubscriber } from './subscriptionServices';
 
-jest.setTimeout(60_000);
-
 type Account = Awaited<ReturnType<typeof createTestAccount>>;
 type App = Awaited<ReturnType<typeof launchApp>>;
 

@@ -14,9 +14,6 @@ import { buildKeepNote, buildTakeout, buildZip } from './importFiles';
 import { TransferDevice, type PickedFile } from './transferDevice';
 
 const PROPERTY_OPTIONS = { seed: 20270110, numRuns: 40 };
-const PROPERTY_TIMEOUT_MS = 60_000;
-
-jest.setTimeout(PROPERTY_TIMEOUT_MS);
 
 describe('export followed by import', () => {
   it('reproduces any notebook from a full backup, attachments included', async () => {
