@@ -1,4 +1,4 @@
-import type { Mutex } from 'es-toolkit/promise';
+import type { Mutex } from 'es-toolkit/promise/mutex';
 
 /** Runs `operation` once every earlier operation on `mutex` has settled. */
 export async function runExclusively<Result>(
