@@ -22,8 +22,7 @@ export function TimelineScreen({ kind }: { kind: EntryKind }): ReactNode {
   const strings = useStrings(entryStrings);
   const openEditor = useOpenEntryEditor();
   const { selectedId, openDetail, clearSelection } = useDetailSelection((id) => `/entry/${id}`);
-  // The usage counts are known before the history loads, so loading does not change the layout.
-  const hasEntries = useNotebook((notebook) => notebook.getUsage()[`${kind}Count`] > 0);
+  const hasEntries = useNotebook(({ indexes }) => indexes.entries.getSize(kind) > 0);
 
   const list = (
     <>

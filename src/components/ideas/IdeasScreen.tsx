@@ -22,9 +22,7 @@ function getIdeaPath(id: string): `/idea/${string}` {
 }
 
 function selectHasIdeas(notebook: Notebook): boolean {
-  return (
-    notebook.getUsage().activeIdeaCount > 0 || notebook.indexes.ideas.get('completed').length > 0
-  );
+  return notebook.getUsage().activeIdeaCount > 0 || notebook.indexes.ideas.getSize('completed') > 0;
 }
 
 function selectHasNotes(notebook: Notebook): boolean {

@@ -139,7 +139,7 @@ export function removeConvertedThought(transaction: Transaction, id: string, ide
   const categoryName = selectCategory(transaction, idea.categoryId)?.name ?? null;
   const hasOwnContent =
     Object.keys(getImportedValues(thought)).length > 0 ||
-    transaction.committed.indexes.attachmentsByEntry.get(id).length > 0 ||
+    transaction.committed.indexes.attachmentsByEntry.getSize(id) > 0 ||
     (isFileCurrent(thought, idea) &&
       !splitIdeaIntoThoughts(idea, categoryName).includes(thought.record.text));
   if (!idea.deleted && !hasOwnContent) {
